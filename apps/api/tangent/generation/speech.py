@@ -46,7 +46,15 @@ class FliteSynthesizer:
             text_path = Path(directory, "speech.txt")
             wave_path = Path(directory, "speech.wav")
             text_path.write_bytes(_encode_ascii(text))
-            command = [self._executable, "-voice", voice, "-f", str(text_path), "-o", str(wave_path)]
+            command = [
+                self._executable,
+                "-voice",
+                voice,
+                "-f",
+                str(text_path),
+                "-o",
+                str(wave_path),
+            ]
             try:
                 subprocess.run(
                     command, check=True, capture_output=True, timeout=SYNTHESIS_TIMEOUT_SEC

@@ -9,9 +9,7 @@ _ABBREVIATION = re.compile(
     r"(?:^|[\s(\"“])(?:Mr|Mrs|Ms|Messrs|Dr|Prof|Sr|Jr|St|Mt|Gen|Col|Capt|Lt|Sgt|Rev|Hon|Gov|Sen"
     r"|vs|cf|viz|approx|[Ff]ig|[Vv]ol|[Cc]h|pp|al|[A-HJ-Z]|(?:[A-Za-z]\.)+[A-Za-z])$"
 )
-_NUMBER_ABBREVIATION = re.compile(
-    r"\b(?:No|no|c|ca|p|b|d|Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)$"
-)
+_NUMBER_ABBREVIATION = re.compile(r"\b(?:No|no|c|ca|p|b|d|Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)$")
 _LIST_NUMBER = re.compile(r"\d{1,3}|[IVXL]{1,6}")
 _MAX_ABBREVIATION_LENGTH = 12
 
