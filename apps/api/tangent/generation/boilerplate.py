@@ -1,6 +1,8 @@
 """Detection of text that is not about the subject: sponsor reads, greetings and credits."""
 
 import re
+from collections.abc import Sequence
+from itertools import takewhile
 
 from tangent.text.sentences import split_sentences
 
@@ -31,10 +33,14 @@ _GREETING = re.compile(
     r"|joining (?:me|us))\b",
     re.IGNORECASE,
 )
-
-
-def is_sponsor_text(text: str) -> bool:
-    return _SPONSOR.search(text) is not None
+_SPONSOR_NAME = re.compile(r"(?:\bby|\bfrom|\bto|[Ss]ponsor,?(?: is)?) ([A-Z][\w-]{2,})")
+_NON_CONTENT_TITLE = re.compile(
+    r"\W*(?:sponsor|ads?\b|advert|brought to you|commercial|promo\b|outro|credits|thanks|patreon)",
+    re.IGNORECASE,
+)
+# A sponsor read continues while its name or a call to action recurs within this many sentences.
+_MAX_SPONSOR_GAP = 8
+_MIN_SPONSOR_READ_LENGTH = 3
 
 
 def is_boilerplate(sentence: str) -> bool:
@@ -42,6 +48,43 @@ def is_boilerplate(sentence: str) -> bool:
     return any(pattern.search(sentence) for pattern in (_SPONSOR, _PROMOTION, _GREETING))
 
 
+def is_non_content_title(chapter_title: str) -> bool:
+    """Return whether a publisher's chapter is an advertisement or the closing credits."""
+    return _NON_CONTENT_TITLE.match(chapter_title) is not None
+
+
+def find_boilerplate_indexes(sentences: Sequence[str]) -> set[int]:
+    """Return the indexes of boilerplate in a transcript, whole sponsor reads included."""
+    indexes = {index for index, sentence in enumerate(sentences) if is_boilerplate(sentence)}
+    read_end = 0
+    for index in sorted(indexes):
+        if index >= read_end and _SPONSOR.search(sentences[index]):
+            read_end = _find_sponsor_read_end(sentences, index)
+            indexes.update(range(index, read_end))
+    return indexes
+
+
+def _find_sponsor_read_end(sentences: Sequence[str], start: int) -> int:
+    names = _SPONSOR_NAME.findall(sentences[start])
+    last_index = start
+    for index in range(start + 1, len(sentences)):
+        if index - last_index > _MAX_SPONSOR_GAP:
+            break
+        sentence = sentences[index]
+        if (
+            any(name in sentence for name in names)
+            or _PROMOTION.search(sentence)
+            or _SPONSOR.search(sentence)
+        ):
+            last_index = index
+    return last_index + 1 if last_index > start else start + _MIN_SPONSOR_READ_LENGTH
+
+
 def extract_content_sentences(text: str) -> list[str]:
-    """Return the sentences of a description or article that are not boilerplate."""
-    return [sentence for sentence in split_sentences(text) if not is_boilerplate(sentence)]
+    """Return the sentences of `text` without boilerplate. A sponsor read ends its paragraph."""
+    return [
+        sentence
+        for paragraph in text.split("\n\n")
+        for sentence in takewhile(lambda s: not _SPONSOR.search(s), split_sentences(paragraph))
+        if not is_boilerplate(sentence)
+    ]

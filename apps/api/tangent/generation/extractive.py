@@ -1,7 +1,18 @@
-"""The built-in `ContentGenerator`, which selects sentences from the source."""
+"""The built-in `ContentGenerator`, which quotes sentences from the source."""
 
-from tangent.generation.boilerplate import extract_content_sentences
-from tangent.generation.teaser import build_teaser
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from tangent.catalog.drafts import SegmentDraft
+from tangent.catalog.types import ItemType
+from tangent.generation.analysis import Sentence, analyze_prose, compute_term_weights
+from tangent.generation.lens import build_lens_segments
+from tangent.generation.outline import PART_KINDS, outline_recording
+from tangent.generation.quotation import quote_passages, quote_text
+from tangent.generation.recording import build_recording_segments
+from tangent.generation.selection import select_claims
+from tangent.generation.summary import MAX_SUMMARY_WORDS, summarize_description, summarize_sentences
+from tangent.generation.teaser import MAX_TEASER_LENGTH, build_teaser, remove_parentheticals, shorten_teaser
 from tangent.generation.topics import classify_topics
 from tangent.generation.types import (
     GeneratedContent,
@@ -9,17 +20,88 @@ from tangent.generation.types import (
     SourceContent,
     ignore_progress,
 )
+from tangent.text.markdown import convert_markdown_to_text
+from tangent.text.sentences import count_words
+
+# A shorter description is a tagline, and the source gives a better summary.
+_MIN_DESCRIPTION_WORDS = 15
+# With less source text, quoting it for the summary would leave too little for the segments.
+_MIN_RESERVING_WORDS = 600
+
+
+@dataclass(frozen=True, slots=True)
+class _Overview:
+    teaser_text: str
+    summary: str
+    # Segments avoid these sentences, since the hook and summary are shown to every user.
+    reserved_sentences: set[Sentence]
 
 
 class ExtractiveGenerator:
     def generate_content(
         self, source: SourceContent, report_progress: ProgressCallback = ignore_progress
     ) -> GeneratedContent:
-        texts = [source.description, " ".join(line.text for line in source.transcript)]
-        text = "\n\n".join([*texts, *(section.body for section in source.sections)])
-        return GeneratedContent(
-            teaser_text=build_teaser(source.title, text),
-            summary=" ".join(extract_content_sentences(text)[:3]),
-            topics=classify_topics(source.title, text, source.categories),
-            segments=[],
-        )
+        if source.type is ItemType.WIKI:
+            report_progress("Writing the summary", 0)
+            return _generate_article(source)
+        if source.type is ItemType.BOOK:
+            report_progress("Choosing takeaways", 0)
+            return _generate_lens(source)
+        report_progress("Finding key moments", 0)
+        return _generate_recording(source)
+
+
+def _generate_article(source: SourceContent) -> GeneratedContent:
+    texts = [convert_markdown_to_text(section.body) for section in source.sections]
+    introduction = remove_parentheticals(next(filter(None, texts), source.description))
+    return GeneratedContent(
+        teaser_text=build_teaser(source.title, introduction),
+        summary=summarize_description(introduction),
+        topics=classify_topics(source.title, "\n\n".join(texts), source.categories),
+        segments=[],
+    )
+
+
+def _generate_lens(source: SourceContent) -> GeneratedContent:
+    chapters = [analyze_prose(section.body) for section in source.sections]
+    sentences = [sentence for chapter in chapters for sentence in chapter]
+    overview = _build_overview(source, sentences)
+    segments = build_lens_segments(source.sections, chapters, overview.reserved_sentences)
+    return _assemble_content(source, sentences, overview, segments)
+
+
+def _generate_recording(source: SourceContent) -> GeneratedContent:
+    parts = outline_recording(source)
+    sentences = [sentence for part in parts for sentence in part.sentences]
+    overview = _build_overview(source, sentences)
+    segments = build_recording_segments(parts, PART_KINDS[source.type], overview.reserved_sentences)
+    return _assemble_content(source, sentences, overview, segments)
+
+
+def _build_overview(source: SourceContent, sentences: Sequence[Sentence]) -> _Overview:
+    teaser_text = build_teaser(source.title, source.description)
+    summary = summarize_description(source.description)
+    quoted_sentences: set[Sentence] = set()
+    if not teaser_text:
+        short_sentences = [s for s in sentences if len(s.text) <= MAX_TEASER_LENGTH - 2]
+        for claim in select_claims([short_sentences], compute_term_weights(sentences), 1):
+            teaser_text = quote_text(claim.text)
+            quoted_sentences.add(claim)
+    if count_words(summary) < _MIN_DESCRIPTION_WORDS:
+        passages = summarize_sentences(sentences, MAX_SUMMARY_WORDS)
+        summary = quote_passages(passages) or summary
+        quoted_sentences.update(sentence for passage in passages for sentence in passage)
+    if sum(sentence.word_count for sentence in sentences) < _MIN_RESERVING_WORDS:
+        quoted_sentences.clear()
+    return _Overview(teaser_text or shorten_teaser(summary), summary, quoted_sentences)
+
+
+def _assemble_content(
+    source: SourceContent,
+    sentences: Sequence[Sentence],
+    overview: _Overview,
+    segments: list[SegmentDraft],
+) -> GeneratedContent:
+    texts = [source.description, *(s.text for s in sentences if not s.is_boilerplate)]
+    topics = classify_topics(source.title, "\n\n".join(texts), source.categories)
+    return GeneratedContent(overview.teaser_text, overview.summary, topics, segments)

@@ -1,0 +1,69 @@
+"""How well a sentence reads when it is quoted without its context."""
+
+import math
+import re
+
+from tangent.generation.analysis import Sentence, has_terminal_punctuation
+from tangent.text.sentences import is_self_contained
+
+_MIN_WORDS = 8
+_MAX_WORDS = 45
+
+
+def _compile_factors(*factors: tuple[str, float]) -> list[tuple[re.Pattern[str], float]]:
+    return [(re.compile(pattern), factor) for pattern, factor in factors]
+
+
+# Each match multiplies the score by the factor.
+_READABILITY_FACTORS = _compile_factors(
+    (r'["“”]', 0.5),
+    (r"\?", 0.4),
+    (r"(?i)\b(?:u+[hm]+|mm+|hmm+|you know|I mean|I guess|yeah|(?:kind|sort) of|like,)(?!\w)", 0.6),
+    (r"(?i)\b(\w+(?: \w+)?),? \1\b", 0.6),
+    (r"\.\.\.|…|--|[\[\]{}<>=_|*]", 0.6),
+    (r"(?i)\b(?:this|these|here)\b", 0.85),
+    (r"\b(?:I|me|my)\b", 0.85),
+)
+_GENERALITY_FACTORS = _compile_factors(
+    (r"\b(?:was|were|had|did|said|went|came|saw|got|told|took|thought)\b", 0.6),
+    (r"\b(?:I|[Mm]e|[Mm]y)\b", 0.75),
+    (r"(?i)\b(?:he|she|him|her|this|these|those|here|such|thus|also|too|then|again)\b", 0.7),
+    (r"(?i)\b(?:let['’]s|let me|going to|gonna|we['’]ll|today|yesterday|for example)\b", 0.5),
+    (r"(?<=[a-z,] )[A-Z][a-z]+", 0.85),
+    (r"\d+", 0.85),
+    (r"[;:(—]", 0.85),
+)
+# Each pattern multiplies the score once.
+_CLAIM_FACTORS = _compile_factors(
+    (r"\b(?:is|are)\b", 1.3),
+    (r"\b(?:should|must|ought|cannot|never|always|need)\b", 1.2),
+    (r"(?i)\b(?:because|means|unless|rather than|instead of|not \w+(?: \w+){0,5},? but)\b", 1.25),
+    (r"(?i)\b(?:more|less|better|than|only|most|best|greatest)\b", 1.15),
+    (r"(?i)\b(?:key|idea|point|important|lesson|secret|principle|truth|reason|matters)\b", 1.25),
+    (r"(?i)\b(?:people|everyone|anyone|man|men|life|lives|we|our|your)\b", 1.2),
+)
+
+
+def is_quotable(sentence: Sentence) -> bool:
+    """Return whether `sentence` is a complete, self-contained statement about the subject."""
+    return (
+        not sentence.is_boilerplate
+        and _MIN_WORDS <= sentence.word_count <= _MAX_WORDS
+        and has_terminal_punctuation(sentence.text)
+        and is_self_contained(sentence.text)
+    )
+
+
+def score_readability(sentence: Sentence) -> float:
+    """Return 1 for a clean statement, and less for dialogue, questions and disfluencies."""
+    return _multiply_matches(sentence.text, _READABILITY_FACTORS)
+
+
+def score_generality(sentence: Sentence) -> float:
+    """Return more for a general claim in the present tense than for an anecdote or a detail."""
+    claim_score = math.prod(f for pattern, f in _CLAIM_FACTORS if pattern.search(sentence.text))
+    return claim_score * _multiply_matches(sentence.text, _GENERALITY_FACTORS)
+
+
+def _multiply_matches(text: str, factors: list[tuple[re.Pattern[str], float]]) -> float:
+    return math.prod(factor ** len(pattern.findall(text)) for pattern, factor in factors)
