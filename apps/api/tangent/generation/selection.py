@@ -63,7 +63,7 @@ def select_passages(
         candidates = [_create_candidate(passage) for passage in tier]
         while selector.word_count < min_words and selector.select_best(candidates, max_words):
             pass
-    return _merge_adjacent_sentences(sentences, selector.sentences)
+    return merge_adjacent_sentences(sentences, selector.sentences)
 
 
 def select_claims(
@@ -157,7 +157,7 @@ def _extend_passage(
     return passage
 
 
-def _merge_adjacent_sentences(
+def merge_adjacent_sentences(
     sentences: Sequence[Sentence], selected: Collection[Sentence]
 ) -> list[Passage]:
     runs = groupby(sentences, key=lambda s: s.paragraph_index if s in selected else None)
