@@ -1,5 +1,9 @@
 import { registerRootComponent } from 'expo';
 
+import { parseApiUrl } from '@/api/apiUrl';
 import { Root } from '@/Root';
+import { createDeviceServices } from '@/services/deviceServices';
 
-registerRootComponent(Root);
+const services = createDeviceServices(parseApiUrl(process.env.EXPO_PUBLIC_API_URL));
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,7 +1,18 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { Root } from '@/Root';
+import { createDeviceServices } from '@/services/deviceServices';
+import type { Services } from '@/services/services';
 
-registerRootComponent(Root);
+import { getDevApiUrl } from './devApiUrl';
+import { browserServices } from './standIns/browserServices';
+
+const services: Services = {
+  ...createDeviceServices(getDevApiUrl()),
+  ...(Platform.OS === 'web' && browserServices),
+};
+
+registerRootComponent(() => <Root services={services} />);

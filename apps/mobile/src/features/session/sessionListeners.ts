@@ -1,0 +1,36 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/baseApi';
+import type { AppStartListening } from '@/store/types';
+
+import { sessionApi } from './sessionApi';
+import { selectIsPremium, selectUser, sessionExpired, userReceived } from './sessionSlice';
+
+export function addSessionListeners(startListening: AppStartListening): void {
+  const { getUser, updateUser } = sessionApi.endpoints;
+
+  startListening({
+    matcher: isAnyOf(getUser.matchFulfilled, updateUser.matchFulfilled),
+    effect: (action, { dispatch }) => {
+      dispatch(userReceived(action.payload));
+    },
+  });
+
+  startListening({
+    actionCreator: userReceived,
+    effect: (_action, { dispatch, getState, getOriginalState }) => {
+      if (selectIsPremium(getState()) !== selectIsPremium(getOriginalState())) {
+        dispatch(baseApi.util.invalidateTags(['Tier']));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: sessionExpired,
+    effect: async (_action, { dispatch, getState, extra }) => {
+      dispatch(baseApi.util.resetApiState());
+      const user = selectUser(getState());
+      if (user) await extra.tokenStore.deleteToken(user.id);
+    },
+  });
+}

@@ -1,0 +1,75 @@
+import type { Card, Interaction } from '@/api/generated/schema';
+import type { AppThunk } from '@/store/types';
+
+import { getActionTime } from './clockSlice';
+import { requestEnqueued } from './outboxSlice';
+import { cardReferenced, getInteractionId, INTERACTION_RECORD_TYPE } from './replicaSlice';
+import { COMPLETION_THRESHOLD, selectInteraction, selectIsActive } from './selectors';
+
+type Kind = Interaction['kind'];
+
+export interface ItemPosition {
+  /** From 0 to 1. */
+  progress: number;
+  positionSec?: number;
+  segmentId?: string;
+}
+
+const REJECTION_MESSAGES: Partial<Record<Kind, string>> = {
+  like: "Couldn't update your like",
+  save: "Couldn't update your saved items",
+  hide: "Couldn't update your feed",
+};
+
+function enqueueInteraction(
+  card: Card,
+  kind: Kind,
+  fields: { active: boolean } & Partial<ItemPosition>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const at = getActionTime(state, selectInteraction(state, card.id, kind)?.at);
+    const interaction = { itemId: card.id, kind, at, ...fields };
+    dispatch(cardReferenced(card));
+    dispatch(
+      requestEnqueued({
+        recordType: INTERACTION_RECORD_TYPE,
+        recordId: getInteractionId(interaction),
+        request: { method: 'POST', url: '/interactions', data: interaction },
+        optimisticRecord: interaction,
+        rejectionMessage: REJECTION_MESSAGES[kind],
+      }),
+    );
+  };
+}
+
+export function setInteraction(card: Card, kind: Exclude<Kind, 'view'>, active: boolean): AppThunk {
+  return enqueueInteraction(card, kind, { active });
+}
+
+export function toggleInteraction(card: Card, kind: 'like' | 'save'): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(setInteraction(card, kind, !selectIsActive(getState(), card.id, kind)));
+  };
+}
+
+/** Records the first opening only: a later one would replace the pending position. */
+export function recordView(card: Card): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectInteraction(getState(), card.id, 'view')) {
+      dispatch(enqueueInteraction(card, 'view', { active: true }));
+    }
+  };
+}
+
+export function recordProgress(card: Card, position: ItemPosition): AppThunk {
+  return (dispatch, getState) => {
+    // A player that does not know its duration yet yields NaN.
+    const progress = Math.min(1, Math.max(0, position.progress || 0));
+    dispatch(enqueueInteraction(card, 'view', { ...position, progress, active: true }));
+    // A separate record, so that starting again before the next sync does not lose the completion.
+    if (progress >= COMPLETION_THRESHOLD && !selectIsActive(getState(), card.id, 'complete')) {
+      dispatch(setInteraction(card, 'complete', true));
+    }
+  };
+}

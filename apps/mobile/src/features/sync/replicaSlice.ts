@@ -1,0 +1,69 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+
+import type { Card, Highlight, Interaction, LibraryChanges } from '@/api/generated/schema';
+import { cardShape, highlightShape, interactionShape } from '@/api/shapes';
+
+import { requestAcknowledged } from './outboxSlice';
+
+export const INTERACTION_RECORD_TYPE = 'interaction';
+export const HIGHLIGHT_RECORD_TYPE = 'highlight';
+
+/** The library as the server last reported it, tombstones included. Selectors add pending writes. */
+export const replicaSchema = v.object({
+  cards: v.record(v.string(), cardShape),
+  interactions: v.record(v.string(), interactionShape),
+  highlights: v.record(v.string(), highlightShape),
+  // Last in the state, so that it is written after the rows that it covers.
+  cursor: v.nullable(v.string()),
+});
+
+const initialState: v.InferOutput<typeof replicaSchema> & { isPullRequested: boolean } = {
+  cards: {},
+  interactions: {},
+  highlights: {},
+  cursor: null,
+  isPullRequested: false,
+};
+
+export function getInteractionId({ itemId, kind }: Pick<Interaction, 'itemId' | 'kind'>): string {
+  return `${kind}:${itemId}`;
+}
+
+export const replicaSlice = createSlice({
+  name: 'replica',
+  initialState,
+  reducers: {
+    pullRequested(state) {
+      state.isPullRequested = true;
+    },
+    pullStarted(state) {
+      state.isPullRequested = false;
+    },
+    changesReceived(state, { payload }: PayloadAction<LibraryChanges>) {
+      for (const card of payload.items) state.cards[card.id] = card;
+      for (const highlight of payload.highlights) state.highlights[highlight.id] = highlight;
+      for (const interaction of payload.interactions) {
+        state.interactions[getInteractionId(interaction)] = interaction;
+      }
+      state.cursor = payload.cursor;
+    },
+    /** Lets the library show an item before the server sends its card. */
+    cardReferenced(state, { payload }: PayloadAction<Card>) {
+      state.cards[payload.id] ??= payload;
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(requestAcknowledged, (state, { payload: { entry, response } }) => {
+      if (entry.recordType === INTERACTION_RECORD_TYPE) {
+        state.interactions[entry.recordId] = response as Interaction;
+      }
+      if (entry.recordType === HIGHLIGHT_RECORD_TYPE) {
+        if (response) state.highlights[entry.recordId] = response as Highlight;
+        else delete state.highlights[entry.recordId];
+      }
+    });
+  },
+});
+
+export const { pullRequested, pullStarted, changesReceived, cardReferenced } = replicaSlice.actions;

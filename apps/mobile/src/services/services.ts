@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+
+import type { ConnectivityMonitor } from './connectivityMonitor';
+import type { TokenStore } from './tokenStore';
+
+/** Everything that differs between the production entry, the dev entry and tests. */
+export interface Services {
+  /** Base URL of the API, without a trailing slash. */
+  apiUrl: string;
+  connectivityMonitor: ConnectivityMonitor;
+  tokenStore: TokenStore;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider.');
+  return services;
+}

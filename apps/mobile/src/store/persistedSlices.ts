@@ -1,0 +1,16 @@
+import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
+import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
+import { outboxSchema, outboxSlice } from '@/features/sync/outboxSlice';
+import { replicaSchema, replicaSlice } from '@/features/sync/replicaSlice';
+
+import type { PersistedSlice } from './persistence/persistor';
+
+/** Slices that survive a restart, in write order. */
+export const PERSISTED_SLICES: PersistedSlice[] = [
+  { slice: outboxSlice, schema: outboxSchema, version: 1, scope: 'user' },
+  { slice: sessionSlice, schema: sessionSchema, version: 1, scope: 'device' },
+  { slice: clockSlice, schema: clockSchema, version: 1, scope: 'device' },
+  { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
+  { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },
+];

@@ -1,0 +1,19 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/baseApi';
+import { offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
+import { sessionSlice } from '@/features/session/sessionSlice';
+import { clockSlice } from '@/features/sync/clockSlice';
+import { outboxSlice } from '@/features/sync/outboxSlice';
+import { replicaSlice } from '@/features/sync/replicaSlice';
+
+export const rootReducer = combineSlices(
+  baseApi,
+  clockSlice,
+  connectivitySlice,
+  offlineCacheSlice,
+  outboxSlice,
+  replicaSlice,
+  sessionSlice,
+);

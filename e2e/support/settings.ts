@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+export const HOST = '127.0.0.1';
+
+/** The app's port. Worker N serves the API on WEB_PORT + 1 + N. */
+export const WEB_PORT = Number(process.env.E2E_PORT ?? 8090);
+export const WEB_URL = `http://${HOST}:${WEB_PORT}`;
+
+export function getViewport(): { width: number; height: number } {
+  const value = process.env.E2E_VIEWPORT ?? '390x844';
+  const match = /^(\d+)x(\d+)$/.exec(value);
+  if (!match) throw new Error(`E2E_VIEWPORT must be WIDTHxHEIGHT; received "${value}".`);
+  return { width: Number(match[1]), height: Number(match[2]) };
+}
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
