@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import type { ButtonAction } from './buttonTypes';
+import type { LucideIcon } from './Icon';
+import { IconTile } from './IconTile';
+import { RaisedButton } from './RaisedButton';
+import { StateIllustration } from './StateIllustration';
+import { TextButton } from './TextButton';
+
+export interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+  /** Shows a small icon in place of the illustration, for a section of a screen. */
+  isCompact?: boolean;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact,
+  children,
+  style,
+}: EmptyStateProps) {
+  return (
+    <View style={[styles.container, style]}>
+      {isCompact ? <IconTile icon={icon} size={52} /> : <StateIllustration icon={icon} />}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'titleMedium' : 'titleLarge'}
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {message ? (
+        <AppText align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && <RaisedButton {...action} style={styles.action} />}
+      {secondaryAction && <TextButton {...secondaryAction} size="large" />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  title: { marginTop: spacing.xs },
+  message: { maxWidth: 310 },
+  action: { minWidth: 220, marginTop: spacing.md },
+});

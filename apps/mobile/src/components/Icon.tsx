@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import { useTheme, type ColorName } from '@/theme';
+
+export type { LucideIcon };
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  isFilled?: boolean;
+}
+
+export function Icon({ icon: Glyph, size = 20, color = 'foregroundStrong', isFilled }: IconProps) {
+  const { colors } = useTheme();
+  return <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />;
+}

@@ -1,0 +1,17 @@
+/** Limits `progress` to the range 0 to 1. NaN, the result of 0 / 0, becomes 0. */
+export function clampProgress(progress: number): number {
+  return Math.min(1, Math.max(0, progress || 0));
+}
+
+/** An indicator without a `label` is decorative: the text beside it states the value. */
+export function getProgressAccessibilityProps(progress: number, label: string | undefined) {
+  if (!label) return {};
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(clampProgress(progress) * 100),
+  } as const;
+}

@@ -1,0 +1,110 @@
+/** Colours that are the same in both themes. `inverse*` is for content on gradients and artwork. */
+const sharedColors = {
+  actionBackground: '#7c3aed',
+  actionForeground: '#ffffff',
+  destructiveBackground: '#be123c',
+  destructiveShadow: '#881337',
+  premiumBackground: '#ffc257',
+  premiumForeground: '#33133c',
+  inverseBackground: '#1e0d55',
+  inverseControlBackground: 'rgba(255, 255, 255, 0.14)',
+  inverseForeground: '#fcfded',
+  inverseForegroundSubtle: '#e4dcfd',
+  inverseOutline: '#a78bfa',
+  inverseActionForeground: '#4c1d95',
+  inverseActionShadow: '#c4b5fd',
+};
+
+export const lightColors = {
+  ...sharedColors,
+  screenBackground: '#fcfded',
+  cardBackground: '#fffffb',
+  controlBackground: '#f0f1de',
+  controlThumb: '#fffffb',
+  selectionBackground: '#eee7fd',
+  foregroundStrong: '#1f2937',
+  foregroundDefault: '#4b5563',
+  foregroundSubtle: '#616977',
+  linkForeground: '#6d28d9',
+  actionShadow: '#5420ad',
+  progressForeground: '#7c3aed',
+  highlightBackground: '#fde9a6',
+  outline: '#e5e6d2',
+  inputOutline: '#8b8e84',
+  backdrop: 'rgba(30, 18, 66, 0.66)',
+  podcastForeground: '#b5175a',
+  podcastBackground: '#fde4f0',
+  bookForeground: '#9a4508',
+  bookBackground: '#fdefc3',
+  videoForeground: '#0369a1',
+  videoBackground: '#dff1fd',
+  wikiForeground: '#046c4e',
+  wikiBackground: '#d6f5e3',
+  warningForeground: '#9a4508',
+  warningBackground: '#fdefc3',
+  successForeground: '#046c4e',
+  successBackground: '#d6f5e3',
+  dangerForeground: '#be123c',
+  dangerBackground: '#ffe4e6',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  ...sharedColors,
+  screenBackground: '#171515',
+  cardBackground: '#242122',
+  controlBackground: '#312d2f',
+  controlThumb: '#4a4547',
+  selectionBackground: '#32264f',
+  foregroundStrong: '#fcfded',
+  foregroundDefault: '#d1d5db',
+  foregroundSubtle: '#a3a8b3',
+  linkForeground: '#c4b5fd',
+  actionShadow: '#4c1d95',
+  progressForeground: '#a78bfa',
+  highlightBackground: '#574112',
+  outline: '#373335',
+  inputOutline: '#7b767a',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
+  podcastForeground: '#f9a8d4',
+  podcastBackground: '#461c33',
+  bookForeground: '#fcd34d',
+  bookBackground: '#42300f',
+  videoForeground: '#7dd3fc',
+  videoBackground: '#12344a',
+  wikiForeground: '#6ee7b7',
+  wikiBackground: '#103b2e',
+  warningForeground: '#fcd34d',
+  warningBackground: '#42300f',
+  successForeground: '#6ee7b7',
+  successBackground: '#103b2e',
+  dangerForeground: '#fda4af',
+  dangerBackground: '#481823',
+};
+
+export const gradients = {
+  action: ['#8348f0', '#7332e3'],
+  promotion: ['#3b1799', '#6d28d9'],
+  progress: ['#a78bfa', '#7c3aed'],
+  premium: ['#ffd98a', '#ffc257'],
+} as const;
+
+/** Foreground and background pairs for badges, icon tiles and banners. */
+export const tones = {
+  accent: { foreground: 'linkForeground', background: 'selectionBackground' },
+  neutral: { foreground: 'foregroundDefault', background: 'controlBackground' },
+  strong: { foreground: 'screenBackground', background: 'foregroundStrong' },
+  action: { foreground: 'actionForeground', background: 'actionBackground' },
+  premium: { foreground: 'premiumForeground', background: 'premiumBackground' },
+  podcast: { foreground: 'podcastForeground', background: 'podcastBackground' },
+  book: { foreground: 'bookForeground', background: 'bookBackground' },
+  video: { foreground: 'videoForeground', background: 'videoBackground' },
+  wiki: { foreground: 'wikiForeground', background: 'wikiBackground' },
+  warning: { foreground: 'warningForeground', background: 'warningBackground' },
+  success: { foreground: 'successForeground', background: 'successBackground' },
+  danger: { foreground: 'dangerForeground', background: 'dangerBackground' },
+} as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+
+export type Tone = keyof typeof tones;
