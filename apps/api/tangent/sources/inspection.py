@@ -11,7 +11,7 @@ from tangent.sources.parsers.documents import (
     Recording,
     Transcript,
 )
-from tangent.sources.parsers.text import count_words
+from tangent.text.sentences import count_words
 
 
 def describe_document(document: Document) -> dict[str, object]:

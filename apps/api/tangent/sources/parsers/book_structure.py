@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from typing import Literal
 
 from tangent.sources.parsers.documents import Chapter
-from tangent.sources.parsers.text import count_words
+from tangent.text.sentences import count_words
 
 _ROMAN_NUMERAL = r"(?-i:(?=[IVXLC])C{0,3}(?:XC|XL|L?X{0,3})(?:IX|IV|V?I{0,3})(?<=[IVXLC]))"
 _NUMBER_WORD = (
@@ -14,7 +14,9 @@ _NUMBER_WORD = (
     r"|first|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf)th|last)"
 )
 _NUMBER = rf"(?:\d{{1,3}}|[ivxlc]+|(?:the )?{_NUMBER_WORD})\b"
-_CHAPTER_WORD = r"(?:chapter|chap\.|letter|lecture|lesson|stave|canto|essay|kapitel|chapitre|cap[ií]tulo)"
+_CHAPTER_WORD = (
+    r"(?:chapter|chap\.|letter|lecture|lesson|stave|canto|essay|kapitel|chapitre|cap[ií]tulo)"
+)
 _PART_WORD = r"(?:part|book|volume|section|act)"
 CHAPTER_LABEL = re.compile(rf"{_CHAPTER_WORD} {_NUMBER}", re.IGNORECASE)
 PART_LABEL = re.compile(
@@ -33,10 +35,10 @@ NON_BODY_TITLE = re.compile(
     re.IGNORECASE,
 )
 FRAME_TITLE = re.compile(r"(?:the )?(?:prologue|epilogue|conclusion)\b", re.IGNORECASE)
-_LICENSE_START = re.compile(
+LICENSE_START = re.compile(
     r"\*{3} ?START OF TH(?:E|IS) PROJECT GUTENBERG|\*END\*? ?THE SMALL PRINT", re.IGNORECASE
 )
-_LICENSE_END = re.compile(r"(?:\*{3} ?)?END OF (?:TH(?:E|IS) )?PROJECT GUTENBERG", re.IGNORECASE)
+LICENSE_END = re.compile(r"(?:\*{3} ?)?END OF (?:TH(?:E|IS) )?PROJECT GUTENBERG", re.IGNORECASE)
 # Footnotes, editors' bracketed commentary, illustration captions and ornaments.
 _APPARATUS = re.compile(r"\[\^?\d+\].*|\[.*\]\.?|\W*|(?:THE END|FINIS)\.?")
 _FOOTNOTE_MARKER = re.compile(r" ?\[\^?\d+\]")
@@ -93,9 +95,9 @@ def _remove_license_text(divisions: list[Division]) -> list[Division]:
     for division in divisions:
         result.append(Division(division.title, division.level, role=division.role))
         for paragraph in division.paragraphs:
-            if _LICENSE_END.match(paragraph):
+            if LICENSE_END.match(paragraph):
                 return result
-            if _LICENSE_START.match(paragraph):
+            if LICENSE_START.match(paragraph):
                 result = [Division("", 0)]
             else:
                 result[-1].paragraphs.append(paragraph)
@@ -178,7 +180,9 @@ def _is_same_title(title: str, book_title: str) -> bool:
 
 
 def _build_chapter(title: str, paragraphs: list[str]) -> Chapter:
-    texts = (_FOOTNOTE_MARKER.sub("", text) for text in paragraphs if not _APPARATUS.fullmatch(text))
+    texts = (
+        _FOOTNOTE_MARKER.sub("", text) for text in paragraphs if not _APPARATUS.fullmatch(text)
+    )
     return Chapter(_FOOTNOTE_MARKER.sub("", title), "\n\n".join(texts))
 
 

@@ -14,9 +14,10 @@ from tangent.sources.parsers.epub import parse_epub
 from tangent.sources.parsers.feeds import parse_feed
 from tangent.sources.parsers.markdown import parse_markdown
 from tangent.sources.parsers.markup import parse_html
-from tangent.sources.parsers.text import count_words, decode_text, normalize_text
+from tangent.sources.parsers.text import decode_text, normalize_text
 from tangent.sources.parsers.text_books import parse_text_book
 from tangent.sources.parsers.transcripts import build_transcript
+from tangent.text.sentences import count_words
 
 _SIGNATURE_LENGTH = 16
 # MP3 with and without a tag, ADTS, MP4 and QuickTime, Ogg, FLAC, WAV and WebM.
@@ -28,7 +29,8 @@ _RECORDING_SIGNATURE = re.compile(
 _HEAD_LENGTH = 10_000
 _FEED_ROOT = re.compile(r"<(?:rss|feed|rdf:RDF|channel)[\s>]", re.IGNORECASE)
 _HTML_START = re.compile(r"<(?:\?xml|!doctype|html|head|body|cite|div class=.mw-)", re.IGNORECASE)
-_JSON_START = re.compile(r'\{\s*["}]|\[\s*[{\]]')
+# A leading comment or code fence makes JSON invalid, but does not make it prose.
+_JSON_START = re.compile(r'(?:(?://|```).*\n\s*)?(?:\{\s*["}]|\[\s*[{\]])')
 _MARKDOWN_HEADING = re.compile(r"^#{1,6}[ \t]+\S|\S[ \t]*\n={3,}[ \t]*$", re.MULTILINE)
 _MARKDOWN_SUFFIXES = (".md", ".markdown")
 _MIN_PLAIN_TEXT_WORD_COUNT = 50

@@ -105,7 +105,9 @@ def _locate_entries(root: Element, entries: list[TocEntry]) -> dict[Element, lis
         element.get("id") or element.get("name"): element
         for element in root.xpath("//body//*[@id or @name]")
     }
-    headings = {get_text(element).casefold(): element for element in filter(is_heading, root.iter())}
+    headings = {
+        get_text(element).casefold(): element for element in filter(is_heading, root.iter())
+    }
     entries_by_target = defaultdict(list)
     for entry in entries:
         heading = headings.get(entry.title.casefold(), root) if entry.fragment else root

@@ -44,7 +44,9 @@ class EpubArchive:
             raise SizeLimitError("Unpacked, this EPUB", MAX_UNPACKED_EPUB_BYTES)
         names = [name for name in self._zip_file.namelist() if not name.startswith("__MACOSX/")]
         self._paths = {_fold_path(name): name for name in names}
-        self._paths_by_file_name = {posixpath.basename(key): name for key, name in self._paths.items()}
+        self._paths_by_file_name = {
+            posixpath.basename(key): name for key, name in self._paths.items()
+        }
         self._package_path = self._find_package_path()
         self.package = parse_xml(self.read_text(self._package_path))
         self._manifest = [
@@ -131,7 +133,9 @@ class EpubArchive:
         present_paths = [path for key, path in self._paths.items() if key.endswith(".opf")]
         path = next(filter(None, [*declared_paths, *present_paths]), None)
         if path is None:
-            raise SourceError("This archive isn't an EPUB. Upload a book as EPUB, text or Markdown.")
+            raise SourceError(
+                "This archive isn't an EPUB. Upload a book as EPUB, text or Markdown."
+            )
         return path
 
     def _list_encrypted_paths(self) -> set[str | None]:

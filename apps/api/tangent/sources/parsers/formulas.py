@@ -1,7 +1,10 @@
-"""TeX formulas as readable plain text."""
+"""TeX and MathML formulas as readable plain text."""
 
 import re
+import unicodedata
 from html.entities import html5
+
+from tangent.sources.parsers.markup import Element, get_local_name
 
 _SUPERSCRIPTS = dict(zip("0123456789+-−=()nikx", "⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁼⁽⁾ⁿⁱᵏˣ", strict=True))
 _SUBSCRIPTS = dict(zip("0123456789+-−=()nikx", "₀₁₂₃₄₅₆₇₈₉₊₋₋₌₍₎ₙᵢₖₓ", strict=True))
@@ -17,6 +20,7 @@ _LAYOUT_COMMAND = re.compile(
     r"\w*style|math\w+|text\w*|operatorname|boldsymbol|[mh]box|left|right|[bB]igg?[lr]?|rm|bf|it"
     r"|(?:no)?limits|(?:begin|end)\{.*"
 )
+_MATHEMATICAL_LETTERS = re.compile("[\U0001d400-\U0001d7ff]+")
 _MAX_TOKEN_COUNT = 2000
 _MAX_DEPTH = 50
 
@@ -27,6 +31,30 @@ def format_script(text: str, operator: str) -> str:
     if all(character in characters for character in text):
         return "".join(characters[character] for character in text)
     return text if text in ("°", "st", "nd", "rd", "th") else operator + _parenthesize(text)
+
+
+def convert_mathml_to_text(element: Element) -> str:
+    name = get_local_name(element)
+    if name.startswith("annotation"):
+        return ""
+    parts = [convert_mathml_to_text(child) for child in element.iterchildren("*")]
+    match name, parts:
+        case "mfrac", [numerator, denominator]:
+            return f"{_parenthesize(numerator)}/{_parenthesize(denominator)}"
+        case "msup", [base, exponent]:
+            return base + format_script(exponent, "^")
+        case "msub" | "munder", [base, index]:
+            return base + format_script(index, "_")
+        case "msubsup" | "munderover", [base, index, exponent]:
+            return base + format_script(index, "_") + format_script(exponent, "^")
+        case "msqrt", _:
+            return "√" + _parenthesize("".join(parts))
+    return "".join(parts) or replace_mathematical_letters((element.text or "").strip())
+
+
+def replace_mathematical_letters(text: str) -> str:
+    """Replace styled letters (U+1D400 to U+1D7FF), which phone fonts lack, with plain ones."""
+    return _MATHEMATICAL_LETTERS.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
 
 
 def convert_tex_to_text(tex: str) -> str:

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from textwrap import indent
 from urllib.parse import quote
 
-from tangent.sources.parsers.formulas import convert_tex_to_text, format_script
+from tangent.sources.parsers.formulas import convert_mathml_to_text, format_script
 from tangent.sources.parsers.markup import BLOCK_TAGS, HEADING_LEVELS, Element, get_text
 from tangent.sources.parsers.text import normalize_text
 
@@ -90,8 +90,7 @@ def _convert_table(table: Element) -> str:
 
 def _convert_inline(element: Element) -> str:
     if element.tag == "math":
-        tex = element.get("alttext") or element.findtext(".//annotation")
-        return _escape_inline_syntax(convert_tex_to_text(tex) if tex else get_text(element))
+        return _escape_inline_syntax(convert_mathml_to_text(element))
     if element.tag in ("sup", "sub"):
         operator = "^" if element.tag == "sup" else "_"
         return _escape_inline_syntax(format_script(_get_script_text(element), operator))

@@ -12,8 +12,8 @@ from tangent.sources.parsers.html_divisions import split_at_headings
 from tangent.sources.parsers.markup import HEADING_LEVELS, Element, get_text, parse_html
 from tangent.sources.parsers.metadata import find_header_fields
 from tangent.sources.parsers.sections import split_html_sections
-from tangent.sources.parsers.text import count_words
 from tangent.sources.parsers.urls import resolve_web_url
+from tangent.text.sentences import count_words
 
 _FRONT_MATTER = re.compile(r"\A\s*---[ \t]*\n\w+:.*?\n(?:---|\.\.\.)[ \t]*\n", re.DOTALL)
 _BYLINE = re.compile(r"[Bb]y ([A-Z][^\n]{1,60})")

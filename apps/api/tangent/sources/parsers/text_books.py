@@ -1,12 +1,13 @@
 """Plain-text books, whose headings are recognized by their shape."""
 
 import re
-from itertools import pairwise
+from itertools import pairwise, takewhile
 from typing import NamedTuple
 
 from tangent.sources.parsers.book_structure import (
     CHAPTER_LABEL,
     FRAME_TITLE,
+    LICENSE_END,
     NON_BODY_TITLE,
     NUMERAL_LABEL,
     PART_LABEL,
@@ -38,7 +39,9 @@ def parse_text_book(text: str, default_title: str) -> Book:
     if "title" not in fields and (byline := _BYLINE.match(text[:500].lstrip())):
         fields = {"title": normalize_text(byline[1]), "author": normalize_text(byline[2])}
     title = fields.get("title", default_title)
-    divisions = _mark_contents_entries(_split_at_headings(_split_paragraphs(text)))
+    # The licence has numbered sections of its own, which would pass for the book's headings.
+    paragraphs = takewhile(lambda item: not LICENSE_END.match(item.text), _split_paragraphs(text))
+    divisions = _mark_contents_entries(_split_at_headings(list(paragraphs)))
     return Book(title, fields.get("author"), select_chapters(divisions, title))
 
 
@@ -91,7 +94,7 @@ def _find_heading_levels(paragraphs: list[_Paragraph]) -> dict[int, int]:
         if is_subtitle:
             continue
         if NON_BODY_TITLE.match(item.text) or FRAME_TITLE.match(item.text):
-            levels.setdefault(index, _PART_LEVEL if parts else _CHAPTER_LEVEL)
+            levels.setdefault(index, _PART_LEVEL if chapters is parts else _CHAPTER_LEVEL)
     return levels
 
 

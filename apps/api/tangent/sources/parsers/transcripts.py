@@ -9,8 +9,7 @@ from typing import NamedTuple
 
 from tangent.sources.errors import SourceError
 from tangent.sources.parsers.documents import Cue, Line, Transcript
-from tangent.sources.parsers.text import count_words
-from tangent.text.sentences import split_sentences
+from tangent.text.sentences import count_words, split_sentences
 
 _MIN_LINE_WORD_COUNT = 3
 _MAX_LINE_WORD_COUNT = 50

@@ -78,7 +78,9 @@ def _find_page_url(root: Element) -> str | None:
 def _parse_query_page(page: object, url: str | None) -> Article:
     match page:
         case {"missing": _, "title": str(title)} | {"invalid": _, "title": str(title)}:
-            raise SourceError(f"The wiki page “{title}” is missing: no page with this title exists.")
+            raise SourceError(
+                f"The wiki page “{title}” is missing: no page with this title exists."
+            )
         case {"pageprops": {"disambiguation": _}, "title": str(title)}:
             raise _build_disambiguation_error(title)
         case {"extract": str(extract), "title": str(title)}:

@@ -4,7 +4,11 @@ import re
 from collections.abc import Iterator
 
 from tangent.sources.parsers.documents import Section
-from tangent.sources.parsers.formulas import convert_tex_to_text
+from tangent.sources.parsers.formulas import (
+    convert_mathml_to_text,
+    convert_tex_to_text,
+    replace_mathematical_letters,
+)
 from tangent.sources.parsers.html_markdown import escape_markdown
 from tangent.sources.parsers.markup import Element
 from tangent.sources.parsers.sections import Heading, build_sections, split_html_sections
@@ -16,6 +20,7 @@ _NON_CONTENT_CLASSES = {
     "navigation-not-searchable", "noexcerpt", "noprint", "printfooter", "refbegin", "reference",
     "references", "reflist", "rellink", "rt-commentedText", "shortdescription", "side-box",
     "sidebar", "sistersitebox", "thumb", "toc", "vertical-navbox", "ext-phonos", "sortkey",
+    "unsolved",
 }  # fmt: skip
 _HIDDEN_STYLE = re.compile(r"display:\s*none")
 _DISAMBIGUATION_XPATH = (
@@ -52,8 +57,9 @@ def convert_wiki_html(root: Element) -> list[Section]:
 
 def _replace_formula(formula: Element) -> None:
     """Replace the hidden MathML, the TeX annotation and the image with one text."""
-    sources = formula.xpath(".//math/@alttext | .//annotation/text() | .//img/@alt")
-    text = convert_tex_to_text(sources[0] if sources else formula.text_content())
+    mathml = formula.find(".//math")
+    tex = formula.xpath("string(.//img/@alt)") or formula.text_content()
+    text = convert_tex_to_text(tex) if mathml is None else convert_mathml_to_text(mathml)
     formula.clear(keep_tail=True)
     formula.text = text
 
@@ -61,7 +67,7 @@ def _replace_formula(formula: Element) -> None:
 def convert_wiki_extract(extract: str) -> list[Section]:
     text = _EXTRACT_FORMULA.sub(lambda match: convert_tex_to_text(match[1]), extract)
     text = _INLINE_TEX.sub(lambda match: convert_tex_to_text(match[0]), text)
-    return build_sections(_iterate_extract_blocks(text))
+    return build_sections(_iterate_extract_blocks(replace_mathematical_letters(text)))
 
 
 def _iterate_extract_blocks(text: str) -> Iterator[str | Heading]:
