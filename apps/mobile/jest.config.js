@@ -1,12 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = [
-  'sonner-native',
-  'immer',
-  'react-redux',
-  'redux-remember',
-  '@shopify/flash-list',
-];
+const ES_MODULE_PACKAGES = ['sonner-native', 'immer', 'react-redux', '@shopify/flash-list'];
 
 module.exports = {
   preset: 'jest-expo',

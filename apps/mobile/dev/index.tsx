@@ -9,6 +9,9 @@ import type { Services } from '@/services/services';
 
 import { getDevApiUrl } from './devApiUrl';
 import { browserServices } from './standIns/browserServices';
+import { polyfillTextInputState } from './standIns/polyfillTextInputState';
+
+if (Platform.OS === 'web') polyfillTextInputState();
 
 const services: Services = {
   ...createDeviceServices(getDevApiUrl()),

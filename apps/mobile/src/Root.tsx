@@ -4,14 +4,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
+import { AppTheme } from '@/features/navigation/AppTheme';
 import { ServicesContext, type Services } from '@/services/services';
 import type { AppStore } from '@/store/createStore';
 import { loadStore } from '@/store/loadStore';
 import { createThunkExtra } from '@/store/thunkExtra';
+import { useAppFonts } from '@/theme/useAppFonts';
 
 const routes = require.context('../app', true, /\.tsx$/);
 
-// RootLayout hides it when the first screen can render.
 void SplashScreen.preventAutoHideAsync();
 
 export function Root({ services }: { services: Services }) {
@@ -20,11 +21,18 @@ export function Root({ services }: { services: Services }) {
     void loadStore(createThunkExtra(services, AsyncStorage)).then(setStore);
   }, [services]);
 
-  if (!store) return null;
+  const isReady = useAppFonts() && store !== undefined;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <ExpoRoot context={routes} />
+        <AppTheme>
+          <ExpoRoot context={routes} />
+        </AppTheme>
       </Provider>
     </ServicesContext>
   );

@@ -18,7 +18,5 @@ export function createThunkExtra(services: Services, storage: KeyValueStorage): 
 
 function reportWriteError(error: unknown): void {
   console.warn('Writing to AsyncStorage failed.', error);
-  toast.error("Couldn't save on this phone", {
-    description: 'Free up some storage to keep your changes for offline use.',
-  });
+  toast.error("Couldn't save on this phone. Free up some storage.", { id: 'storage-write-error' });
 }

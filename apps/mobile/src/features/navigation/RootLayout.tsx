@@ -1,20 +1,31 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Toaster } from 'sonner-native';
+
+import { AppToaster } from '@/components/AppToaster';
+import { useTheme } from '@/theme';
 
 import { RootNavigator } from './RootNavigator';
 
-export function RootLayout() {
-  useEffect(() => SplashScreen.hide(), []);
+/** Gives navigators the app's background, which shows during transitions. */
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.screenBackground } };
+  }, [colors, isDark]);
+}
 
+export function RootLayout() {
   return (
     <GestureHandlerRootView>
-      <BottomSheetModalProvider>
-        <RootNavigator />
-      </BottomSheetModalProvider>
-      <Toaster />
+      <ThemeProvider value={useNavigationTheme()}>
+        <BottomSheetModalProvider>
+          <RootNavigator />
+        </BottomSheetModalProvider>
+      </ThemeProvider>
+      <AppToaster />
     </GestureHandlerRootView>
   );
 }

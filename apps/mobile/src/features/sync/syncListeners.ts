@@ -54,8 +54,7 @@ export function addSyncListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: requestRejected,
     effect: ({ payload: { entry, failure } }) => {
-      if (entry.rejectionMessage)
-        toast.error(entry.rejectionMessage, { description: failure.message });
+      if (entry.rejectionMessage) toast.error(`${entry.rejectionMessage}. ${failure.message}`);
     },
   });
 }
