@@ -1,5 +1,6 @@
 import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
+import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
 import { outboxSchema, outboxSlice } from '@/features/sync/outboxSlice';
 import { replicaSchema, replicaSlice } from '@/features/sync/replicaSlice';
@@ -11,6 +12,7 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: outboxSlice, schema: outboxSchema, version: 1, scope: 'user' },
   { slice: sessionSlice, schema: sessionSchema, version: 1, scope: 'device' },
   { slice: clockSlice, schema: clockSchema, version: 1, scope: 'device' },
+  { slice: settingsSlice, schema: settingsSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
   { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },
 ];

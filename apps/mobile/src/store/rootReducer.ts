@@ -4,6 +4,7 @@ import { baseApi } from '@/api/baseApi';
 import { offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
+import { settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSlice } from '@/features/sync/clockSlice';
 import { outboxSlice } from '@/features/sync/outboxSlice';
 import { replicaSlice } from '@/features/sync/replicaSlice';
@@ -16,4 +17,5 @@ export const rootReducer = combineSlices(
   outboxSlice,
   replicaSlice,
   sessionSlice,
+  settingsSlice,
 );
