@@ -14,7 +14,7 @@ from tangent.text.terms import extract_terms
 # Frequent words that say nothing about a subject, beyond the stop words of search.
 GENERIC_TERMS = frozenset(
     extract_terms("""
-        actually ah alright anyway anywhere awesome basically become bit call certainly come cool
+        actually ah alright anyway anywhere awesome back basically become bit call certainly come cool
         course definitely especially everybody everyone everything exactly feel get give go gonna
         good gosh gotta great guess guy hey hmm huh interesting keep kind kinda know least less like
         literally little look lot make maybe mean mm need never next nice nobody none nothing now
@@ -25,6 +25,7 @@ GENERIC_TERMS = frozenset(
 )
 
 _TERMINAL_PUNCTUATION = re.compile(r"""[.!?]["'”’)\]]*$""")
+_PARAGRAPH_NUMBER = re.compile(r"^\s*(?:\d{1,3}(?:, ?\d{1,3})*\.|\(\d{1,3}\))\s+")
 _MAX_MERGED_WORDS = 35
 
 TermWeights = dict[str, float]
@@ -56,7 +57,7 @@ def analyze_prose(text: str) -> list[Sentence]:
     return [
         Sentence(sentence, extract_subject_terms(sentence), count_words(sentence), index, False)
         for index, paragraph in enumerate(text.split("\n\n"))
-        for sentence in split_sentences(paragraph)
+        for sentence in split_sentences(_PARAGRAPH_NUMBER.sub("", paragraph))
     ]
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from itertools import takewhile
 
 from tangent.text.sentences import split_sentences
+from tangent.text.terms import extract_terms
 
 _SPONSOR = re.compile(
     r"\b(?:sponsor(?:s|ed|ing|ship)?|brought to you by|(?:promo|offer|discount|coupon) code"
@@ -15,25 +16,26 @@ _SPONSOR = re.compile(
 )
 _PROMOTION = re.compile(
     r"https?://|www\.|\w\.(?:com|org|net|fm|io|co|tv|dev|ly|me)\b|\bdot com\b|(?<!\w)@\w|\w@\w"
+    r"|^\W*\d{1,2}:\d\d|\b(?:podcast (?:player|app) of|your (?:favorite )?podcast (?:player|app))"
     r"|\b(?:patreon|patrons?|show ?notes|privacy (?:policy|information)|all rights reserved"
     r"|(?:please|to|and|hit) subscribe|subscribe (?:to|on|for|now)|follow (?:us|me)"
     r"|(?:leave|give) us a|rate and review|sign up (?:for|at|to|now|today)|our newsletter"
     r"|links? (?:is |are )?(?:in the description|below)|support (?:the|this|our) (?:show|podcast)"
-    r"|learn more (?:at|about (?:our|your))|(?:email|contact|send|text|join|find) us"
+    r"|learn more (?:at|about (?:our|your))|(?:email|contact|send|text|join|find) us|find me (?:on|at)"
     r"|(?:hosted on|produced by|edited by|music by|mixed by|fact-checked by)|become a \w+ member"
-    r"|originally (?:aired|published)|click here|check out)\b",
+    r"|originally (?:aired|published)|click here|check out|(?:connect|us) on social media|part of the show)\b",
     re.IGNORECASE,
 )
 _GREETING = re.compile(
     r"^\W*(?:hi|hello|hey|howdy|good (?:morning|afternoon|evening)|goodbye|bye|thanks|welcome)\b"
     r"|\b(?:welcome (?:back|to)|thank you|thanks (?:so much|again|for|to)|my name is"
-    r"|(?:I['’]m|I am) your host|you(?:['’]re| are) (?:listening to|watching)|tuning in"
+    r"|your (?:co-?)?hosts?|(?:another|this) episode of|you(?:['’]re| are) (?:listening to|watching)|tuning in"
     r"|see you (?:next|in the next|soon|later)|(?:until|till) next (?:time|week)"
     r"|(?:great|good|glad|happy|nice) to (?:be here|have you)|we['’]ll be right back"
     r"|joining (?:me|us))\b",
     re.IGNORECASE,
 )
-_SPONSOR_NAME = re.compile(r"(?:\bby|\bfrom|\bto|[Ss]ponsor,?(?: is)?) ([A-Z][\w-]{2,})")
+_SPONSOR_NAME = re.compile(r"(?:\bby|\bfrom|[Ss]ponsors?,?(?: is)?)((?: [A-Z][\w'’-]*)+)")
 _NON_CONTENT_TITLE = re.compile(
     r"\W*(?:sponsor|ads?\b|advert|brought to you|commercial|promo\b|outro|credits|thanks|patreon)",
     re.IGNORECASE,
@@ -41,6 +43,7 @@ _NON_CONTENT_TITLE = re.compile(
 # A sponsor read continues while its name or a call to action recurs within this many sentences.
 _MAX_SPONSOR_GAP = 8
 _MIN_SPONSOR_READ_LENGTH = 3
+_MAX_SPONSOR_READ_LENGTH = 40
 
 
 def is_boilerplate(sentence: str) -> bool:
@@ -65,14 +68,14 @@ def find_boilerplate_indexes(sentences: Sequence[str]) -> set[int]:
 
 
 def _find_sponsor_read_end(sentences: Sequence[str], start: int) -> int:
-    names = _SPONSOR_NAME.findall(sentences[start])
+    name_terms = set(extract_terms(" ".join(_SPONSOR_NAME.findall(sentences[start]))))
     last_index = start
-    for index in range(start + 1, len(sentences)):
+    for index in range(start + 1, min(len(sentences), start + _MAX_SPONSOR_READ_LENGTH)):
         if index - last_index > _MAX_SPONSOR_GAP:
             break
         sentence = sentences[index]
         if (
-            any(name in sentence for name in names)
+            not name_terms.isdisjoint(extract_terms(sentence))
             or _PROMOTION.search(sentence)
             or _SPONSOR.search(sentence)
         ):

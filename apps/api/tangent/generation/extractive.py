@@ -5,14 +5,23 @@ from dataclasses import dataclass
 
 from tangent.catalog.drafts import SegmentDraft
 from tangent.catalog.types import ItemType
-from tangent.generation.analysis import Sentence, analyze_prose, compute_term_weights
+from tangent.generation.analysis import Sentence, analyze_prose
 from tangent.generation.lens import build_lens_segments
 from tangent.generation.outline import PART_KINDS, outline_recording
 from tangent.generation.quotation import quote_passages, quote_text
 from tangent.generation.recording import build_recording_segments
-from tangent.generation.selection import select_claims
-from tangent.generation.summary import MAX_SUMMARY_WORDS, summarize_description, summarize_sentences
-from tangent.generation.teaser import MAX_TEASER_LENGTH, build_teaser, remove_parentheticals, shorten_teaser
+from tangent.generation.summary import (
+    MAX_SUMMARY_WORDS,
+    describe_contents,
+    summarize_description,
+    summarize_sentences,
+)
+from tangent.generation.teaser import (
+    build_teaser,
+    remove_parentheticals,
+    select_hook,
+    shorten_teaser,
+)
 from tangent.generation.topics import classify_topics
 from tangent.generation.types import (
     GeneratedContent,
@@ -65,7 +74,7 @@ def _generate_article(source: SourceContent) -> GeneratedContent:
 def _generate_lens(source: SourceContent) -> GeneratedContent:
     chapters = [analyze_prose(section.body) for section in source.sections]
     sentences = [sentence for chapter in chapters for sentence in chapter]
-    overview = _build_overview(source, sentences)
+    overview = _build_overview(source, sentences, [s.title for s in source.sections if s.title])
     segments = build_lens_segments(source.sections, chapters, overview.reserved_sentences)
     return _assemble_content(source, sentences, overview, segments)
 
@@ -73,23 +82,25 @@ def _generate_lens(source: SourceContent) -> GeneratedContent:
 def _generate_recording(source: SourceContent) -> GeneratedContent:
     parts = outline_recording(source)
     sentences = [sentence for part in parts for sentence in part.sentences]
-    overview = _build_overview(source, sentences)
+    overview = _build_overview(source, sentences, [part.title for part in parts])
     segments = build_recording_segments(parts, PART_KINDS[source.type], overview.reserved_sentences)
     return _assemble_content(source, sentences, overview, segments)
 
 
-def _build_overview(source: SourceContent, sentences: Sequence[Sentence]) -> _Overview:
+def _build_overview(
+    source: SourceContent, sentences: Sequence[Sentence], part_titles: Sequence[str]
+) -> _Overview:
     teaser_text = build_teaser(source.title, source.description)
     summary = summarize_description(source.description)
     quoted_sentences: set[Sentence] = set()
     if not teaser_text:
-        short_sentences = [s for s in sentences if len(s.text) <= MAX_TEASER_LENGTH - 2]
-        for claim in select_claims([short_sentences], compute_term_weights(sentences), 1):
-            teaser_text = quote_text(claim.text)
-            quoted_sentences.add(claim)
+        hook = select_hook(source.title, sentences)
+        teaser_text = quote_text(hook.text) if hook else ""
+        quoted_sentences.update([hook] if hook else [])
     if count_words(summary) < _MIN_DESCRIPTION_WORDS:
-        passages = summarize_sentences(sentences, MAX_SUMMARY_WORDS)
-        summary = quote_passages(passages) or summary
+        unused_sentences = [s for s in sentences if s not in quoted_sentences]
+        passages = summarize_sentences(unused_sentences, MAX_SUMMARY_WORDS)
+        summary = quote_passages(passages) or summary or describe_contents(part_titles)
         quoted_sentences.update(sentence for passage in passages for sentence in passage)
     if sum(sentence.word_count for sentence in sentences) < _MIN_RESERVING_WORDS:
         quoted_sentences.clear()

@@ -17,7 +17,7 @@ PART_KINDS = {ItemType.PODCAST: SegmentKind.KEY_MOMENT, ItemType.VIDEO: SegmentK
 # Publishers round chapter times, so a chapter's first sentence may start slightly before it.
 _CHAPTER_TOLERANCE_SEC = 1.0
 # A detected segment with a larger share of boilerplate words is an advertisement.
-_MAX_BOILERPLATE_SHARE = 0.6
+_MAX_BOILERPLATE_SHARE = 0.5
 
 
 @dataclass(frozen=True, slots=True)

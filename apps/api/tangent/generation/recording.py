@@ -12,8 +12,8 @@ from tangent.generation.selection import select_claims, select_passages
 _MIN_INSIGHT_COUNT = 4
 _MAX_INSIGHT_COUNT = 10
 _WORDS_PER_INSIGHT = 700
-# The minimum and maximum word count of a part's body.
-_BODY_WORDS = {SegmentKind.KEY_MOMENT: (1, 40), SegmentKind.BREAKDOWN: (35, 90)}
+# The minimum word count of a part's body, that of a full passage, and the maximum.
+_BODY_WORDS = {SegmentKind.KEY_MOMENT: (1, 14, 45), SegmentKind.BREAKDOWN: (50, 30, 110)}
 
 
 def get_insight_count(parts: Sequence[RecordingPart]) -> int:
@@ -28,7 +28,7 @@ def build_recording_segments(
     groups = [part.sentences for part in parts]
     weights = compute_term_weights(sentence for group in groups for sentence in group)
     insights = select_claims(groups, weights, get_insight_count(parts), excluded)
-    min_words, max_words = _BODY_WORDS[part_kind]
+    min_words, passage_words, max_words = _BODY_WORDS[part_kind]
     used_sentences = {*excluded, *insights}
     segments = []
     for part, part_weights in zip(parts, compute_part_weights(groups), strict=True):
@@ -37,7 +37,7 @@ def build_recording_segments(
             part_weights,
             min_words=min_words,
             max_words=max_words,
-            passage_words=min_words,
+            passage_words=passage_words,
             excluded=used_sentences,
         )
         body = quote_passages(passages, "\n\n")

@@ -19,7 +19,7 @@ _LENGTH_EXPONENT = 0.7
 _BASE_TERM_WEIGHT = 0.05
 _MAX_PASSAGE_WORDS = 75
 _MIN_CLAIM_TERMS = 4
-_MAX_CLAIM_WORDS = 36
+_MAX_CLAIM_WORDS = 34
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,7 +36,7 @@ def select_passages(
     *,
     min_words: int,
     max_words: int,
-    passage_words: int = 0,
+    passage_words: int,
     excluded: Collection[Sentence] = (),
     required: Collection[Sentence] = (),
 ) -> list[Passage]:
@@ -60,7 +60,7 @@ def select_passages(
     for tier in tiers:
         if selector.word_count >= min_words:
             break
-        candidates = [_create_candidate(passage) for passage in tier]
+        candidates = [_create_passage_candidate(passage, passage_words) for passage in tier]
         while selector.word_count < min_words and selector.select_best(candidates, max_words):
             pass
     return merge_adjacent_sentences(sentences, selector.sentences)
@@ -129,7 +129,13 @@ class _GreedySelector:
         return candidate.quality * sum(self._weights.get(term, 0) for term in candidate.terms)
 
 
-def _create_candidate(passage: Passage, score_factor: float = 1) -> _Candidate:
+def _create_passage_candidate(passage: Passage, passage_words: int) -> _Candidate:
+    """Prefer a passage of full length that opens with a general statement."""
+    length_factor = min(1, sum(sentence.word_count for sentence in passage) / passage_words)
+    return _create_candidate(passage, length_factor * math.sqrt(score_generality(passage[0])))
+
+
+def _create_candidate(passage: Passage, score_factor: float) -> _Candidate:
     word_count = sum(sentence.word_count for sentence in passage)
     readability = sum(map(score_readability, passage)) / len(passage)
     terms = tuple(dict.fromkeys(term for sentence in passage for term in sentence.terms))

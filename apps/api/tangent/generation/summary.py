@@ -14,8 +14,8 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy.special import pdtrc
 
-from tangent.generation.analysis import Sentence, has_terminal_punctuation
-from tangent.generation.boilerplate import extract_content_sentences
+from tangent.generation.analysis import Sentence, count_terms, has_terminal_punctuation
+from tangent.generation.boilerplate import extract_content_sentences, is_non_content_title
 from tangent.generation.quality import is_quotable, score_readability
 from tangent.generation.selection import Passage, merge_adjacent_sentences
 from tangent.text.sentences import count_words
@@ -23,8 +23,12 @@ from tangent.text.terms import convert_word_to_term, split_words
 
 MAX_SUMMARY_WORDS = 80
 _SUBJECT_TERM_BOOST = 1.3
-_READABILITY_EXPONENT = 0.3
+# Even a short summary names the main subjects, so the most frequent terms get a minimum rate.
+_KEY_TERM_COUNT = 10
+_MIN_KEY_TERM_RATE = 0.5
+_READABILITY_EXPONENT = 0.15
 _LENGTH_EXPONENT = 0.9
+_MAX_LISTED_TITLES = 6
 _MIN_OPENING_TERMS = 3
 _MIN_CONTINUATION_WORDS = 8
 # Frequent in speech and dialogue, and absent from written summaries.
@@ -46,6 +50,12 @@ def summarize_description(description: str) -> str:
             break
         sentences.append(sentence)
     return " ".join(sentences)
+
+
+def describe_contents(part_titles: Sequence[str]) -> str:
+    """Return a sentence that lists the first parts, for a source with nothing to quote."""
+    titles = [title for title in part_titles if not is_non_content_title(title)]
+    return f"Covers: {'; '.join(titles[:_MAX_LISTED_TITLES])}." if titles else ""
 
 
 def summarize_sentences(sentences: Sequence[Sentence], max_words: int) -> list[Passage]:
@@ -93,7 +103,7 @@ class _OverlapModel:
     ) -> None:
         tokens = {s: _tokenize(s.text) for s in sentences if not s.is_boilerplate}
         counts = Counter(chain.from_iterable(tokens.values()))
-        subject_terms = {term for sentence in tokens for term in sentence.terms}
+        subject_terms = count_terms(sentences)
         factors = [
             0 if token in _CONVERSATIONAL_WORDS else _SUBJECT_TERM_BOOST ** (token in subject_terms)
             for token in counts
@@ -102,6 +112,8 @@ class _OverlapModel:
         self._summary_counts = np.zeros(len(counts), dtype=int)
 
         token_ids = {token: index for index, token in enumerate(counts)}
+        key_ids = [token_ids[term] for term, _ in subject_terms.most_common(_KEY_TERM_COUNT)]
+        self._rates[key_ids] = np.maximum(self._rates[key_ids], _MIN_KEY_TERM_RATE)
         # One row for each word of each passage; a rank counts its earlier uses in that passage.
         rows = [
             (passage_index, token_ids[token], rank)

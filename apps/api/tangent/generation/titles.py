@@ -13,7 +13,7 @@ _CLAUSE_BREAK = re.compile(r"[,;:!?()\"“”—–]|\.(?!\w)")
 _NOUN_MARKERS = frozenset(
     "a an the my your our their his her its of about with for in on from".split()  # noqa: SIM905
 )
-_NON_NOUN_ENDING = re.compile(r"(?:ly|[^e]ed|['’]\w+)$|^\d+$")
+_NON_NOUN_ENDING = re.compile(r"(?:ly|[^e]ed|['’]\w+)$")
 _MAX_PHRASE_WORDS = 3
 _MIN_SINGLE_WORD_LENGTH = 3
 # The second phrase of a title needs this share of the first one's score.
@@ -67,6 +67,8 @@ def _is_phrase(words: Sequence[str]) -> bool:
         len(words) <= _MAX_PHRASE_WORDS
         and len(words[-1]) >= _MIN_SINGLE_WORD_LENGTH
         and not _NON_NOUN_ENDING.search(words[-1])
+        and not any(word[0].isdigit() for word in words)
+        and not (len(words) == 1 and words[0].endswith("ing"))
         and len({word.lower() for word in words}) == len(words)
     )
 
@@ -76,7 +78,7 @@ def _choose_phrases(counts: Counter[_PhraseKey], weights: TermWeights) -> list[_
         key: math.log(count + 0.5) * sum(weights.get(term, 0) for term in key)
         for key, count in counts.items()
     }
-    ranked_keys = sorted(scores, key=lambda key: -scores[key])
+    ranked_keys = sorted(scores, key=lambda key: (counts[key] == 1, -scores[key]))
     if not ranked_keys:
         return []
     best_key = ranked_keys[0]
@@ -84,6 +86,7 @@ def _choose_phrases(counts: Counter[_PhraseKey], weights: TermWeights) -> list[_
         key
         for key in ranked_keys
         if set(key).isdisjoint(best_key)
+        and counts[key] > 1
         and scores[key] >= _MIN_SECOND_PHRASE_RATIO * scores[best_key]
     ]
     return [best_key, *second_keys[:1]]

@@ -1,84 +1,107 @@
-"""Words that indicate each topic. They are matched by stem, so one form of a word is enough."""
+"""Words that indicate each topic, in the singular.
 
-TOPIC_KEYWORDS: dict[str, str] = {
-    "philosophy": """
-        philosophy philosopher philosophical ethics ethical moral morality virtue stoic stoicism
-        metaphysics epistemology existential existentialism wisdom soul justice liberty socrates
-        plato aristotle kant nietzsche seneca epictetus confucius buddhism buddhist taoism
-        utilitarian doctrine conscience paradox mankind skepticism enlightenment theology
-        spiritual spirituality mortality
-    """,
-    "science": """
-        science scientist scientific physics physicist chemistry chemical biology biologist
-        astronomy astronomer planet galaxy telescope quantum molecule atom particle gravity
-        evolution species genetic gene genome dna climate ecology ecosystem ocean geology fossil
-        mathematics mathematical mathematician math theorem equation probability polynomial algebra
-        calculus geometry laboratory hypothesis nasa orbit solar carbon microbe bacteria wildlife
-        neuroscience neuroscientist mammal biodiversity glacier volcano cosmos asteroid emissions
-        coral insect renewable fusion
-    """,
-    "history": """
-        history historian historical ancient medieval empire emperor dynasty century war
-        archaeology archaeologist archaeological colonial colony renaissance revolution conquest
-        civilization roman pharaoh monarchy treaty army battle slavery antiquity ancestor
-        prehistoric reign soldier military
-    """,
-    "mindset": """
-        mindset resilience resilient courage optimism optimist gratitude attitude perseverance
-        grit confidence mindfulness meditation meditate adversity failure fear hope joy calm
-        acceptance purpose curiosity happiness contentment tranquillity vulnerability regret
-        ambition inspiration
-    """,
-    "productivity": """
-        productivity procrastination procrastinate schedule deadline prioritize priority workflow
-        efficiency distraction multitasking routine habit calendar inbox checklist concentration
-        timetable burnout delegate meetings workday
-    """,
-    "psychology": """
-        psychology psychologist psychological cognitive cognition bias emotion behavior behaviour
-        memory brain neuroscience neuroscientist therapy therapist trauma anxiety depression
-        personality perception empathy motivation subconscious unconscious loneliness grief
-        psychiatrist addiction mental intuition
-    """,
-    "self-improvement": """
-        habit discipline goal advice coach coaching mentor skill career relationship friendship
-        parenting willpower improvement simplify simplicity fulfillment fulfilling wellbeing
-        communicate apologize negotiate dating marriage graduate
-    """,
-    "art": """
-        art artist artistic painting painter sculpture sculptor museum gallery architecture
-        architect designer music musician composer orchestra song singer poetry poet poem novelist
-        literature theater theatre dance dancer film filmmaker cinema photography photographer
-        creativity illustration illustrator aesthetic typography album opera canvas
-    """,
-    "business": """
-        business entrepreneur entrepreneurship startup founder company market marketing customer
-        revenue profit investor investment finance financial economy economics economist ceo
-        leadership employee workplace sales pricing brand advertising capitalism corporate
-        currency bank money monetization saas commerce industry payment wealth trade hiring
-    """,
-    "health": """
-        health healthy healthcare medicine medical doctor physician patient disease cancer
-        nutrition diet exercise fitness sleep vaccine virus infection hospital surgery surgeon
-        immune wellness symptom clinical drug pandemic diabetes obesity longevity hormone muscle
-        illness nurse diagnosis menopause
-    """,
-    "culture": """
-        culture cultural society tradition religion ritual language linguist politics political
-        democracy government election community identity gender racism activist journalism
-        journalist media sport game tournament championship festival cuisine fashion comedy
-        comedian television immigrant refugee indigenous mythology folklore travel
-    """,
-    "technology": """
-        technology tech technologist software hardware computer programmer programming developer
-        code coding algorithm internet web app ai robot robotics digital data database server
-        encryption cryptography cryptographic cryptocurrency bitcoin blockchain engineer
-        smartphone browser javascript python css api linux neural chatbot llm cybersecurity
-        hacker automation compiler protocol rss silicon
-    """,
+Words are matched unstemmed, because stems confuse "personality" with "person" and "activist" with
+"active". The first text of a topic lists its specific words; the second lists words that are also
+common outside the topic, which count for less.
+"""
+
+TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
+    "philosophy": (
+        """philosophy philosopher philosophical ethics ethical moral morality virtue stoic stoicism
+        metaphysics epistemology existential existentialism socrates plato aristotle kant nietzsche
+        seneca epictetus confucius buddhism buddhist taoism utilitarian utilitarianism skepticism
+        theology spirituality transcendentalism wisdom liberty""",
+        """soul justice doctrine conscience paradox mankind enlightenment spiritual mortality truth
+        meaning wise divine evil rational consciousness fairness merit freedom""",
+    ),
+    "science": (
+        """science scientist scientific physics physicist chemistry biology biologist biological
+        astronomy astronomer astrophysicist galaxy telescope quantum molecule molecular atom
+        particle gravity evolution evolutionary species genetic genetics gene genome dna climate
+        ecology ecologist ecosystem geology geologist fossil mathematics mathematical mathematician
+        math theorem equation polynomial algebra calculus geometry nasa orbit carbon microbe
+        bacteria neuroscience mammal primate biodiversity glacier volcano cosmos asteroid emission
+        coral renewable dinosaur astronaut relativity electron photosynthesis tectonic""",
+        """planet ocean chemical probability laboratory lab hypothesis solar wildlife insect animal
+        research researcher experiment universe earth energy cell environment environmental mars
+        pollution plastic conservation forest sustainability sustainable neuroscientist monkey""",
+    ),
+    "history": (
+        """history historian historical medieval empire emperor dynasty archaeology archaeologist
+        archaeological colonial colonialism renaissance conquest civilization pharaoh monarchy
+        antiquity prehistoric bc bce""",
+        """ancient century war revolution roman rome greek egypt treaty army battle slavery ancestor
+        reign soldier military colony era kingdom heritage""",
+    ),
+    "mindset": (
+        """mindset resilience resilient courage courageous optimism optimist gratitude perseverance
+        grit confidence mindfulness mindful meditation meditate adversity happiness contentment
+        tranquillity vulnerability stoicism solitude""",
+        """attitude failure fear hope joy calm acceptance purpose curiosity regret ambition brave
+        inspiration uncomfortable afraid doubt happy kindness compassion forgiveness patience""",
+    ),
+    "productivity": (
+        """productivity productive procrastination procrastinate deadline prioritize workflow
+        distraction multitasking inbox checklist timetable burnout workday pomodoro""",
+        """schedule priority efficiency efficient routine habit calendar concentration delegate
+        focus task meeting planning hour""",
+    ),
+    "psychology": (
+        """psychology psychologist psychological cognitive cognition bias emotion emotional brain
+        neuroscience neuroscientist therapy therapist psychotherapist trauma anxiety anxious
+        depression depressed empathy subconscious loneliness grief psychiatrist addiction""",
+        """behavior behaviour behavioral memory personality perception motivation unconscious mental
+        intuition stress feeling mood shame""",
+    ),
+    "self-improvement": (
+        """habit willpower wellbeing parenting friendship dating coaching mentor mentorship
+        fulfillment fulfilling""",
+        """discipline goal advice coach skill career relationship improvement simplify simplicity
+        apologize negotiate marriage tip self yourself practice lesson learning love parent""",
+    ),
+    "art": (
+        """art artist artistic artwork painting painter sculpture sculptor museum gallery architect
+        designer music musical musician composer orchestra singer songwriter poetry poem novelist
+        literature theater theatre dancer choreographer filmmaker cinema photography photographer
+        creativity illustrator typography opera bauhaus""",
+        """architecture design song poet dance film creative illustration aesthetic album canvas
+        novel fiction writer storytelling storyteller drawing beauty actor""",
+    ),
+    "business": (
+        """business entrepreneur entrepreneurship startup marketing customer revenue investor
+        investing finance financial economy economic economics economist ceo leadership employee
+        employer workplace pricing advertising capitalism corporate corporation monetization saas
+        gdp retail inflation""",
+        """founder company market profit investment sales brand currency bank money commerce
+        industry payment wealth trade hiring job leader manager management worker consumer shopping
+        funding income tax""",
+    ),
+    "health": (
+        """health healthy healthcare medicine medical doctor physician disease cancer nutrition diet
+        fitness vaccine virus infection hospital surgery surgeon immune wellness symptom clinical
+        diabetes obesity longevity hormone illness nurse diagnosis menopause coronavirus covid
+        epidemiologist cardiovascular dementia alzheimer""",
+        "patient exercise sleep drug pandemic muscle treatment pain aging blood pregnancy",
+    ),
+    "culture": (
+        """culture cultural religion ritual linguist politics political politician democracy
+        election voter racism racial racist activist activism journalism journalist tournament
+        championship festival cuisine comedy comedian immigrant immigration refugee indigenous
+        mythology folklore feminism feminist sport athlete inequality sociologist anthropologist""",
+        """society social tradition language government community identity gender media game player
+        fashion television travel vote equality court law police education city religious""",
+    ),
+    "technology": (
+        """technology tech technologist technological software hardware computer computing
+        programmer programming coding algorithm internet app ai robot robotics database encryption
+        cryptography cryptographic cryptocurrency bitcoin blockchain smartphone iphone browser
+        javascript python css api linux chatbot llm cybersecurity hacker automation compiler""",
+        """developer code web digital data server engineer engineering neural protocol rss silicon
+        online device gadget sensor network drone innovation""",
+    ),
 }
 
-# Apple Podcasts categories and common library subjects that contain no keyword of their topic.
+# Apple Podcasts categories and common library subjects that contain no specific word of a topic.
 CATEGORY_TOPICS: dict[str, str] = {
     "self-improvement": "self-improvement",
     "self-help": "self-improvement",
@@ -90,6 +113,5 @@ CATEGORY_TOPICS: dict[str, str] = {
     "books": "art",
     "fiction": "art",
     "nature": "science",
-    "news": "culture",
     "leisure": "culture",
 }

@@ -1,44 +1,80 @@
 """Classification of an item into the catalog's topics, by keyword evidence."""
 
-import math
+import re
 from collections import Counter
 from collections.abc import Sequence
 
 from tangent.generation.boilerplate import extract_content_sentences
 from tangent.generation.topic_vocabulary import CATEGORY_TOPICS, TOPIC_KEYWORDS
-from tangent.text.terms import extract_terms
 
 MAX_TOPIC_COUNT = 3
 # Assigned when nothing indicates a topic, because an item without one matches no interest.
 DEFAULT_TOPIC = "culture"
-_TITLE_WEIGHT = 3
-_CATEGORY_SCORE = 1.5
-# A further topic needs this share of the best topic's score.
-_MIN_SCORE_RATIO = 0.55
+_COMMON_WORD_WEIGHT = 0.35
+_TITLE_WORD_WEIGHT = 3
+# Counts in a longer text are scaled to this length, so that passing mentions do not add up.
+_REFERENCE_WORD_COUNT = 500
+# The first characters state the subject, so their counts are not scaled.
+_OPENING_LENGTH = 600
+# Shared among the topics that the categories name: a show in many categories says little.
+_CATEGORY_SCORE = 1.0
+# A further topic needs this score, and this share of the best topic's score.
+_MIN_FURTHER_SCORE = 0.6
+_MIN_FURTHER_RATIO = 0.45
 
-_TOPIC_TERMS = {topic: set(extract_terms(words)) for topic, words in TOPIC_KEYWORDS.items()}
+_WORD = re.compile(r"[a-z]+")
+_PLURAL_ENDING = re.compile(r"(?<=\w\w)(?:ies|s)$")
+
+
+def _count_words(text: str) -> Counter[str]:
+    """Count the words of `text`, with a plural and its singular under one key."""
+    counts: Counter[str] = Counter()
+    for word, count in Counter(_WORD.findall(text.lower())).items():
+        counts[_PLURAL_ENDING.sub(lambda match: "" if match[0] == "s" else "y", word)] += count
+    return counts
+
+
+_KEYWORD_WEIGHTS = {
+    topic: dict.fromkeys(_count_words(common), _COMMON_WORD_WEIGHT)
+    | dict.fromkeys(_count_words(specific), 1.0)
+    for topic, (specific, common) in TOPIC_KEYWORDS.items()
+}
 
 
 def classify_topics(title: str, text: str, categories: Sequence[str] = ()) -> list[str]:
     """Return 1 to `MAX_TOPIC_COUNT` topic ids, best first."""
-    term_counts = Counter(extract_terms(" ".join(extract_content_sentences(text))))
-    term_counts.update(extract_terms(title) * _TITLE_WEIGHT)
+    scores = _score_text(title, " ".join(extract_content_sentences(text)))
     category_topics = _find_category_topics(categories)
-    scores = {
-        topic: sum(math.sqrt(term_counts[term]) for term in terms)
-        + _CATEGORY_SCORE * (topic in category_topics)
-        for topic, terms in _TOPIC_TERMS.items()
-    }
-    ranked_topics = sorted(scores, key=lambda topic: -scores[topic])[:MAX_TOPIC_COUNT]
-    best_score = scores[ranked_topics[0]]
-    if best_score == 0:
+    for topic in category_topics:
+        scores[topic] += _CATEGORY_SCORE / len(category_topics)
+    best_topic, *further_topics = sorted(scores, key=lambda topic: -scores[topic])[:MAX_TOPIC_COUNT]
+    if scores[best_topic] == 0:
         return [DEFAULT_TOPIC]
-    return [topic for topic in ranked_topics if scores[topic] >= _MIN_SCORE_RATIO * best_score]
+    min_score = max(_MIN_FURTHER_SCORE, _MIN_FURTHER_RATIO * scores[best_topic])
+    return [best_topic, *(topic for topic in further_topics if scores[topic] >= min_score)]
+
+
+def _score_text(title: str, text: str) -> dict[str, float]:
+    text_counts, title_counts = _count_words(text), _count_words(title)
+    opening_counts = _count_words(text[:_OPENING_LENGTH])
+    scale = min(1, _REFERENCE_WORD_COUNT / max(1, text_counts.total()))
+
+    def score_word(word: str) -> float:
+        text_count = max(scale * text_counts[word], opening_counts[word])
+        count = text_count + _TITLE_WORD_WEIGHT * title_counts[word]
+        return 2 * count / (count + 1)
+
+    return {
+        topic: sum(weight * score_word(word) for word, weight in weights.items())
+        for topic, weights in _KEYWORD_WEIGHTS.items()
+    }
 
 
 def _find_category_topics(categories: Sequence[str]) -> set[str]:
-    terms = set(extract_terms(" ".join(categories)))
+    words = _count_words(" ".join(categories))
     names = {category.lower() for category in categories}
-    return {topic for topic, keywords in _TOPIC_TERMS.items() if keywords & terms} | {
-        topic for name, topic in CATEGORY_TOPICS.items() if name in names
-    }
+    return {
+        topic
+        for topic, weights in _KEYWORD_WEIGHTS.items()
+        if any(weights.get(word) == 1 for word in words)
+    } | {topic for name, topic in CATEGORY_TOPICS.items() if name in names}

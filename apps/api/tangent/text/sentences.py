@@ -7,8 +7,11 @@ _PARAGRAPH_BREAK = re.compile(r"\n\s*\n")
 _SENTENCE_END = re.compile(r"""(?<![.!?…])[.!?…]+["'”’)\]]* (?=["'“‘(\[]*(\w))""")
 _ABBREVIATION = re.compile(
     r"(?:^|[\s(\"“])(?:Mr|Mrs|Ms|Messrs|Dr|Prof|Sr|Jr|St|Mt|Gen|Col|Capt|Lt|Sgt|Rev|Hon|Gov|Sen"
-    r"|vs|cf|viz|approx|[Ff]ig|[Vv]ol|[Cc]h|pp|al|[A-HJ-Z]|(?:[A-Za-z]\.)+[A-Za-z])$"
+    r"|vs|cf|viz|approx|[Ff]ig|[Vv]ol|[Cc]h|pp|al)$"
 )
+_INITIALS = re.compile(r"(?:^|[\s(\"“])(?:[A-HJ-Z]|(?:[A-Za-z]\.)+[A-Za-z])$")
+# Words that start a sentence and never continue a name.
+_SENTENCE_OPENER = re.compile(r"(?:The|This|That|There|They|It|He|She|We|But|And|So|In|If)\b")
 _NUMBER_ABBREVIATION = re.compile(r"\b(?:No|no|c|ca|p|b|d|Jan|Feb|Mar|Apr|Aug|Sept?|Oct|Nov|Dec)$")
 _LIST_NUMBER = re.compile(r"\d{1,3}|[IVXL]{1,6}")
 _MAX_ABBREVIATION_LENGTH = 12
@@ -16,18 +19,19 @@ _MAX_ABBREVIATION_LENGTH = 12
 _MIN_SELF_CONTAINED_WORDS = 4
 _OPENING_PUNCTUATION = "\"'“‘([ "
 _CONNECTIVE_OPENING = re.compile(
-    r"(?:and|but|or|nor|so|yet|then|thus|hence|therefore|however|moreover|furthermore|also|besides"
+    r"(?:and|but|or|nor|so|yet|then|thus|hence|therefore|however|moreover|furthermore|also|besides?"
     r"|instead|otherwise|nevertheless|nonetheless|meanwhile|likewise|similarly|consequently|again"
     r"|accordingly|conversely|additionally|finally|lastly|secondly|thirdly|still|plus|anyway|nay"
-    r"|which|whereas|yes|yeah|okay|ok|well|oh|um|uh|indeed|afterwards?|later|thereafter|here"
-    r"|for (?:example|instance)|in (?:addition|contrast|other words|fact|short|turn|particular)"
+    r"|namely|specifically|interestingly|which|whereas|yes|yeah|okay|ok|well|oh|um|uh|indeed|afterwards?|earlier|later|thereafter|here"
+    r"|for (?:example|instance|neither|if|it|he|they|there)|in (?:addition|contrast|other words|fact|short|turn|particular)"
     r"|on the (?:other hand|contrary)|as a result|by contrast|at the same time|after all"
-    r"|(?:no|now|next|second|third|rather|like|right)(?=,))\b(?!-)",
+    r"|(?:no|now|next|second|third|fourth|fifth|sixth|rather|like|right|you see)(?=,))\b(?!-)",
     re.IGNORECASE,
 )
 _REFERRING_OPENING = re.compile(
     r"(?:he|she|they|them|his|her|their|its|this|that|these|those|such|both|neither|another|others"
-    r"|the (?:other|others|same|rest|second|third)|(?:one|some|each|all|most|many|none) of "
+    r"|the (?:others?|same|rest|second|third|one is|(?:first|next|last) one)"
+    r"|(?:one|some|each|all|most|many|none) of "
     r"(?:them|these|those|this|that|it))\b",
     re.IGNORECASE,
 )
@@ -38,12 +42,13 @@ _ANTICIPATORY_IT = re.compile(
     re.IGNORECASE,
 )
 _EARLY_REFERENCE = re.compile(
-    r"(?:[\w'’,]+ ){1,3}(?:this|these|he|she|him)\b(?! (?:world|life|book|episode|video|article))"
+    r"(?:[\w'’,]+ ){1,3}(?:(?:this|these|he|she|him)\b|(?:that|it|then),|that means)"
+    r"(?! (?:world|life|book|episode|video|article))"
 )
 _BACK_REFERENCE = re.compile(
     r"\b(?:the (?:former|latter|above|aforementioned|foregoing)"
     r"|(?:mentioned|said|described|discussed|noted|shown|saw) (?:above|earlier|before|below)"
-    r"|(?:as|like) (?:I|we|you) (?:have |just )?(?:said|mentioned))\b",
+    r"|these (?:two|three|four|five|six)|(?:as|like) (?:I|we|you) (?:have |just )?(?:said|mentioned))\b",
     re.IGNORECASE,
 )
 
@@ -75,6 +80,8 @@ def _is_sentence_end(paragraph: str, sentence_start: int, match: re.Match[str]) 
     preceding_text = paragraph[preceding_start : match.start()]
     if next_character.isdigit() and _NUMBER_ABBREVIATION.search(preceding_text):
         return False
+    if _INITIALS.search(preceding_text):
+        return _SENTENCE_OPENER.match(paragraph, match.end()) is not None
     return not _ABBREVIATION.search(preceding_text)
 
 
