@@ -91,7 +91,7 @@ class HttpSourceFetcher:
             httpx.Request(
                 "GET",
                 url.copy_with(host=address),
-                headers={name: value.encode() for name, value in headers.items() if value},
+                headers={name.encode(): value.encode() for name, value in headers.items() if value},
                 extensions={"sni_hostname": host, "timeout": _TIMEOUT.as_dict()},
             )
             for address in resolve_public_addresses(host, self._resolver)[:_MAX_ADDRESS_COUNT]

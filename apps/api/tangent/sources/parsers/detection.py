@@ -67,7 +67,7 @@ def parse_document(
     """Parse anything but a recording. The parameters are those of `parse_file`."""
     if content.startswith(b"%PDF"):
         raise SourceError("PDF files can't be imported. Use EPUB, plain text or Markdown.")
-    if content.startswith(b"PK"):
+    if content.startswith(b"PK\x03\x04"):
         document: Document = parse_epub(content, derive_title(file_name))
     else:
         document = _parse_text(decode_text(content).strip(), file_name, url, item_type)

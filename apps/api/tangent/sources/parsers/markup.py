@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 from html import unescape
 from html.entities import html5
+from typing import TypeAlias
 
 import lxml.html
 from lxml import etree
@@ -11,7 +12,7 @@ from lxml import etree
 from tangent.sources.errors import SourceError
 from tangent.sources.parsers.text import normalize_text
 
-Element = lxml.html.HtmlElement
+Element: TypeAlias = lxml.html.HtmlElement
 
 HEADING_LEVELS = {f"h{level}": level for level in range(1, 7)}
 BLOCK_TAGS = frozenset(HEADING_LEVELS) | {

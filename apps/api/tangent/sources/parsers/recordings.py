@@ -42,11 +42,9 @@ def _read_recording(container: InputContainer, default_title: str) -> Recording:
     videos = [stream for stream in container.streams.video if stream not in pictures]
     if not container.duration or not (videos or container.streams.audio):
         raise SourceError("This file has no audio or video to play.")
-    tags = {
-        name.lower(): value
-        for owner in (*container.streams.audio, container)
-        for name, value in owner.metadata.items()
-    }
+    # Ogg files keep their tags on the stream, and the other formats on the container.
+    tag_sets = [*(stream.metadata for stream in container.streams.audio), container.metadata]
+    tags = {name.lower(): value for tag_set in tag_sets for name, value in tag_set.items()}
     suffix = _SUFFIXES_BY_DEMUXER[container.format.name.partition(",")[0]]
     if videos:
         cover_image = _extract_poster_frame(container, videos[0])

@@ -77,13 +77,16 @@ def _find_heading_levels(paragraphs: list[_Paragraph]) -> dict[int, int]:
     """Map the index of each heading to its level, using the book's most explicit convention."""
     short = {index: item for index, item in enumerate(paragraphs) if _is_short(item)}
     titles = {index: item for index, item in short.items() if _is_title(item)}
+    body_titles = {
+        index: item for index, item in titles.items() if not NON_BODY_TITLE.match(item.text)
+    }
     parts = [index for index, item in short.items() if _has_label(PART_LABEL, item)]
     conventions = [
         [index for index, item in short.items() if _has_label(CHAPTER_LABEL, item)],
         parts,
         [index for index, item in titles.items() if NUMERAL_LABEL.match(item.text)],
-        [index for index, item in titles.items() if item.text.isupper()],
-        [index for index, item in titles.items() if item.preceding_blank_line_count > 1],
+        [index for index, item in body_titles.items() if item.text.isupper()],
+        [index for index, item in body_titles.items() if item.preceding_blank_line_count > 1],
     ]
     chapters = next((indexes for indexes in conventions if len(indexes) > 1), [])
     if chapters is parts and _are_titled_chapters([titles[index] for index in conventions[2]]):
