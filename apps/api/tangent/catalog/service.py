@@ -1,0 +1,119 @@
+"""Reading items, segments and media."""
+
+from collections import Counter
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from tangent.catalog.access import require_segment_access
+from tangent.catalog.cards import CARD_QUERY, build_card
+from tangent.catalog.models import ContentItem, Relation, Segment
+from tangent.catalog.schemas import Card, Item, SegmentList
+from tangent.catalog.types import ItemStatus, SegmentKind
+from tangent.errors import NotFoundError
+from tangent.http.context import PublicContext
+
+MAX_RELATED_ITEM_COUNT = 12
+
+SEGMENT_COLUMNS = (
+    Segment.id,
+    Segment.kind,
+    Segment.order,
+    Segment.title,
+    Segment.body,
+    Segment.start_sec,
+    Segment.speaker,
+    Segment.level,
+    Segment.chapter_order,
+    Segment.duration_sec,
+    Segment.locked,
+)
+SEGMENT_FIELD_NAMES = [column.key for column in SEGMENT_COLUMNS]
+CATALOG_REVISION_QUERY = select(func.max(ContentItem.revision))
+
+
+class ItemUnavailableError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("item_unavailable", "No longer available")
+
+
+def get_catalog_revision(session: Session) -> int:
+    """Return a number that grows whenever a published item changes."""
+    return session.scalar(CATALOG_REVISION_QUERY) or 0
+
+
+def get_item(session: Session, item_id: str) -> ContentItem:
+    """Return an item of any status."""
+    item = session.scalar(select(ContentItem).where(ContentItem.id == item_id))
+    if item is None:
+        raise ItemUnavailableError
+    return item
+
+
+def get_published_item(session: Session, item_id: str) -> ContentItem:
+    item = get_item(session, item_id)
+    if item.status is not ItemStatus.PUBLISHED:
+        raise ItemUnavailableError
+    return item
+
+
+def build_item(context: PublicContext, item: ContentItem) -> Item:
+    return Item(
+        **dict(build_card(context, item)),
+        summary=item.summary,
+        featured=item.featured,
+        published_at=item.published_at,
+        has_media=item.media_url is not None,
+        waveform_peaks=item.waveform_peaks,
+        source_name=item.source_name,
+        source_url=item.source_url,
+        license_name=item.license_name,
+        license_url=item.license_url,
+    )
+
+
+def list_segments(session: Session, item_id: str, *, has_premium: bool) -> SegmentList:
+    """List the segments that a tier may read. A locked chapter keeps its title."""
+    rows = session.connection().execute(
+        select(*SEGMENT_COLUMNS)
+        .where(Segment.item_id == item_id)
+        .order_by(Segment.kind, Segment.order)
+    )
+    segments = []
+    locked_counts: Counter[SegmentKind] = Counter()
+    for row in rows.all():
+        segment = dict(zip(SEGMENT_FIELD_NAMES, row, strict=True))
+        if has_premium or not segment["locked"]:
+            segment["locked"] = False
+            segments.append(segment)
+            continue
+        locked_counts[segment["kind"]] += 1
+        if segment["kind"] is SegmentKind.CHAPTER:
+            segments.append({**segment, "body": None})
+    return SegmentList.model_validate({"items": segments, "locked_counts": locked_counts})
+
+
+def list_related_cards(context: PublicContext, item: ContentItem) -> list[Card]:
+    rows = context.session.execute(
+        CARD_QUERY.join(Relation, Relation.to_item_id == ContentItem.id)
+        .where(Relation.from_item_id == item.id, ContentItem.withdrawn_at.is_(None))
+        .order_by(Relation.weight.desc())
+        .limit(MAX_RELATED_ITEM_COUNT)
+    )
+    return [build_card(context, row) for row in rows]
+
+
+def get_media_url(session: Session, media_id: str, *, has_premium: bool, is_preview: bool) -> str:
+    """Return the stored `media_url` of an item, or of a chapter for its narration.
+
+    `is_preview` opens the whole of an unpublished item, for an editor's review.
+    """
+    segment = session.get(Segment, media_id)
+    item_id = segment.item_id if segment else media_id
+    item = get_item(session, item_id) if is_preview else get_published_item(session, item_id)
+    if segment and item.status is ItemStatus.PUBLISHED:
+        require_segment_access(segment, has_premium=has_premium)
+    media_url = (segment or item).media_url
+    if media_url is None:
+        raise NotFoundError("no_media", "There is nothing to play here.")
+    return media_url

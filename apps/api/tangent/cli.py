@@ -1,0 +1,55 @@
+"""The command line. An entry point passes a function that returns its `Runtime` as `obj`."""
+
+from __future__ import annotations
+
+from collections.abc import Callable
+from functools import wraps
+from pkgutil import resolve_name
+from typing import TYPE_CHECKING, Concatenate, ParamSpec
+
+import click
+
+from tangent.errors import ApiError
+
+if TYPE_CHECKING:
+    from tangent.runtime import Runtime
+
+Parameters = ParamSpec("Parameters")
+
+COMMAND_LOCATIONS = {
+    "database": "tangent.commands:database_group",
+    "openapi": "tangent.commands:write_openapi",
+    "users": "tangent.users.commands:users_group",
+    "worker": "tangent.commands:run_worker",
+}
+
+
+class LazyGroup(click.Group):
+    """Imports a command when it runs, so that each command loads only its own libraries."""
+
+    def list_commands(self, ctx: click.Context) -> list[str]:
+        return sorted([*super().list_commands(ctx), *COMMAND_LOCATIONS])
+
+    def get_command(self, ctx: click.Context, cmd_name: str) -> click.Command | None:
+        if cmd_name in COMMAND_LOCATIONS:
+            command: click.Command = resolve_name(COMMAND_LOCATIONS[cmd_name])
+            return command
+        return super().get_command(ctx, cmd_name)
+
+    def invoke(self, ctx: click.Context) -> object:
+        try:
+            return super().invoke(ctx)
+        except ApiError as error:
+            raise click.ClickException(error.message) from None
+
+
+def pass_runtime(
+    callback: Callable[Concatenate[Runtime, Parameters], None],
+) -> Callable[Parameters, None]:
+    """Pass the entry point's runtime to a command as its first argument."""
+
+    @wraps(callback)
+    def run_command(*args: Parameters.args, **kwargs: Parameters.kwargs) -> None:
+        callback(click.get_current_context().obj(), *args, **kwargs)
+
+    return run_command

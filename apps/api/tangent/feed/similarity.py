@@ -1,0 +1,102 @@
+"""Cosine similarity between items, over their terms and their topics."""
+
+import numpy as np
+
+from tangent.catalog.topics import TOPIC_NAMES
+from tangent.feed.index import FeedIndex, Floats, Integers
+from tangent.feed.vectors import TERM_BUCKET_COUNT
+
+# An item's vector has length 1. These are the shares of its squared length.
+TEXT_SHARE = 0.7
+TOPIC_SHARE = 0.3
+# Each favourite weighs this much of the next more recent one, so that a new like shows at once.
+RECENCY_DECAY = 0.95
+# Only the profile's strongest terms are looked up in the whole catalog.
+PROFILE_TERM_COUNT = 160
+
+# Row `mask` of each table describes the topic set with that bit mask.
+TOPIC_MEMBERSHIPS = (
+    (np.arange(2 ** len(TOPIC_NAMES))[:, None] >> np.arange(len(TOPIC_NAMES))) & 1
+).astype(np.float32)
+TOPIC_COUNTS = np.maximum(TOPIC_MEMBERSHIPS.sum(axis=1), 1)
+TOPIC_VECTORS = TOPIC_MEMBERSHIPS / np.sqrt(TOPIC_COUNTS)[:, None]
+
+
+def compute_profile_similarities(index: FeedIndex, favourite_numbers: Integers) -> Floats:
+    """Return every item's similarity to the sum of the favourites, given most recent first.
+
+    A favourite is compared with the sum of the other favourites.
+    """
+    if len(favourite_numbers) == 0:
+        return np.zeros(index.size, np.float32)
+    shares = RECENCY_DECAY ** np.arange(len(favourite_numbers), dtype=np.float32)
+    buckets = index.items.buckets[favourite_numbers]
+    weights = index.items.weights[favourite_numbers]
+    topics = TOPIC_VECTORS[index.items.topic_masks[favourite_numbers]]
+
+    profile_buckets, positions = np.unique(buckets, return_inverse=True)
+    profile_terms = np.bincount(positions.ravel(), (weights * shares[:, None]).ravel())
+    profile_topics = shares @ topics
+    favourite_products = _combine_products(
+        (weights * profile_terms[positions]).sum(axis=1), topics @ profile_topics
+    )
+    squared_profile_length = float(shares @ favourite_products)
+
+    strongest = np.argsort(profile_terms)[-PROFILE_TERM_COUNT:]
+    similarities = _combine_products(
+        index.multiply_terms(
+            profile_buckets[strongest], profile_terms[strongest].astype(np.float32)
+        ),
+        (TOPIC_VECTORS @ profile_topics)[index.items.topic_masks],
+    )
+    similarities /= max(squared_profile_length, 1e-9) ** 0.5
+
+    # With profile P and a favourite v of share s: cos(v, P - sv) = (v.P - s v.v) / |P - sv|.
+    own_products = _combine_products((weights**2).sum(axis=1), (topics**2).sum(axis=1))
+    squared_remainder_lengths = (
+        squared_profile_length - 2 * shares * favourite_products + shares**2 * own_products
+    )
+    similarities[favourite_numbers] = (favourite_products - shares * own_products) / np.sqrt(
+        np.maximum(squared_remainder_lengths, 0.01)
+    )
+    return similarities
+
+
+def compute_pair_similarities(
+    index: FeedIndex, row_numbers: Integers, column_numbers: Integers
+) -> tuple[Floats, Floats]:
+    """Return the text similarity and the combined similarity of each pair, as matrices."""
+    items = index.items
+    row_buckets, positions = np.unique(items.buckets[row_numbers], return_inverse=True)
+    # One matrix row per distinct bucket, after a row of zeros for all other buckets.
+    matrix_rows = np.zeros(TERM_BUCKET_COUNT, np.int32)
+    matrix_rows[row_buckets] = np.arange(1, len(row_buckets) + 1)
+    weights_by_bucket = np.zeros((len(row_buckets) + 1, len(row_numbers)), np.float32)
+    np.add.at(
+        weights_by_bucket,
+        (positions + 1, np.arange(len(row_numbers))[:, None]),
+        items.weights[row_numbers],
+    )
+    text_products = np.einsum(
+        "ct,ctr->rc",
+        items.weights[column_numbers],
+        weights_by_bucket[matrix_rows[items.buckets[column_numbers]]],
+    )
+    topic_products = (
+        TOPIC_VECTORS[items.topic_masks[row_numbers]]
+        @ TOPIC_VECTORS[items.topic_masks[column_numbers]].T
+    )
+    return text_products, _combine_products(text_products, topic_products)
+
+
+def compute_item_similarities(
+    index: FeedIndex, buckets: Integers, weights: Floats, topic_mask: int
+) -> tuple[Floats, Floats]:
+    """Return every item's text similarity and combined similarity to one vector."""
+    text_products = index.multiply_terms(buckets, weights)
+    topic_products = (TOPIC_VECTORS @ TOPIC_VECTORS[topic_mask])[index.items.topic_masks]
+    return text_products, _combine_products(text_products, topic_products)
+
+
+def _combine_products(text_products: Floats, topic_products: Floats) -> Floats:
+    return TEXT_SHARE * text_products + TOPIC_SHARE * topic_products

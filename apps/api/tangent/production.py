@@ -1,0 +1,21 @@
+"""The production settings and services."""
+
+from pydantic import ValidationError
+
+from tangent.auth.mailer import SmtpMailer
+from tangent.runtime import Services
+from tangent.settings import Settings, SmtpSettings
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    pass
+
+
+def load_production_configuration() -> tuple[Settings, Services]:
+    """Read the environment, or exit with the names of the missing and invalid settings."""
+    try:
+        settings = ProductionSettings()
+    except ValidationError as error:
+        problems = [f"  {str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors()]
+        raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
+    return settings, Services(mailer=SmtpMailer(settings))

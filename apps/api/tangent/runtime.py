@@ -1,0 +1,51 @@
+"""What requests, jobs and commands share: settings, injected services and the database."""
+
+from __future__ import annotations
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import TYPE_CHECKING, TypeVar, cast
+
+from sqlalchemy.orm import Session
+
+from tangent.database import begin_write, create_database_engine
+from tangent.settings import Settings
+
+if TYPE_CHECKING:
+    from tangent.auth.mailer import Mailer
+
+InstanceT = TypeVar("InstanceT")
+
+
+@dataclass(frozen=True)
+class Services:
+    """The implementations that an entry point chooses."""
+
+    mailer: Mailer
+
+
+class Runtime:
+    def __init__(self, settings: Settings, services: Services) -> None:
+        self.settings = settings
+        self.services = services
+        self.engine = create_database_engine(settings.database_url)
+        self._instances: dict[Callable[[], object], object] = {}
+
+    def open_session(self) -> Session:
+        """Return a session that the caller closes, and commits if it writes."""
+        return Session(self.engine, expire_on_commit=False)
+
+    @contextmanager
+    def open_transaction(self) -> Iterator[Session]:
+        """Yield a session that holds the write lock and commits unless the block raises."""
+        with self.open_session() as session:
+            begin_write(session)
+            yield session
+            session.commit()
+
+    def get_instance(self, factory: Callable[[], InstanceT]) -> InstanceT:
+        """Return this runtime's one result of `factory`, for in-process caches and counters."""
+        if factory not in self._instances:
+            self._instances.setdefault(factory, factory())
+        return cast(InstanceT, self._instances[factory])
