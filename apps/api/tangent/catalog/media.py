@@ -50,7 +50,9 @@ def build_media_link(
     return MediaLink(
         url=f"{context.base_url}/files/{token}/media{extension}",
         expires_at=expires_at,
-        size_bytes=None if is_remote else get_media_path(context.settings, media_url).stat().st_size,
+        size_bytes=None
+        if is_remote
+        else get_media_path(context.settings, media_url).stat().st_size,
     )
 
 

@@ -154,7 +154,9 @@ def _load_changes(
     for start in range(0, len(numbers), LOAD_BATCH_SIZE):
         batch = numbers[start : start + LOAD_BATCH_SIZE].tolist()
         rows = session.connection().execute(query, {"numbers": batch}).all()
-        row_numbers, statuses, types, times, topic_masks, encoded = map(list, zip(*rows, strict=True))
+        row_numbers, statuses, types, times, topic_masks, encoded = map(
+            list, zip(*rows, strict=True)
+        )
         terms = decode_terms(b"".join(encoded))
         items.type_codes[row_numbers] = [
             TYPE_CODES[item_type] if status is ItemStatus.PUBLISHED else UNPUBLISHED

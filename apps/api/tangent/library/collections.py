@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 
 from tangent.catalog.cards import load_cards
 from tangent.catalog.service import ItemUnavailableError
-from tangent.errors import InvalidRequestError, PaymentRequiredError
+from tangent.errors import PaymentRequiredError
 from tangent.events.models import EventName
 from tangent.events.service import publish_event
 from tangent.http.context import UserContext
@@ -115,4 +115,6 @@ def _build_record(collection: Collection, *, is_read_only: bool) -> CollectionRe
 
 
 def _notify_devices(context: UserContext) -> None:
-    publish_event(context.session, EventName.LIBRARY, {"collections": True}, user_id=context.user.id)
+    publish_event(
+        context.session, EventName.LIBRARY, {"collections": True}, user_id=context.user.id
+    )

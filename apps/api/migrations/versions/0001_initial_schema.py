@@ -1,0 +1,346 @@
+"""Initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "content_items",
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "podcast", "book", "video", "wiki", name="itemtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "review",
+                "published",
+                "withdrawn",
+                name="itemstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("featured", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("published_at", sa.DateTime(), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("topics", sa.JSON(), nullable=False),
+        sa.Column("teaser_text", sa.String(), nullable=False),
+        sa.Column("creator", sa.String(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("read_minutes", sa.Integer(), nullable=True),
+        sa.Column("cover_url", sa.String(), nullable=True),
+        sa.Column("media_url", sa.String(), nullable=True),
+        sa.Column("source_ref", sa.String(), nullable=False),
+        sa.Column("source_name", sa.String(), nullable=True),
+        sa.Column("source_url", sa.String(), nullable=True),
+        sa.Column("license_name", sa.String(), nullable=True),
+        sa.Column("license_url", sa.String(), nullable=True),
+        sa.Column("summary", sa.String(), nullable=False),
+        sa.Column("waveform_peaks", sa.JSON(none_as_null=True), nullable=True),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_content_items")),
+        sa.UniqueConstraint("id", name=op.f("uq_content_items_id")),
+        sa.UniqueConstraint("source_ref", name=op.f("uq_content_items_source_ref")),
+        sqlite_autoincrement=True,
+    )
+    with op.batch_alter_table("content_items", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_content_items_revision"), ["revision"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_content_items_status_featured_published_at"),
+            ["status", "featured", "published_at"],
+            unique=False,
+        )
+
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("email_hash", sa.String(), nullable=False),
+        sa.Column("client_hash", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    with op.batch_alter_table("sign_in_codes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_sign_in_codes_client_hash"), ["client_hash"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_sign_in_codes_email_hash"), ["email_hash"], unique=False
+        )
+
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("auth_id", sa.String(), nullable=False),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("interests", sa.JSON(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("learner", "editor", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("library_revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "collections",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("item_ids", sa.JSON(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_collections_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_collections")),
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "trial", "premium", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("store", "operator", name="entitlementsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "name",
+            sa.Enum(
+                "entitlement",
+                "library",
+                "item",
+                "import",
+                name="eventname",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.String(), nullable=True),
+        sa.Column("data", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sqlite_autoincrement=True,
+    )
+    op.create_table(
+        "feed_scrolls",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("served_numbers", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_feed_scrolls_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feed_scrolls")),
+    )
+    with op.batch_alter_table("feed_scrolls", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_feed_scrolls_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "highlights",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=True),
+        sa.Column("segment_id", sa.String(), nullable=True),
+        sa.Column("start_sec", sa.Double(), nullable=True),
+        sa.Column("chapter_order", sa.Integer(), nullable=True),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["content_items.id"], name=op.f("fk_highlights_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_highlights_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_highlights")),
+    )
+    with op.batch_alter_table("highlights", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_highlights_user_id_deleted_created_at_id"),
+            ["user_id", "deleted", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_highlights_user_id_item_id"), ["user_id", "item_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_highlights_user_id_revision"), ["user_id", "revision"], unique=False
+        )
+
+    op.create_table(
+        "interactions",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "view",
+                "like",
+                "hide",
+                "save",
+                "complete",
+                "share",
+                name="interactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=True),
+        sa.Column("position_sec", sa.Double(), nullable=True),
+        sa.Column("segment_id", sa.String(), nullable=True),
+        sa.Column("progress_at", sa.DateTime(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["content_items.id"], name=op.f("fk_interactions_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_interactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "item_id", "kind", name=op.f("pk_interactions")),
+    )
+    with op.batch_alter_table("interactions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_interactions_user_id_revision_kind_active_item_id"),
+            ["user_id", "revision", "kind", "active", "item_id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "item_vectors",
+        sa.Column("item_number", sa.Integer(), nullable=False),
+        sa.Column("topic_mask", sa.Integer(), nullable=False),
+        sa.Column("terms", sa.LargeBinary(), nullable=False),
+        sa.Column("has_stale_relations", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_number"],
+            ["content_items.number"],
+            name=op.f("fk_item_vectors_item_number"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("item_number", name=op.f("pk_item_vectors")),
+    )
+    with op.batch_alter_table("item_vectors", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_item_vectors_has_stale_relations"), ["has_stale_relations"], unique=False
+        )
+
+    op.create_table(
+        "relations",
+        sa.Column("from_item_id", sa.String(), nullable=False),
+        sa.Column("to_item_id", sa.String(), nullable=False),
+        sa.Column("weight", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_relations_from_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_item_id"],
+            ["content_items.id"],
+            name=op.f("fk_relations_to_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("from_item_id", "to_item_id", name=op.f("pk_relations")),
+    )
+    with op.batch_alter_table("relations", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_relations_to_item_id"), ["to_item_id"], unique=False)
+
+    op.create_table(
+        "segments",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "key_moment",
+                "insight",
+                "transcript_line",
+                "chapter",
+                "chapter_highlight",
+                "takeaway",
+                "breakdown",
+                "section",
+                name="segmentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("premium", sa.Boolean(), nullable=False),
+        sa.Column("locked", sa.Boolean(), nullable=False),
+        sa.Column("start_sec", sa.Double(), nullable=True),
+        sa.Column("speaker", sa.String(), nullable=True),
+        sa.Column("level", sa.Integer(), nullable=True),
+        sa.Column("chapter_order", sa.Integer(), nullable=True),
+        sa.Column("media_url", sa.String(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("title", sa.String(), nullable=True),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["content_items.id"], name=op.f("fk_segments_item_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_segments")),
+    )
+    with op.batch_alter_table("segments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_segments_item_id_kind_order"), ["item_id", "kind", "order"], unique=False
+        )
