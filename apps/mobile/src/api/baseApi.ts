@@ -2,6 +2,7 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 
 import { openPaywall } from '@/features/navigation/openPaywall';
+import type { AppDispatch } from '@/store/types';
 
 import type { ApiFailure } from './failure';
 import { sendRequest } from './sendRequest';
@@ -18,7 +19,7 @@ const axiosBaseQuery: BaseQueryFn<
   EndpointOptions
 > = async (request, { dispatch, signal, type }, options) => {
   const config = typeof request === 'string' ? { url: request } : request;
-  const result = await dispatch(sendRequest({ ...config, signal }));
+  const result = await (dispatch as AppDispatch)(sendRequest({ ...config, signal }));
   // RTK Query passes undefined options for an endpoint without `extraOptions`.
   const opensPaywall = options?.opensPaywall ?? type === 'mutation';
   if (result.error?.kind === 'limit' && opensPaywall) openPaywall(result.error.code);

@@ -37,3 +37,22 @@ export function buildCard(overrides = {}) {
 export function buildErrorBody(code, message = 'The request failed.') {
   return { error: { code, message } };
 }
+
+export function buildHighlight(overrides = {}) {
+  return {
+    id: 'highlight-1',
+    itemId: 'item-1',
+    segmentId: null,
+    startSec: null,
+    text: 'A habit starts with a cue.',
+    note: null,
+    deleted: false,
+    createdAt: '2025-01-01T00:00:00Z',
+    updatedAt: '2025-01-01T00:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildChanges(overrides = {}) {
+  return { interactions: [], highlights: [], items: [], cursor: '1', hasMore: false, ...overrides };
+}

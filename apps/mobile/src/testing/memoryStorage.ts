@@ -1,4 +1,5 @@
-export function createMemoryStorage(values = new Map()) {
+export function createMemoryStorage() {
+  const values = new Map();
   return {
     values,
     getAllKeys: async () => [...values.keys()],

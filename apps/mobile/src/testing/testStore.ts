@@ -50,9 +50,9 @@ export function createTestStore({
 
   /** Returns the store of the next launch, which shares this one's storage, services and server. */
   async function restart() {
-    await extra.persistor.flush();
     disposeStore(store);
-    const { persistor } = createThunkExtra(services, createMemoryStorage(new Map(storage.values)));
+    await extra.persistor.flush();
+    const { persistor } = createThunkExtra(services, storage);
     const nextStore = await loadStore({ ...extra, persistor });
     stores.push(nextStore);
     return nextStore;

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { baseApi } from '@/api/baseApi';
 import type { Topic, User, UserUpdate } from '@/api/generated/schema';
 import { enableOfflineCache } from '@/api/offlineCache';
+import type { AppDispatch } from '@/store/types';
 
 import { startSession } from './sessionThunks';
 
@@ -15,7 +16,7 @@ export const sessionApi = baseApi.injectEndpoints({
       async queryFn(data, { dispatch }, _options, baseQuery) {
         const result = await baseQuery({ method: 'POST', url: '/auth/code/verify', data });
         if (result.error) return { error: result.error };
-        await dispatch(startSession(result.data as { token: string; user: User }));
+        await (dispatch as AppDispatch)(startSession(result.data as { token: string; user: User }));
         return { data: null };
       },
     }),

@@ -1,5 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
 import { baseApi } from '@/api/baseApi';
 import type { AppStartListening } from '@/store/types';
 
@@ -10,10 +8,13 @@ export function addSessionListeners(startListening: AppStartListening): void {
   const { getUser, updateUser } = sessionApi.endpoints;
 
   startListening({
-    matcher: isAnyOf(getUser.matchFulfilled, updateUser.matchFulfilled),
-    effect: (action, { dispatch }) => {
-      dispatch(userReceived(action.payload));
-    },
+    matcher: getUser.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => void dispatch(userReceived(payload)),
+  });
+
+  startListening({
+    matcher: updateUser.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => void dispatch(userReceived(payload)),
   });
 
   startListening({

@@ -13,6 +13,9 @@ import { requestEnqueued, requestRejected, selectPendingCount } from './outboxSl
 import { pullRequested } from './replicaSlice';
 import { synchronize } from './synchronize';
 
+/** Without a delay, one failing route would alternate with the probe in a tight loop. */
+const PROBE_DELAY_MS = 3_000;
+
 const isSyncTrigger = isAnyOf(requestEnqueued, pullRequested);
 
 function selectShouldSynchronize(state: RootState): boolean {
@@ -46,7 +49,9 @@ export function addSyncListeners(startListening: AppStartListening): void {
   // The pull doubles as the probe that notices when an unreachable server answers again.
   startListening({
     actionCreator: serverReachabilityChanged,
-    effect: (_action, { dispatch }) => {
+    effect: async ({ payload: isReachable }, { cancelActiveListeners, delay, dispatch }) => {
+      cancelActiveListeners();
+      if (!isReachable) await delay(PROBE_DELAY_MS);
       dispatch(pullRequested());
     },
   });

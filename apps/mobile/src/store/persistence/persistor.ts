@@ -102,7 +102,10 @@ export class Persistor {
   }
 
   private async loadSlice(recordKey: string, { slice, schema }: PersistedSlice): Promise<object> {
-    const storedFields = await readFields(this.storage, recordKey);
+    const storedFields = await readFields(this.storage, recordKey).catch((error: unknown) => {
+      console.warn(`Reading ${recordKey} failed; the slice starts from its initial state.`, error);
+      return {};
+    });
     const result = v.safeParse(schema, storedFields);
     // Invalid fields differ from the initial state, so the next write replaces them.
     this.storedFieldsByRecordKey.set(
