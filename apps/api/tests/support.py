@@ -73,3 +73,7 @@ def build_segment_drafts(kind, count, **fields):
 def format_time(**offset):
     """Return the ISO time at a `timedelta` offset from now."""
     return (get_current_time() + timedelta(**offset)).isoformat()
+
+
+def post_interaction(client, item_id, kind, **fields):
+    return client.post("/interactions", json={"itemId": item_id, "kind": kind, **fields})
