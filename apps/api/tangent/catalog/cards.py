@@ -27,7 +27,7 @@ CARD_QUERY = select(
 )
 
 
-def build_card(context: PublicContext, item: ContentItem | Row[Any]) -> Card:
+def build_card(context: PublicContext, item: ContentItem | Row[*tuple[Any, ...]]) -> Card:
     """`item` is a model or a row of `CARD_QUERY`."""
     return Card(
         id=item.id,

@@ -55,7 +55,7 @@ def _list_schema_keys(endpoint: Endpoint) -> Iterable[SchemaKey]:
 
 
 def _build_operation(
-    endpoint: Endpoint, references: Mapping[SchemaKey, JsonObject], schemas: JsonObject
+    endpoint: Endpoint, references: Mapping[Any, JsonObject], schemas: JsonObject
 ) -> JsonObject:
     def resolve_schema(model: type[BaseModel]) -> JsonObject:
         schema: JsonObject = schemas[references[model, "validation"]["$ref"].rpartition("/")[2]]
@@ -78,9 +78,9 @@ def _build_operation(
         content = _build_content(references[annotations["body"], "validation"])
         operation["requestBody"] = {"required": True, **content}
     if endpoint.file_fields:
-        form = resolve_schema(annotations["form"]) if "form" in annotations else {"type": "object"}
+        form = resolve_schema(annotations["form"]) if "form" in annotations else {}
         files = {name: {"type": "string", "format": "binary"} for name in endpoint.file_fields}
-        schema = {**form, "properties": {**form.get("properties", {}), **files}}
+        schema = {**form, "type": "object", "properties": {**form.get("properties", {}), **files}}
         content = _build_content(schema, "multipart/form-data")
         operation["requestBody"] = {"required": True, **content}
     return operation
@@ -106,9 +106,7 @@ def _build_query_parameters(schema: JsonObject) -> list[JsonObject]:
     ]
 
 
-def _build_success_response(
-    endpoint: Endpoint, references: Mapping[SchemaKey, JsonObject]
-) -> JsonObject:
+def _build_success_response(endpoint: Endpoint, references: Mapping[Any, JsonObject]) -> JsonObject:
     return_type = endpoint.annotations["return"]
     if return_type is type(None):
         return {"204": {"description": "Success"}}

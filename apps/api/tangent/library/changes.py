@@ -3,6 +3,8 @@
 The cursor is "<library revision>.<catalog revision>".
 """
 
+from typing import TypeVar
+
 from sqlalchemy import exists, or_, select
 
 from tangent.catalog.cards import load_cards
@@ -15,6 +17,8 @@ from tangent.library.schemas import InteractionRecord, LibraryChanges
 
 PAGE_SIZE = 500
 
+RowT = TypeVar("RowT", Interaction, Highlight)
+
 
 def list_changes(context: UserContext, cursor: str) -> LibraryChanges:
     session, user = context.session, context.user
@@ -26,17 +30,11 @@ def list_changes(context: UserContext, cursor: str) -> LibraryChanges:
     latest_library_revision = user.library_revision
     latest_catalog_revision = get_catalog_revision(session)
 
-    rows: list[Interaction | Highlight] = []
-    for model in (Interaction, Highlight):
-        rows += session.scalars(
-            select(model)
-            .where(
-                model.user_id == user.id,
-                model.revision.between(library_revision + 1, latest_library_revision),
-            )
-            .order_by(model.revision)
-            .limit(PAGE_SIZE + 1)
-        ).all()
+    revisions = (library_revision + 1, latest_library_revision)
+    rows: list[Interaction | Highlight] = [
+        *_load_rows(context, Interaction, revisions),
+        *_load_rows(context, Highlight, revisions),
+    ]
     has_more = len(rows) > PAGE_SIZE
     rows = sorted(rows, key=lambda row: row.revision)[:PAGE_SIZE]
 
@@ -53,6 +51,13 @@ def list_changes(context: UserContext, cursor: str) -> LibraryChanges:
         cursor=f"{next_library_revision}.{latest_catalog_revision}",
         has_more=has_more,
     )
+
+
+def _load_rows(context: UserContext, model: type[RowT], revisions: tuple[int, int]) -> list[RowT]:
+    query = select(model).where(
+        model.user_id == context.user.id, model.revision.between(*revisions)
+    )
+    return list(context.session.scalars(query.order_by(model.revision).limit(PAGE_SIZE + 1)))
 
 
 def _list_changed_item_ids(context: UserContext, after_revision: int) -> list[str]:

@@ -90,7 +90,8 @@ def test_code_allows_five_attempts(anonymous, code, wrong_count, expected_status
 
 
 def test_new_code_replaces_the_previous_one(anonymous, monkeypatch):
-    monkeypatch.setattr("secrets.randbelow", lambda _limit, codes=iter([1, 2]): next(codes))
+    codes = iter([1, 2])
+    monkeypatch.setattr("secrets.randbelow", lambda _limit: next(codes))
     request_code(anonymous)
     request_code(anonymous)
 
