@@ -17,6 +17,7 @@ if TYPE_CHECKING:
 Parameters = ParamSpec("Parameters")
 
 COMMAND_LOCATIONS = {
+    "backup": "tangent.backup:backup_group",
     "database": "tangent.commands:database_group",
     "openapi": "tangent.commands:write_openapi",
     "users": "tangent.users.commands:users_group",

@@ -115,3 +115,9 @@ def is_storage_full(error: BaseException | None) -> bool:
         return False
     primary_code = error.sqlite_errorcode & 0xFF
     return primary_code in (sqlite3.SQLITE_FULL, sqlite3.SQLITE_IOERR)
+
+
+def copy_database(engine: Engine, output_path: Path) -> None:
+    """Write a consistent copy of the database without blocking writers."""
+    with engine.connect() as connection:
+        connection.exec_driver_sql("VACUUM INTO ?", (str(output_path),))
