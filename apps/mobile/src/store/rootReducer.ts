@@ -3,6 +3,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
 import { offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
+import { feedSlice } from '@/features/feed/feedSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSlice } from '@/features/sync/clockSlice';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   baseApi,
   clockSlice,
   connectivitySlice,
+  feedSlice,
   offlineCacheSlice,
   outboxSlice,
   replicaSlice,

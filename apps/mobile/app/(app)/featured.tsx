@@ -1,0 +1,1 @@
+export { FeaturedScreen as default } from '@/features/feed/FeaturedScreen';

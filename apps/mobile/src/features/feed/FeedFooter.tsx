@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+
+import { CONTENT_TYPES, type ContentType } from '@/components/contentTypes';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+
+import { FeedSkeleton } from './FeedSkeleton';
+import { TopicSuggestions } from './TopicSuggestions';
+import type { Feed } from './useFeed';
+
+const LIBRARY_ACTION = { label: 'Open my library', onPress: () => router.navigate('/library') };
+const TOPICS_ACTION = { label: 'Pick more topics', onPress: () => router.push('/interests') };
+
+/** What follows the last card: the loading, error or end-of-list state. */
+export function FeedFooter({ feed, type }: { feed: Feed; type: ContentType | undefined }) {
+  const { entries, failure, hasNextPage } = feed;
+  const isIncomplete = entries === undefined || hasNextPage;
+
+  if (isIncomplete && failure) {
+    return (
+      <ErrorState
+        isOffline={failure.kind === 'offline'}
+        isCompact={entries !== undefined}
+        onRetry={feed.retry}
+        secondaryAction={LIBRARY_ACTION}
+      />
+    );
+  }
+  if (isIncomplete) return <FeedSkeleton hasRail={entries === undefined && type === undefined} />;
+
+  const itemsName = type ? CONTENT_TYPES[type].pluralName : 'ideas';
+  return (
+    <EmptyState
+      icon={Check}
+      title="You’ve seen it all"
+      message={`There are no more ${itemsName} for now. Add a few topics to take your feed somewhere new.`}
+      action={TOPICS_ACTION}
+    >
+      <TopicSuggestions />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+
+import { baseApi } from '@/api/baseApi';
+import type { FeaturedList, FeedPage } from '@/api/generated/schema';
+import { enableOfflineCache, enableOfflinePageCache } from '@/api/offlineCache';
+import { cardListShape } from '@/api/shapes';
+import type { ContentType } from '@/components/contentTypes';
+import type { RootState } from '@/store/types';
+
+import { selectRefreshSeenIds } from './feedSlice';
+
+interface FeedArguments {
+  type: ContentType | undefined;
+  /** Not sent. As part of the cache key, a change of interests starts a new feed. */
+  interests: string[];
+}
+
+interface ReceivedFeedPage extends FeedPage {
+  /** Milliseconds since the epoch. */
+  receivedAt: number;
+}
+
+export const feedApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getFeed: build.infiniteQuery<ReceivedFeedPage, FeedArguments, string | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.nextCursor,
+        refetchCachedPages: false,
+      },
+      async queryFn({ queryArg, pageParam: cursor }, { getState }, _options, baseQuery) {
+        const seenIds = cursor ? null : selectRefreshSeenIds(getState() as RootState);
+        const params = { type: queryArg.type, cursor, seen: seenIds?.join(',') };
+        const result = await baseQuery({ url: '/feed', params });
+        if (result.error) return { error: result.error };
+        return { data: { ...(result.data as FeedPage), receivedAt: Date.now() } };
+      },
+    }),
+    getFeatured: build.query<FeaturedList, void>({
+      query: () => '/feed/featured',
+      providesTags: (list) => [
+        'Tier',
+        ...(list?.items ?? []).map(({ id }) => ({ type: 'Item' as const, id })),
+      ],
+    }),
+  }),
+});
+
+enableOfflinePageCache(
+  feedApi.endpoints.getFeed,
+  v.object({ ...cardListShape.entries, receivedAt: v.number() }),
+);
+enableOfflineCache(
+  feedApi.endpoints.getFeatured,
+  v.object({ ...cardListShape.entries, lockedCount: v.number() }),
+);
+
+export const { useGetFeedInfiniteQuery, useGetFeaturedQuery } = feedApi;

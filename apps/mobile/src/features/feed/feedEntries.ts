@@ -1,0 +1,46 @@
+import type { Card, FeedCard } from '@/api/generated/schema';
+import { selectCoverStyle } from '@/components/cover/coverStyle';
+
+/** No item appears twice within this many cards. */
+export const REPEAT_WINDOW_SIZE = 50;
+const LARGE_CARD_INTERVAL = 5;
+
+export interface FeedEntry {
+  card: FeedCard;
+  isLarge: boolean;
+  /** True when the card's own cover would look the same as the previous card's. */
+  hasAlternateCover: boolean;
+}
+
+function getCoverKey(card: Card): string {
+  const { paletteName, motifName } = selectCoverStyle(card);
+  return card.coverUrl ?? `${paletteName} ${motifName}`;
+}
+
+export function buildFeedEntries(
+  cards: FeedCard[],
+  hiddenIds: ReadonlySet<string>,
+  railIds: ReadonlySet<string>,
+): FeedEntry[] {
+  const entries: FeedEntry[] = [];
+  // The size depends on the unfiltered index, so that hiding a card does not resize the others.
+  cards.forEach((card, index) => {
+    const isInRail = entries.length < REPEAT_WINDOW_SIZE && railIds.has(card.id);
+    if (isInRail || hiddenIds.has(card.id)) return;
+    const previous = entries.at(-1);
+    entries.push({
+      card,
+      isLarge: (index + 1) % LARGE_CARD_INTERVAL === 0,
+      hasAlternateCover:
+        previous?.hasAlternateCover === false && getCoverKey(previous.card) === getCoverKey(card),
+    });
+  });
+  return entries;
+}
+
+/** Returns the most recently seen ids, oldest first, without duplicates. */
+export function appendSeenIds(seenIds: string[], visibleIds: string[]): string[] {
+  return [...seenIds.filter((id) => !visibleIds.includes(id)), ...visibleIds].slice(
+    -REPEAT_WINDOW_SIZE,
+  );
+}
