@@ -1,11 +1,15 @@
 """Structured logging: one JSON object per line on standard error."""
 
-import sys
+import logging
 
 import structlog
 
 
 def configure_logging() -> None:
+    # The standard handler survives a failed write, so a full disk cannot fail a request.
+    logging.basicConfig(format="%(message)s")
+    logger = logging.getLogger("tangent")
+    logger.setLevel(logging.INFO)
     structlog.configure(
         processors=[
             structlog.processors.add_log_level,
@@ -13,6 +17,6 @@ def configure_logging() -> None:
             structlog.processors.format_exc_info,
             structlog.processors.JSONRenderer(),
         ],
-        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
+        logger_factory=lambda: logger,
         cache_logger_on_first_use=True,
     )
