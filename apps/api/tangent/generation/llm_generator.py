@@ -9,7 +9,7 @@ from tangent.generation.boilerplate import extract_content_sentences, is_boilerp
 from tangent.generation.extractive import ExtractiveGenerator
 from tangent.generation.lens import MIN_CHAPTER_WORDS
 from tangent.generation.llm_outputs import ChapterText, OverviewText, PartText
-from tangent.generation.llm_writer import MIN_CONTEXT_TOKENS, LlmWriter
+from tangent.generation.llm_writer import LlmWriter
 from tangent.generation.outline import PART_KINDS, outline_recording
 from tangent.generation.recording import get_insight_count
 from tangent.generation.types import (
@@ -22,15 +22,11 @@ from tangent.llm import LlmClient
 from tangent.text.markdown import convert_markdown_to_text
 from tangent.text.sentences import count_words
 
-DEFAULT_CONTEXT_TOKENS = 4096
-
 
 class LlmGenerator:
     """Rewrites the extractive result piece by piece. A piece that the model fails on is kept."""
 
-    def __init__(self, client: LlmClient, context_tokens: int = DEFAULT_CONTEXT_TOKENS) -> None:
-        if context_tokens < MIN_CONTEXT_TOKENS:
-            raise ValueError(f"context_tokens={context_tokens} is below {MIN_CONTEXT_TOKENS}")
+    def __init__(self, client: LlmClient, context_tokens: int) -> None:
         self._client = client
         self._context_tokens = context_tokens
 

@@ -13,7 +13,6 @@ from tangent.generation.llm_outputs import ChunkNotes
 from tangent.llm import LlmClient, LlmError
 from tangent.text.sentences import split_sentences
 
-MIN_CONTEXT_TOKENS = 2048
 REQUEST_TIMEOUT_SEC = 120
 MAX_CONSECUTIVE_FAILURES = 3
 _MAX_REPLY_TOKENS = 700
@@ -44,7 +43,7 @@ class LlmWriter:
     def write_output(
         self, output_type: type[OutputT], title: str, text: str, on_request: Callable[[], None]
     ) -> OutputT | None:
-        """Return `output_type` written from `text`, or None if `text` is empty or the model fails."""
+        """Return `output_type` written from `text`; None if that is empty or the model fails."""
         if not text.strip() or self._failure_count >= MAX_CONSECUTIVE_FAILURES:
             return None
         try:
