@@ -9,6 +9,8 @@ from apscheduler.schedulers.base import BaseScheduler
 
 from tangent.auth.jobs import delete_expired_credentials
 from tangent.clock import get_current_time
+from tangent.editor.narration import delete_unused_narration_files, run_narration_jobs
+from tangent.editor.regeneration import run_generation_jobs
 from tangent.events.service import delete_old_events
 from tangent.feed.cursors import delete_old_scrolls
 from tangent.feed.relations import refresh_relations
@@ -22,7 +24,10 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_old_events: timedelta(minutes=10),
     delete_old_scrolls: timedelta(hours=1),
+    delete_unused_narration_files: timedelta(hours=1),
     refresh_relations: timedelta(seconds=2),
+    run_generation_jobs: timedelta(seconds=1),
+    run_narration_jobs: timedelta(seconds=1),
 }
 
 

@@ -37,6 +37,8 @@ class Settings(EnvironmentSettings):
     llm_base_url: HttpAddress | None = None
     llm_model: str = "default"
     llm_api_key: SecretStr | None = None
+    # The model's context window. Generation splits longer text into chunks that fit.
+    llm_context_tokens: int = Field(default=4096, ge=2048)
 
 
 class SmtpSettings(EnvironmentSettings):

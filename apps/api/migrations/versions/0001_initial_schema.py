@@ -263,6 +263,72 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "item_edits",
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column(
+            "part",
+            sa.Enum(
+                "teaser_text",
+                "summary",
+                "topics",
+                "key_moment",
+                "breakdown",
+                "insight",
+                "takeaway",
+                "chapter",
+                name="generatedpart",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["content_items.id"],
+            name=op.f("fk_item_edits_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("item_id", "part", name=op.f("pk_item_edits")),
+    )
+    op.create_table(
+        "item_jobs",
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column(
+            "task",
+            sa.Enum("generate", "narrate", name="itemtask", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued", "running", "failed", name="itemjobstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("parts", sa.JSON(), nullable=False),
+        sa.Column("message", sa.String(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_id", sa.String(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["content_items.id"], name=op.f("fk_item_jobs_item_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("item_id", "task", name=op.f("pk_item_jobs")),
+    )
+    op.create_table(
+        "item_sources",
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column("content", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["content_items.id"],
+            name=op.f("fk_item_sources_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("item_id", name=op.f("pk_item_sources")),
+    )
+    op.create_table(
         "item_vectors",
         sa.Column("item_number", sa.Integer(), nullable=False),
         sa.Column("topic_mask", sa.Integer(), nullable=False),
@@ -344,3 +410,16 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_segments_item_id_kind_order"), ["item_id", "kind", "order"], unique=False
         )
+
+    op.create_table(
+        "uploaded_narrations",
+        sa.Column("segment_id", sa.String(), nullable=False),
+        sa.Column("is_outdated", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["segment_id"],
+            ["segments.id"],
+            name=op.f("fk_uploaded_narrations_segment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("segment_id", name=op.f("pk_uploaded_narrations")),
+    )

@@ -90,7 +90,9 @@ def _replace_segments(
     new_segments = build_segments(item, drafts)
     matches = _match_segments(old_segments, new_segments)
     if kind is SegmentKind.CHAPTER:
-        move_reader_highlights(session, item, {old.order: new.order for new, old in matches.items()})
+        move_reader_highlights(
+            session, item, {old.order: new.order for new, old in matches.items()}
+        )
     for segment in set(old_segments) - set(matches.values()):
         session.delete(segment)
     session.add_all(segment for segment in new_segments if segment not in matches)

@@ -88,11 +88,11 @@ class Endpoint:
             if schema := self.annotations.get("form"):
                 inputs["form"] = schema.model_validate(request.form.to_dict())
         except ValidationError as error:
-            raise InvalidRequestError("invalid_request", _describe_first_error(error)) from None
+            raise InvalidRequestError("invalid_request", describe_first_error(error)) from None
         return inputs
 
 
-def _describe_first_error(error: ValidationError) -> str:
+def describe_first_error(error: ValidationError) -> str:
     first_error = error.errors()[0]
     field_path = ".".join(str(part) for part in first_error["loc"]) or "request"
     return f"{field_path}: {first_error['msg']}"
