@@ -16,6 +16,13 @@ without would yeah yes yet you your yours yourself yourselves
 
 STOP_WORDS = frozenset(_STOP_WORD_TEXT.split())
 
+# Everyday words that are indexed, but rarely name the subject of a query.
+GENERIC_WORD_TEXT = """
+able away back bad become best better call come deal easy feel find get give go good happen help
+keep kind know less like look lot make mean name need new one part people put say see seem start
+stay stop take tell thing think try turn use want way well
+"""
+
 # Each entry is a base form followed by the inflections that a suffix stemmer cannot reduce to it.
 # Forms that are also other words ("found", "left", "rose", "saw") are omitted.
 _INFLECTION_TEXT = """

@@ -1,0 +1,89 @@
+"""Analysis of a question: its search words and the kind of answer that it expects."""
+
+import re
+from dataclasses import dataclass
+from enum import StrEnum
+from itertools import pairwise
+
+from tangent.text.terms import convert_word_to_term, split_words
+
+
+class AnswerType(StrEnum):
+    DATE = "date"
+    QUANTITY = "quantity"
+    PERSON = "person"
+    PLACE = "place"
+    REASON = "reason"
+    ADVICE = "advice"
+    DESCRIPTION = "description"
+
+
+FACT_TYPES = {AnswerType.DATE, AnswerType.QUANTITY, AnswerType.PERSON, AnswerType.PLACE}
+
+# The first pattern that matches decides.
+_ANSWER_TYPE_PATTERNS = {
+    AnswerType.DATE: r"^when\b|\bwhen (?:was|did|is|were|do)\b|\bwhen$|\bhow long ago\b"
+    r"|\b(?:what|which) (?:year|date|day|century|decade|month)",
+    AnswerType.QUANTITY: r"\bhow (?:many|much|long|old|far|big|large|tall|high|fast|often|deep)\b"
+    r"|\bpercent|\bpopulation\b",
+    AnswerType.PERSON: r"^who(?:m|se)?\b(?! (?:is|was|are|were)(?: \S+){1,2}$)"
+    r"|\b(?:by|to|with) whom?\b|\bwhom?$",
+    AnswerType.PLACE: r"^where\b|\bwhere$|\b(?:what|which) (?:country|city|state|county|continent)",
+    AnswerType.REASON: r"^why\b|\bcaus|\breason",
+    AnswerType.ADVICE: r"\bhow to\b|\b(?:do|can|should) i\b|\b(?:tips?|advice|help me)\b|^i\b",
+}
+# Applied to lower-case words joined by single spaces.
+_INSTRUCTION_PATTERN = re.compile(
+    r"^(?:(?:hi|hey|hello|please|can you|could you|would you|briefly) )*"
+    r"(?:explain|describe|define|summari[sz]e|sum up|outline|compare|discuss|recommend"
+    r"|(?:tell|teach|show|give|help|build|make) me(?: understand| learn)?"
+    r"|i(?: want| need| would like|'d like) to(?: know| learn| understand)?)\b"
+    r"|\b(?:please|thanks|thank you|simply|briefly|eli5|tl dr|for beginners|from scratch"
+    r"|in (?:\w+ )?(?:simple|plain|layman's|basic) (?:terms|words|english|language)"
+    r"|in (?:more )?(?:detail|depth)|in (?:short|a nutshell|(?:a|one) sentence)"
+    r"|like i(?:'m| am) (?:a )?(?:five|5|ten|10|child|kid)(?: years? old)?"
+    r"|(?:key|main|big|central) (?:ideas?|points?|takeaways?|lessons?|message|argument)"
+    r"|(?:an? )?(?:quick |short |brief )?(?:overview|summary|introduction|intro|explanation"
+    r"|definition|basics|examples?) (?:of|to)|(?:learning )?roadmap|takeaways?|an example"
+    r"|(?:learn|know|say|teach)(?: us| me)?(?: more)? about|difference between"
+    r"|(?:best|good|easiest) ways? to|(?:tips?|advice) (?:for|on|to|about)"
+    r"|(?:kinds?|sorts?|types?) of|actually|exactly|basically"
+    r"|(?<=this )(?:podcast|episode|book|video|article|item))\b"
+    r"|(?<=\w) (?:mean|matter|important|famous|known for|go on)$"
+)
+_MECHANISM_PATTERN = re.compile(r"^(how (?:do|does|did) .+) work$")
+_REFERENCE_PATTERN = re.compile(
+    r"\b(?:it|its|it's|he|him|his|she|her|they|them|their|these|those|this)\b|\b(?:that|there)$"
+    r"|\b(?:is|was|does|did|do|about|of) that\b|^(?:and|but|so|what about|how about|what else)\b"
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Question:
+    # Distinct lower-case words that are neither stop words nor instructions.
+    search_words: list[str]
+    # Every pair of adjacent words, as terms or stop words.
+    word_pairs: frozenset[tuple[str, str]]
+    answer_type: AnswerType
+    # Whether the question points at something said earlier, as "who founded it?" does.
+    has_reference: bool
+
+
+def parse_question(text: str) -> Question:
+    normalized = " ".join(split_words(text)).replace("’", "'")
+    subject = _INSTRUCTION_PATTERN.sub(" ", _MECHANISM_PATTERN.sub(r"\1", normalized))
+    answer_types = (
+        answer_type
+        for answer_type, pattern in _ANSWER_TYPE_PATTERNS.items()
+        if re.search(pattern, normalized)
+    )
+    return Question(
+        search_words=list(dict.fromkeys(filter(convert_word_to_term, subject.split()))),
+        word_pairs=extract_word_pairs(normalized),
+        answer_type=next(answer_types, AnswerType.DESCRIPTION),
+        has_reference=_REFERENCE_PATTERN.search(normalized) is not None,
+    )
+
+
+def extract_word_pairs(text: str) -> frozenset[tuple[str, str]]:
+    return frozenset(pairwise(convert_word_to_term(word) or word for word in split_words(text)))

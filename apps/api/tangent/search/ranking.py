@@ -1,0 +1,181 @@
+"""Ranking of items: BM25 selects candidates, and their mutual similarity reorders them."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from typing import Any
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy.sparse import csr_array
+from sqlalchemy import Row, bindparam, select
+
+from tangent.catalog.types import ItemType
+from tangent.search.documents import Sentence, extract_title_terms
+from tangent.search.models import (
+    ITEM_TYPE_CODES,
+    LAYOUT_DTYPE,
+    SENTENCE_ID_STRIDE,
+    SIGNATURE_DTYPE,
+    TERM_ID_DTYPE,
+    SearchDocument,
+    SearchSentence,
+)
+from tangent.search.postings import IndexReader, TermPostings
+
+# Candidates are reranked in consecutive windows of this size, so that pages never overlap.
+WINDOW_SIZE = 40
+MAX_QUERY_TERMS = 32
+
+_MIN_RELATIVE_BM25 = 0.15
+_FEEDBACK_WEIGHT = 2.0
+_FEEDBACK_EXPONENT = 8
+_NEIGHBOR_WEIGHT = 1.5
+_NEIGHBOR_COUNT = 5
+# Keeps the score of a candidate that resembles no other.
+_SELF_AFFINITY = 1e-6
+_SENTENCE_WEIGHT = 0.7
+_TITLE_WEIGHT = 0.15
+_EPSILON = 1e-9
+
+_SELECT_DOCUMENTS = select(SearchDocument).where(
+    SearchDocument.item_number.in_(bindparam("item_numbers", expanding=True))
+)
+_SELECT_SENTENCES = select(SearchSentence).where(
+    SearchSentence.id.in_(bindparam("sentence_ids", expanding=True))
+)
+
+
+@dataclass(slots=True)
+class Hit:
+    item_number: int
+    item_id: str
+    item_type: ItemType
+    title: str
+    title_terms: frozenset[str]
+    # The query terms in the title, the creator or the topics.
+    metadata_terms: frozenset[str]
+    bm25_score: float
+    # LAYOUT_DTYPE: one record per sentence.
+    layout: NDArray[np.void]
+    # The IDF share of the query terms in each sentence; 0 where the reader may not see it.
+    sentence_coverage: NDArray[np.float64]
+    # The share of the title's terms that the query contains.
+    title_coverage: float
+    score: float = 0.0
+    similarity_to_best: float = 0.0
+
+    def get_sentence_id(self, index: int) -> int:
+        return self.item_number * SENTENCE_ID_STRIDE + index
+
+
+def rank_items(
+    reader: IndexReader,
+    terms: Sequence[str],
+    *,
+    item_type: ItemType | None = None,
+    window_index: int = 0,
+    required_numbers: Collection[int] = (),
+) -> list[Hit]:
+    """Return one window of hits, best first, plus the indexed items among `required_numbers`."""
+    entries = reader.load_postings(terms)
+    type_code = None if item_type is None else ITEM_TYPE_CODES[item_type]
+    bm25_scores = reader.compute_bm25_scores(entries, type_code)
+    numbers = [*_select_window(bm25_scores, window_index), *required_numbers]
+    rows = reader.connection.execute(_SELECT_DOCUMENTS, {"item_numbers": numbers}).all()
+    if not rows:
+        return []
+    hits = [_build_hit(reader, row, entries, bm25_scores) for row in rows]
+    similarities = _compute_similarities([row.signature for row in rows])
+    scores = _compute_scores(hits, similarities)
+    for hit, score, similarity in zip(hits, scores, similarities[scores.argmax()], strict=True):
+        hit.score, hit.similarity_to_best = float(score), float(similarity)
+    return sorted(hits, key=lambda hit: (-hit.score, -hit.item_number))
+
+
+def load_sentences(reader: IndexReader, sentence_ids: Collection[int]) -> dict[int, Sentence]:
+    """Return the sentences among `sentence_ids` that exist and that the reader may see."""
+    rows = reader.connection.execute(_SELECT_SENTENCES, {"sentence_ids": list(sentence_ids)})
+    sentences = {row[0]: Sentence(*row[1:]) for row in rows.all()}
+    return {
+        sentence_id: sentence
+        for sentence_id, sentence in sentences.items()
+        if reader.include_locked or not sentence.is_locked
+    }
+
+
+def _select_window(scores: NDArray[np.float64], window_index: int) -> list[int]:
+    numbers = np.flatnonzero(scores > _MIN_RELATIVE_BM25 * scores.max())
+    end = (window_index + 1) * WINDOW_SIZE
+    if len(numbers) > end:
+        numbers = numbers[scores[numbers] >= np.partition(scores[numbers], -end)[-end]]
+    ranked = numbers[np.lexsort((-numbers, -scores[numbers]))]
+    window: list[int] = ranked[end - WINDOW_SIZE : end].tolist()
+    return window
+
+
+def _build_hit(
+    reader: IndexReader,
+    row: Row[Any],
+    entries: Sequence[TermPostings],
+    bm25_scores: NDArray[np.float64],
+) -> Hit:
+    layout = np.frombuffer(row.layout, LAYOUT_DTYPE)
+    term_ids = np.frombuffer(row.sentence_term_ids, TERM_ID_DTYPE)
+    sentence_ends = layout["term_count"].cumsum()
+    coverage = np.zeros(len(layout))
+    total_idf = sum(entry.idf for entry in entries)
+    for entry in entries:
+        positions = (term_ids == entry.term_id).nonzero()[0]
+        # Buffered indexing adds once to a sentence, however often the term repeats in it.
+        coverage[sentence_ends.searchsorted(positions, side="right")] += entry.idf / total_idf
+    if not reader.include_locked:
+        coverage[layout["is_locked"]] = 0
+    title_terms = frozenset(extract_title_terms(row.title))
+    metadata_ids = np.frombuffer(row.metadata_term_ids, TERM_ID_DTYPE).tolist()
+    return Hit(
+        item_number=row.item_number,
+        item_id=row.item_id,
+        item_type=row.item_type,
+        title=row.title,
+        title_terms=title_terms,
+        metadata_terms=frozenset(e.term for e in entries if e.term_id in metadata_ids),
+        bm25_score=float(bm25_scores[row.item_number]) if row.item_number < len(bm25_scores) else 0,
+        layout=layout,
+        sentence_coverage=coverage,
+        title_coverage=sum(e.term in title_terms for e in entries) / max(len(title_terms), 1),
+    )
+
+
+def _compute_similarities(signature_blobs: list[bytes]) -> NDArray[np.float64]:
+    """Return the pairwise TF-IDF cosines, with document frequencies taken among the candidates."""
+    signatures = np.frombuffer(b"".join(signature_blobs), SIGNATURE_DTYPE)
+    sizes = [len(blob) // SIGNATURE_DTYPE.itemsize for blob in signature_blobs]
+    rows = np.repeat(np.arange(len(sizes)), sizes)
+    _, columns, counts = np.unique(signatures["term_id"], return_inverse=True, return_counts=True)
+    weights = np.log1p(signatures["frequency"]) * np.log1p(len(sizes) / counts[columns])
+    weights /= np.sqrt(np.bincount(rows, weights**2))[rows]
+    vectors = csr_array((weights, (rows, columns)), shape=(len(sizes), max(len(counts), 1)))
+    similarities: NDArray[np.float64] = (vectors @ vectors.T).toarray()
+    return similarities
+
+
+def _compute_scores(hits: list[Hit], similarities: NDArray[np.float64]) -> NDArray[np.float64]:
+    bm25 = np.array([hit.bm25_score for hit in hits])
+    bm25 /= bm25.max() + _EPSILON
+    # Pseudo-relevance feedback: the similarity to the few best candidates.
+    feedback_weights = bm25**_FEEDBACK_EXPONENT
+    feedback = similarities @ feedback_weights / (feedback_weights.sum() + _EPSILON)
+    # Score regularization: the weighted mean score of each candidate's nearest neighbors.
+    affinities = similarities**2
+    np.fill_diagonal(affinities, 0)
+    cutoffs = np.sort(affinities)[:, [-min(_NEIGHBOR_COUNT, len(hits))]]
+    affinities[affinities < cutoffs] = 0
+    neighbors = (affinities @ bm25 + _SELF_AFFINITY * bm25) / (affinities.sum(1) + _SELF_AFFINITY)
+    scores: NDArray[np.float64] = (
+        bm25
+        + _FEEDBACK_WEIGHT * feedback
+        + _NEIGHBOR_WEIGHT * neighbors
+        + _SENTENCE_WEIGHT * np.array([hit.sentence_coverage.max(initial=0) for hit in hits])
+        + _TITLE_WEIGHT * np.array([hit.title_coverage for hit in hits])
+    )
+    return scores
