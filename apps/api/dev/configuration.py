@@ -6,6 +6,8 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from dev.canned_answers import CannedAnswerGenerator
+from tangent.assistant.llm_generator import create_answer_generator
 from tangent.runtime import Services
 from tangent.settings import Settings
 
@@ -33,7 +35,13 @@ def build_dev_settings(data_directory: Path, *, is_in_memory: bool = False) -> S
 
 
 def build_dev_services(settings: Settings) -> Services:
-    return Services(mailer=ConsoleMailer())
+    has_canned_answers = bool(os.environ.get("DEV_CANNED_ANSWERS"))
+    return Services(
+        mailer=ConsoleMailer(),
+        answer_generator=CannedAnswerGenerator()
+        if has_canned_answers
+        else create_answer_generator(settings),
+    )
 
 
 def _load_secret_key(data_directory: Path) -> SecretStr:

@@ -54,7 +54,9 @@ def _score_answers(reader: IndexReader, queries: Sequence[Record]) -> dict[str, 
     return {
         "answer_accuracy": fmean(_is_lead_correct(*pair) for pair in pairs),
         "answerable_acceptance_rate": fmean(evidence.has_answer for evidence in results),
-        "accepted_and_correct_rate": fmean(e.has_answer and _is_lead_correct(e, q) for e, q in pairs),
+        "accepted_and_correct_rate": fmean(
+            e.has_answer and _is_lead_correct(e, q) for e, q in pairs
+        ),
     }
 
 

@@ -20,6 +20,7 @@ COMMAND_LOCATIONS = {
     "backup": "tangent.backup:backup_group",
     "database": "tangent.commands:database_group",
     "openapi": "tangent.commands:write_openapi",
+    "search": "tangent.search.commands:search_group",
     "users": "tangent.users.commands:users_group",
     "worker": "tangent.commands:run_worker",
 }

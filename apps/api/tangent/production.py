@@ -2,6 +2,7 @@
 
 from pydantic import ValidationError
 
+from tangent.assistant.llm_generator import create_answer_generator
 from tangent.auth.mailer import SmtpMailer
 from tangent.runtime import Services
 from tangent.settings import Settings, SmtpSettings
@@ -18,4 +19,7 @@ def load_production_configuration() -> tuple[Settings, Services]:
     except ValidationError as error:
         problems = [f"  {str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors()]
         raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
-    return settings, Services(mailer=SmtpMailer(settings))
+    return settings, Services(
+        mailer=SmtpMailer(settings),
+        answer_generator=create_answer_generator(settings),
+    )

@@ -1,19 +1,23 @@
 """Every feature's routes."""
 
+from tangent.assistant.routes import router as assistant_router
 from tangent.auth.routes import router as auth_router
 from tangent.catalog.routes import router as catalog_router
 from tangent.events.routes import router as events_router
 from tangent.feed.routes import router as feed_router
 from tangent.library.routes import router as library_router
+from tangent.search.routes import router as search_router
 from tangent.system import router as system_router
 from tangent.users.routes import router as users_router
 
 ROUTERS = [
+    assistant_router,
     auth_router,
     catalog_router,
     events_router,
     feed_router,
     library_router,
+    search_router,
     system_router,
     users_router,
 ]

@@ -13,6 +13,7 @@ from tangent.database import begin_write, create_database_engine
 from tangent.settings import Settings
 
 if TYPE_CHECKING:
+    from tangent.assistant.generator import AnswerGenerator
     from tangent.auth.mailer import Mailer
 
 InstanceT = TypeVar("InstanceT")
@@ -23,6 +24,7 @@ class Services:
     """The implementations that an entry point chooses."""
 
     mailer: Mailer
+    answer_generator: AnswerGenerator
 
 
 class Runtime:

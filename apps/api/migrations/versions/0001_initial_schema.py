@@ -66,6 +66,66 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "search_blocks",
+        sa.Column("block", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("free_length", sa.Integer(), nullable=False),
+        sa.Column("full_length", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("block", name=op.f("pk_search_blocks")),
+    )
+    op.create_table(
+        "search_documents",
+        sa.Column("item_number", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column(
+            "item_type",
+            sa.Enum(
+                "podcast", "book", "video", "wiki", name="itemtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("metadata_term_ids", sa.LargeBinary(), nullable=False),
+        sa.Column("signature", sa.LargeBinary(), nullable=False),
+        sa.Column("layout", sa.LargeBinary(), nullable=False),
+        sa.Column("sentence_term_ids", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("item_number", name=op.f("pk_search_documents")),
+    )
+    op.create_table(
+        "search_posting_lists",
+        sa.Column("block", sa.Integer(), nullable=False),
+        sa.Column("term_id", sa.Integer(), nullable=False),
+        sa.Column("postings", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("block", "term_id", name=op.f("pk_search_posting_lists")),
+        sqlite_with_rowid=False,
+    )
+    op.create_table(
+        "search_sentences",
+        sa.Column(
+            "id",
+            sa.BigInteger().with_variant(sa.Integer(), "sqlite"),
+            autoincrement=False,
+            nullable=False,
+        ),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("is_locked", sa.Boolean(), nullable=False),
+        sa.Column("is_heading", sa.Boolean(), nullable=False),
+        sa.Column("is_key", sa.Boolean(), nullable=False),
+        sa.Column("segment_id", sa.String(), nullable=True),
+        sa.Column("segment_kind", sa.String(), nullable=True),
+        sa.Column("start_sec", sa.Double(), nullable=True),
+        sa.Column("chapter_number", sa.Integer(), nullable=True),
+        sa.Column("section_title", sa.String(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_sentences")),
+    )
+    op.create_table(
+        "search_terms",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_terms")),
+        sa.UniqueConstraint("text", name=op.f("uq_search_terms_text")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("email_hash", sa.String(), nullable=False),
@@ -100,6 +160,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
     )
+    op.create_table(
+        "ai_threads",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ai_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ai_threads")),
+    )
+    with op.batch_alter_table("ai_threads", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_ai_threads_user_id_updated_at_id"),
+            ["user_id", "updated_at", "id"],
+            unique=False,
+        )
+
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.String(), nullable=False),
@@ -348,6 +427,35 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "quota_reservations",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("request_id", sa.String(), nullable=False),
+        sa.Column(
+            "allowance",
+            sa.Enum("question", "roadmap", name="allowance", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_quota_reservations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "request_id", name=op.f("pk_quota_reservations")),
+    )
+    op.create_table(
+        "quotas",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("ai_questions", sa.Integer(), nullable=False),
+        sa.Column("roadmaps", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_quotas_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_quotas")),
+    )
+    op.create_table(
         "relations",
         sa.Column("from_item_id", sa.String(), nullable=False),
         sa.Column("to_item_id", sa.String(), nullable=False),
@@ -409,6 +517,61 @@ def upgrade() -> None:
     with op.batch_alter_table("segments", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_segments_item_id_kind_order"), ["item_id", "kind", "order"], unique=False
+        )
+
+    op.create_table(
+        "ai_messages",
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("thread_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("request_id", sa.String(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="messagerole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "refine",
+            sa.Enum(
+                "none",
+                "shorter",
+                "deeper",
+                "specific",
+                name="refinement",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("item_ids", sa.JSON(), nullable=False),
+        sa.Column("answer", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("roadmap", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("roadmap_title", sa.String(), nullable=True),
+        sa.Column("suggestions", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["ai_threads.id"],
+            name=op.f("fk_ai_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ai_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_ai_messages")),
+        sa.UniqueConstraint("id", name=op.f("uq_ai_messages_id")),
+        sa.UniqueConstraint(
+            "user_id", "request_id", name=op.f("uq_ai_messages_user_id_request_id")
+        ),
+    )
+    with op.batch_alter_table("ai_messages", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_ai_messages_thread_id"), ["thread_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_ai_messages_user_id_roadmap_title"),
+            ["user_id", "roadmap_title"],
+            unique=False,
         )
 
     op.create_table(

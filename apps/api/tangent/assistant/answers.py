@@ -88,7 +88,9 @@ def _validate_claims(generated: list[GeneratedClaim], passages: list[Passage]) -
     claims = []
     for claim in generated:
         sources = [
-            ClaimSource(item_id=passage.item_id, sentence_id=passage.id, **passage.sentence._asdict())
+            ClaimSource(
+                item_id=passage.item_id, sentence_id=passage.id, **passage.sentence._asdict()
+            )
             for passage_id in claim.passage_ids
             if (passage := passages_by_id.get(passage_id))
         ]

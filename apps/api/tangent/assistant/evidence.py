@@ -8,12 +8,12 @@ from tangent.assistant.passages import Passage, load_passages
 from tangent.assistant.questions import Question, parse_question
 from tangent.assistant.relevance import filter_related_hits, is_answerable, select_sources
 from tangent.assistant.scoring import compute_coverage
+from tangent.catalog.types import ItemType
 from tangent.search.postings import GENERIC_TERMS, IndexReader
 from tangent.search.ranking import MAX_QUERY_TERMS, Hit, rank_items
 from tangent.search.spelling import correct_words
-from tangent.text.terms import WORD_PATTERN, convert_word_to_term, extract_terms
 from tangent.text.sentences import count_words
-from tangent.catalog.types import ItemType
+from tangent.text.terms import WORD_PATTERN, convert_word_to_term, extract_terms
 
 MAX_SUBJECT_WORD_COUNT = 3
 
@@ -86,7 +86,9 @@ def name_subject(evidence: Evidence, text: str) -> str:
     best = evidence.hits[0]
     specific_terms = set(evidence.terms) - GENERIC_TERMS
     terms = specific_terms & best.metadata_terms or specific_terms
-    matches = [m for m in WORD_PATTERN.finditer(text) if convert_word_to_term(m[0].lower()) in terms]
+    matches = [
+        m for m in WORD_PATTERN.finditer(text) if convert_word_to_term(m[0].lower()) in terms
+    ]
     phrase = text[matches[0].start() : matches[-1].end()] if matches else ""
     if best.title_coverage == 1 and best.item_type is ItemType.WIKI:
         return best.title
@@ -98,7 +100,7 @@ def _names_item(evidence: Evidence) -> bool:
 
 
 def _stands_alone(evidence: Evidence) -> bool:
-    """Return whether the question needs no context: "who founded it?" must not match any founder."""
+    """Return whether the question needs no context, unlike "who founded it?"."""
     return not evidence.question.has_reference or _names_item(evidence)
 
 
@@ -138,7 +140,9 @@ def _search_focus(
     all_terms = [*own_terms, *subject_terms]
     ranked = rank_items(reader, all_terms, required_numbers=focus.item_numbers)
     focused = [hit for n in focus.item_numbers for hit in ranked if hit.item_number == n]
-    others = [h for h in filter_related_hits(ranked, all_terms) if h.item_number not in focus.item_numbers]
+    others = [
+        h for h in filter_related_hits(ranked, all_terms) if h.item_number not in focus.item_numbers
+    ]
     hits = select_sources([*focused, *others])
     sources = [
         (hit, 1 - _FOCUS_SCORE_STEP * index if index < len(focused) else _UNFOCUSED_SCORE)

@@ -34,7 +34,9 @@ class MessagePresenter:
         cards = load_cards(context, {id_ for message in messages for id_ in message.item_ids})
         self._cards = {item_id: card for item_id, card in cards.items() if card.available}
         step_item_ids = {id_ for m in messages if m.roadmap for id_ in m.item_ids}
-        self._completed_ids = _load_completed_ids(context, step_item_ids) if step_item_ids else set()
+        self._completed_ids = (
+            _load_completed_ids(context, step_item_ids) if step_item_ids else set()
+        )
 
     def list_cards(self, messages: Sequence[Message]) -> list[Card]:
         item_ids = dict.fromkeys(item_id for message in messages for item_id in message.item_ids)

@@ -94,5 +94,7 @@ def _build_roadmap(
 
 def _require_answer(answer: Answer | None) -> Answer:
     if answer is None:
-        raise ConflictError("no_answer", "There’s no answer here to build on. Ask a question first.")
+        raise ConflictError(
+            "no_answer", "There’s no answer here to build on. Ask a question first."
+        )
     return answer

@@ -78,7 +78,7 @@ class Message(Schema):
     text: str
     item_ids: list[str] = Field(default=[], description="Cited items, then other relevant ones.")
     claims: list[AnswerClaim] = Field(default=[], description="`text` by claim; the first leads.")
-    citations: list[Citation] = []
+    citations: list[Citation] = Field(default=[])
     can_shorten: bool = False
     can_deepen: bool = False
     aspects: list[str] = Field(default=[], description="Choices for the `specific` refinement.")

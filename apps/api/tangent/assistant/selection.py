@@ -63,7 +63,9 @@ def select_aspects(
     for passage in evidence.passages:
         title = passage.sentence.section_title or ""
         is_relevant = passage.item_id in item_ids and passage.coverage >= _MIN_POINT_COVERAGE
-        is_topic = len(title) <= _MAX_ASPECT_LENGTH and set(extract_terms(title)) - {*evidence.terms}
+        is_topic = len(title) <= _MAX_ASPECT_LENGTH and set(extract_terms(title)) - {
+            *evidence.terms
+        }
         if is_relevant and is_topic and not passage.sentence.is_locked and title not in seen_titles:
             seen_titles.add(title)
             ranked_titles.append((item_counts[passage.item_id], title))
@@ -104,5 +106,6 @@ def _score_point(passage: Passage, selected: Sequence[Passage], overlap: float) 
         - _OVERLAP_PENALTY * overlap
         - _SAME_ITEM_PENALTY * len(same_item) ** 0.5
         - _SAME_TYPE_PENALTY * any(other.item_type is passage.item_type for other in selected)
-        - _SAME_SECTION_PENALTY * any(o.sentence.section_title == sentence.section_title for o in same_item)
+        - _SAME_SECTION_PENALTY
+        * any(o.sentence.section_title == sentence.section_title for o in same_item)
     )

@@ -1,10 +1,10 @@
 """Suggested prompts, built from the titles of items and checked against the index."""
 
 import random
+from collections import Counter
 from collections.abc import Iterator
 from itertools import islice
 
-from collections import Counter
 from sqlalchemy import String, cast, false, or_
 
 from tangent.assistant.evidence import find_evidence, find_focused_evidence
@@ -33,7 +33,9 @@ _PREFERRED_PROMPT_LENGTH = 48
 def list_suggestions(context: UserContext, item_id: str | None) -> SuggestionList:
     reader = IndexReader(context.session, include_locked=context.has_premium)
     if item_id:
-        return SuggestionList(items=_suggest_item_prompts(context, reader, item_id), roadmap_topics=[])
+        return SuggestionList(
+            items=_suggest_item_prompts(context, reader, item_id), roadmap_topics=[]
+        )
     topics = [TOPIC_NAMES[topic] for topic in context.user.interests[:_ROADMAP_TOPIC_COUNT]]
     return SuggestionList(
         items=suggest_prompts(context, reader, _PROMPT_COUNT),
@@ -85,7 +87,10 @@ def _alternate_topics(suggestions: list[Suggestion]) -> list[Suggestion]:
     ranks = {}
     for suggestion in suggestions:
         topic = next(iter(suggestion.card.topics), "")
-        ranks[suggestion.text] = (len(suggestion.text) > _PREFERRED_PROMPT_LENGTH, topic_counts[topic])
+        ranks[suggestion.text] = (
+            len(suggestion.text) > _PREFERRED_PROMPT_LENGTH,
+            topic_counts[topic],
+        )
         topic_counts[topic] += 1
     return sorted(suggestions, key=lambda suggestion: ranks[suggestion.text])
 

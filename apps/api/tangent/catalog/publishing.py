@@ -18,6 +18,7 @@ from tangent.errors import ConflictError
 from tangent.events.models import EventName
 from tangent.events.service import publish_event
 from tangent.feed.vectors import store_item_vector
+from tangent.search.index import index_item, remove_item
 
 ITEM_FIELD_NAMES = [field.name for field in fields(ItemDraft) if field.name != "segments"]
 SEGMENT_FIELD_NAMES = [field.name for field in fields(SegmentDraft)]
@@ -76,6 +77,7 @@ def withdraw_item(session: Session, item: ContentItem) -> None:
         raise ConflictError("not_published", "Only a published item can be withdrawn.")
     item.status = ItemStatus.WITHDRAWN
     item.withdrawn_at = get_current_time()
+    remove_item(session, item)
     _record_change(session, item)
     session.flush()
 
@@ -86,6 +88,7 @@ def refresh_item(session: Session, item: ContentItem) -> None:
     apply_free_tier_rules(item.type, segments)
     if item.status is ItemStatus.PUBLISHED:
         store_item_vector(session, item, segments)
+        index_item(session, item, segments)
         _record_change(session, item)
     session.flush()
 

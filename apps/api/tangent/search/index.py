@@ -151,12 +151,16 @@ def _store_document(
 
 def _convert_terms_to_ids(connection: Connection, terms: list[str]) -> NDArray[np.uint32]:
     distinct_terms = list(dict.fromkeys(terms))
-    rows = connection.exec_driver_sql(_SELECT_TERMS, (json.dumps(distinct_terms),)).all()
-    ids = {text: term_id for text, term_id in rows}
+    ids = _query_term_ids(connection, _SELECT_TERMS, distinct_terms)
     if new_terms := [term for term in distinct_terms if term not in ids]:
-        rows = connection.exec_driver_sql(_INSERT_TERMS, (json.dumps(new_terms),)).all()
-        ids.update((text, term_id) for text, term_id in rows)
+        ids |= _query_term_ids(connection, _INSERT_TERMS, new_terms)
     return np.array([ids[term] for term in terms], TERM_ID_DTYPE)
+
+
+def _query_term_ids(connection: Connection, statement: str, terms: list[str]) -> dict[str, int]:
+    return {
+        row[0]: row[1] for row in connection.exec_driver_sql(statement, (json.dumps(terms),)).all()
+    }
 
 
 def _build_layout(document: Document, sentence_terms: list[list[str]]) -> NDArray[np.void]:

@@ -26,7 +26,9 @@ POSTING_DTYPE = np.dtype(
 )
 TERM_ID_DTYPE = np.dtype("<u4")
 SIGNATURE_DTYPE = np.dtype([("term_id", "<u4"), ("frequency", "<u2")])
-LAYOUT_DTYPE = np.dtype([("term_count", "<u4"), ("is_locked", "?"), ("is_heading", "?"), ("is_key", "?")])
+LAYOUT_DTYPE = np.dtype(
+    [("term_count", "<u4"), ("is_locked", "?"), ("is_heading", "?"), ("is_key", "?")]
+)
 
 
 class SearchTerm(Base):

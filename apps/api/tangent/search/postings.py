@@ -71,7 +71,7 @@ class IndexReader:
 
     def find_term_ids(self, terms: Collection[str]) -> dict[str, int]:
         rows = self.connection.execute(_SELECT_TERM_IDS, {"terms": list(terms)})
-        return {text: term_id for text, term_id in rows}
+        return {row.text: row.id for row in rows}
 
     def find_completions(self, prefix: str, limit: int) -> list[str]:
         """Return the shortest terms that start with `prefix`."""

@@ -19,7 +19,9 @@ def correct_words(reader: IndexReader, words: Sequence[str], min_length: int) ->
     unknown_words = [
         word
         for word, entry in zip(words, entries, strict=True)
-        if not len(entry.postings) and word.isalpha() and min_length <= len(word) <= _MAX_WORD_LENGTH
+        if not len(entry.postings)
+        and word.isalpha()
+        and min_length <= len(word) <= _MAX_WORD_LENGTH
     ]
     corrections = {}
     for word in unknown_words[:_MAX_CORRECTIONS]:

@@ -3,6 +3,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from tangent.assistant.quota import QuotaStatus
 from tangent.billing.models import Tier
 from tangent.catalog.schemas import TopicId
 from tangent.http.schemas import Schema
@@ -43,4 +44,5 @@ class Profile(Schema):
     role: Role
     created_at: datetime
     entitlement: EntitlementStatus
+    quota: QuotaStatus
     early_access_features: list[str]

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tangent.assistant.quota import get_quota_status
 from tangent.billing.access import get_effective_tier, has_premium_access
 from tangent.billing.models import Entitlement
 from tangent.http.context import PublicContext
@@ -51,5 +52,6 @@ def build_profile(context: PublicContext, user: User) -> Profile:
             tier=get_effective_tier(user.entitlement, context.now),
             expires_at=user.entitlement.expires_at if has_premium else None,
         ),
+        quota=get_quota_status(context.session, user.id, context.now, has_premium=has_premium),
         early_access_features=context.settings.early_access_features if has_premium else [],
     )
