@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Card, User } from '../../apps/mobile/src/api/generated/schema';
-import type { ApiServer, Session } from './apiServer';
+import type { Card, Profile, SignInResponse } from '../../apps/mobile/src/api/generated/schema';
+import type { ApiServer } from './apiServer';
 
 export interface AccountOptions {
   tier?: 'free' | 'premium';
@@ -10,7 +10,7 @@ export interface AccountOptions {
   interests?: string[];
 }
 
-export interface Account extends Session {
+export interface Account extends SignInResponse {
   email: string;
   /** Calls the API as this user, as another device would. */
   sendRequest<Body>(method: string, route: string, data?: unknown): Promise<Body>;
@@ -38,7 +38,9 @@ export async function createAccount(
     email,
     token: session.token,
     user:
-      interests.length > 0 ? await sendRequest<User>('PATCH', '/me', { interests }) : session.user,
+      interests.length > 0
+        ? await sendRequest<Profile>('PATCH', '/me', { interests })
+        : session.user,
     sendRequest,
     listCards: async (type) =>
       (await sendRequest<{ items: Card[] }>('GET', type ? `/feed?type=${type}` : '/feed')).items,

@@ -2,16 +2,12 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-import type { User } from '../../apps/mobile/src/api/generated/schema';
+import type { SignInResponse } from '../../apps/mobile/src/api/generated/schema';
+import { REPOSITORY_ROOT } from './settings';
 
-const API_DIRECTORY = path.resolve(__dirname, '../../apps/api');
+const API_DIRECTORY = path.join(REPOSITORY_ROOT, 'apps/api');
 const POLL_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 50;
-
-export interface Session {
-  token: string;
-  user: User;
-}
 
 /** The real dev server with an in-memory database and the sample catalog. */
 export class ApiServer {
@@ -59,7 +55,7 @@ export class ApiServer {
     );
   }
 
-  async createSession(email: string): Promise<Session> {
+  async createSession(email: string): Promise<SignInResponse> {
     const code = await this.captureSignInCode(email, () =>
       this.sendRequest('POST', '/auth/code/request', { data: { email } }),
     );

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL_KEY, getTokenKey } from '../../apps/mobile/dev/storageKeys';
+import type { SignInResponse } from '../../apps/mobile/src/api/generated/schema';
 import { encodeFields } from '../../apps/mobile/src/store/persistence/recordStorage';
-import type { Session } from './apiServer';
 
 const SESSION_RECORD_KEY = 'device/session/v1/';
 const AIRPLANE_MODE_KEY = 'dev/airplaneMode';
@@ -31,7 +31,7 @@ export class Device {
   }
 
   /** Stores a session as a previous launch would have. The app is not opened. */
-  async storeSession({ token, user }: Session): Promise<void> {
+  async storeSession({ token, user }: SignInResponse): Promise<void> {
     await this.page.route(BLANK_PATH, (route) => route.fulfill({ contentType: 'text/html' }), {
       times: 1,
     });

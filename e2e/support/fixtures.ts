@@ -5,7 +5,7 @@ import { test as base, expect } from '@playwright/test';
 import { createAccount, type Account, type AccountOptions } from './account';
 import { ApiServer } from './apiServer';
 import { Device } from './device';
-import { REPOSITORY_ROOT, WEB_PORT } from './settings';
+import { getApiPort, REPOSITORY_ROOT } from './settings';
 
 /** Longer than the app's longest entrance animation. */
 const ANIMATION_DURATION_MS = 450;
@@ -23,7 +23,7 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, { apiServer: ApiServer }>({
   apiServer: [
     async ({}, use, { parallelIndex }) => {
-      const server = await ApiServer.start(WEB_PORT + 1 + parallelIndex);
+      const server = await ApiServer.start(getApiPort(parallelIndex));
       await use(server);
       await server.stop();
     },

@@ -2,11 +2,14 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-export const HOST = '127.0.0.1';
+const HOST = '127.0.0.1';
 
-/** The app's port. Worker N serves the API on WEB_PORT + 1 + N. */
 export const WEB_PORT = Number(process.env.E2E_PORT ?? 8090);
 export const WEB_URL = `http://${HOST}:${WEB_PORT}`;
+
+export function getApiPort(workerIndex: number): number {
+  return WEB_PORT + 1 + workerIndex;
+}
 
 export function getViewport(): { width: number; height: number } {
   const value = process.env.E2E_VIEWPORT ?? '390x844';

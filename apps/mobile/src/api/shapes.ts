@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { Card, Highlight, Interaction } from './generated/schema';
+import type { Card, InteractionRecord, SavedHighlight } from './generated/schema';
 
 /**
  * Builds a schema for a stored API response. It checks the fields in `entries` and passes the
@@ -22,17 +22,20 @@ export const cardShape = defineShape<Card>({
 
 export const cardListShape = v.object({ items: v.array(cardShape) });
 
-export const interactionShape = defineShape<Interaction>({
+export const interactionShape = defineShape<InteractionRecord>({
   itemId: v.string(),
   kind: v.string(),
   active: v.boolean(),
   at: v.string(),
 });
 
-export const highlightShape = defineShape<Highlight>({
-  id: v.string(),
-  itemId: v.string(),
-  text: v.string(),
-  createdAt: v.string(),
-  updatedAt: v.string(),
-});
+export const highlightShape = v.union([
+  defineShape<SavedHighlight>({
+    id: v.string(),
+    itemId: v.string(),
+    text: v.string(),
+    createdAt: v.string(),
+    updatedAt: v.string(),
+  }),
+  v.object({ id: v.string(), deleted: v.literal(true), updatedAt: v.string() }),
+]);

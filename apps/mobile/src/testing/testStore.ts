@@ -48,14 +48,16 @@ export function createTestStore({
   });
   stores.push(store);
 
+  let current = { store, persistor: extra.persistor };
+
   /** Returns the store of the next launch, which shares this one's storage, services and server. */
   async function restart() {
-    disposeStore(store);
-    await extra.persistor.flush();
+    disposeStore(current.store);
+    await current.persistor.flush();
     const { persistor } = createThunkExtra(services, storage);
-    const nextStore = await loadStore({ ...extra, persistor });
-    stores.push(nextStore);
-    return nextStore;
+    current = { store: await loadStore({ ...extra, persistor }), persistor };
+    stores.push(current.store);
+    return current.store;
   }
 
   return { store, server, services, storage, persistor: extra.persistor, restart };

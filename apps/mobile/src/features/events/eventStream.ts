@@ -7,7 +7,7 @@ import { getBackoffDelay } from '@/features/connectivity/backoff';
 /** A stream that lasted this long counts as healthy and resets the backoff. */
 const HEALTHY_DURATION_MS = 10_000;
 /** The server sends heartbeats, so a stream silent for this long has lost its connection. */
-export const IDLE_TIMEOUT_MS = 60_000;
+export const IDLE_TIMEOUT_MS = 30_000;
 
 interface EventStreamOptions {
   url: string;

@@ -1,4 +1,3 @@
-import { useLinkingURL } from 'expo-linking';
 import { Slot } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
@@ -10,6 +9,12 @@ import { createTestStore } from '@/testing/testStore';
 
 import { ErrorScreen } from './ErrorScreen';
 import { RootNavigator } from './RootNavigator';
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { scheme: 'tangent' } },
+}));
 
 const EmptyScreen = () => null;
 
@@ -24,7 +29,7 @@ function renderApp({ user, initialUrl = '/', ItemScreen = EmptyScreen }) {
     '(app)/index': EmptyScreen,
     '(app)/item/[id]': ItemScreen,
   };
-  useLinkingURL.mockReturnValue(`tangent:/${initialUrl}`);
+  jest.spyOn(require('expo-linking'), 'useLinkingURL').mockReturnValue(`tangent:/${initialUrl}`);
   renderRouter(routes, { initialUrl, wrapper: createWrapper(app) });
   return app;
 }

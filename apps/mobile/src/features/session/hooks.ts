@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { User } from '@/api/generated/schema';
+import type { Profile } from '@/api/generated/schema';
 import { useIsForeground } from '@/features/connectivity/hooks';
 import { useAppSelector } from '@/store/hooks';
 
@@ -8,7 +8,7 @@ import { useGetUserQuery } from './sessionApi';
 import { selectIsPremium, selectUser } from './sessionSlice';
 
 /** The signed-in user, also offline. It is null for one render while a screen unmounts on sign-out. */
-export function useCurrentUser(): User | null {
+export function useCurrentUser(): Profile | null {
   return useAppSelector(selectUser);
 }
 

@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 
 import { baseApi } from '@/api/baseApi';
-import type { Topic, User, UserUpdate } from '@/api/generated/schema';
+import type {
+  CodeRequest,
+  CodeVerification,
+  Profile,
+  ProfileUpdate,
+  SignInResponse,
+  Topic,
+  TopicList,
+} from '@/api/generated/schema';
 import { enableOfflineCache } from '@/api/offlineCache';
 import type { AppDispatch } from '@/store/types';
 
@@ -9,27 +17,27 @@ import { startSession } from './sessionThunks';
 
 export const sessionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    requestCode: build.mutation<unknown, { email: string }>({
+    requestCode: build.mutation<unknown, CodeRequest>({
       query: (data) => ({ method: 'POST', url: '/auth/code/request', data }),
     }),
-    verifyCode: build.mutation<null, { email: string; code: string }>({
+    verifyCode: build.mutation<null, CodeVerification>({
       async queryFn(data, { dispatch }, _options, baseQuery) {
         const result = await baseQuery({ method: 'POST', url: '/auth/code/verify', data });
         if (result.error) return { error: result.error };
-        await (dispatch as AppDispatch)(startSession(result.data as { token: string; user: User }));
+        await (dispatch as AppDispatch)(startSession(result.data as SignInResponse));
         return { data: null };
       },
     }),
-    getUser: build.query<User, void>({
+    getUser: build.query<Profile, void>({
       query: () => '/me',
       providesTags: ['User'],
     }),
-    updateUser: build.mutation<User, UserUpdate>({
+    updateUser: build.mutation<Profile, ProfileUpdate>({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
     }),
     getTopics: build.query<Topic[], void>({
       query: () => '/topics',
-      transformResponse: (response: { items: Topic[] }) => response.items,
+      transformResponse: (response: TopicList) => response.items,
     }),
   }),
 });

@@ -1,18 +1,17 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-import type { User } from '@/api/generated/schema';
+import type { Profile } from '@/api/generated/schema';
 import { defineShape } from '@/api/shapes';
 import type { AppThunk } from '@/store/types';
 
 export const MIN_INTEREST_COUNT = 3;
 
-const userShape = defineShape<User>({
+const userShape = defineShape<Profile>({
   id: v.string(),
   role: v.string(),
   interests: v.array(v.string()),
   entitlement: v.object({ tier: v.string() }),
-  quota: v.object({}),
 });
 
 /** The token is not part of it: only the TokenStore holds that. */
@@ -20,7 +19,7 @@ export const sessionSchema = v.object({ user: v.nullable(userShape) });
 
 interface SessionState {
   /** The owner of the user-scoped slices. It remains after the session expires. */
-  user: User | null;
+  user: Profile | null;
   token: string | null;
 }
 
@@ -34,14 +33,11 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     /** The store also replaces the user-scoped slices with `storedState`. */
-    userSwitched(_state, action: PayloadAction<{ user: User | null; storedState: object }>) {
+    userSwitched(_state, action: PayloadAction<{ user: Profile | null; storedState: object }>) {
       return { user: action.payload.user, token: null };
     },
-    userReceived(state, action: PayloadAction<User>) {
+    userReceived(state, action: PayloadAction<Profile>) {
       if (state.user?.id === action.payload.id) state.user = action.payload;
-    },
-    quotaReceived(state, action: PayloadAction<User['quota']>) {
-      if (state.user) state.user.quota = action.payload;
     },
     sessionStarted(state, action: PayloadAction<string>) {
       state.token = action.payload;
@@ -59,8 +55,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { userSwitched, userReceived, quotaReceived, sessionStarted, sessionExpired } =
-  sessionSlice.actions;
+export const { userSwitched, userReceived, sessionStarted, sessionExpired } = sessionSlice.actions;
 export const { selectToken, selectUser, selectIsSignedIn, selectHasInterests, selectIsPremium } =
   sessionSlice.selectors;
 

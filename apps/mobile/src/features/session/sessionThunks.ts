@@ -1,5 +1,5 @@
 import { baseApi } from '@/api/baseApi';
-import type { User } from '@/api/generated/schema';
+import type { SignInResponse } from '@/api/generated/schema';
 import { sendRequest } from '@/api/sendRequest';
 import type { AppThunk } from '@/store/types';
 
@@ -14,13 +14,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 /** Signs `user` in. The state of a previous user whose session expired stays in storage. */
-export function startSession({
-  token,
-  user,
-}: {
-  token: string;
-  user: User;
-}): AppThunk<Promise<void>> {
+export function startSession({ token, user }: SignInResponse): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistor, tokenStore }) => {
     await tokenStore.setToken(user.id, token);
     if (selectUser(getState())?.id === user.id) {

@@ -1,50 +1,72 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Card, Highlight } from '@/api/generated/schema';
+import type {
+  Card,
+  HighlightRecord,
+  HighlightRequest,
+  SavedHighlight,
+} from '@/api/generated/schema';
 import type { AppThunk } from '@/store/types';
 
 import { getActionTime } from './clockSlice';
 import { requestEnqueued, type OutboxEntry } from './outboxSlice';
 import { cardReferenced, HIGHLIGHT_RECORD_TYPE } from './replicaSlice';
-import { selectHighlight } from './selectors';
+import { selectHighlight, selectHighlightRecord } from './selectors';
 
 export const MAX_HIGHLIGHT_LENGTH = 1_000;
+/** A note field must enforce this: the server refuses the whole highlight otherwise. */
+export const MAX_NOTE_LENGTH = 2_000;
 
-export type Passage = Pick<Highlight, 'text'> &
-  Partial<Pick<Highlight, 'segmentId' | 'startSec' | 'note'>>;
+export type Passage = Pick<SavedHighlight, 'text'> &
+  Partial<Pick<SavedHighlight, 'segmentId' | 'startSec' | 'chapterOrder' | 'note'>>;
 
-function buildRequest(highlight: Highlight): OutboxEntry['request'] {
-  const { id, itemId, segmentId, startSec, text, note, updatedAt } = highlight;
-  return highlight.deleted
-    ? { method: 'DELETE', url: `/highlights/${id}`, params: { updatedAt } }
-    : {
-        method: 'POST',
-        url: '/highlights',
-        data: { id, itemId, segmentId, startSec, text, note, updatedAt },
-      };
+function buildRequest(record: HighlightRecord): OutboxEntry['request'] {
+  const { id, updatedAt } = record;
+  if (record.deleted) return { method: 'DELETE', url: `/highlights/${id}`, params: { updatedAt } };
+  const { itemId, segmentId, startSec, text, note, createdAt } = record;
+  const data: HighlightRequest = {
+    id,
+    itemId,
+    segmentId,
+    startSec,
+    text,
+    note,
+    createdAt,
+    updatedAt,
+  };
+  return { method: 'POST', url: '/highlights', data };
 }
 
-function enqueueHighlight(highlight: Highlight) {
-  return requestEnqueued({
-    recordType: HIGHLIGHT_RECORD_TYPE,
-    recordId: highlight.id,
-    request: buildRequest(highlight),
-    optimisticRecord: highlight,
-    rejectionMessage: highlight.deleted
-      ? "Couldn't delete your highlight"
-      : "Couldn't save your highlight",
-  });
+/** Queues `record` as the next version of its highlight. */
+function enqueueHighlight(record: HighlightRecord): AppThunk {
+  return (dispatch, getState) => {
+    const previousRecord = selectHighlightRecord(getState(), record.id);
+    const nextRecord = {
+      ...record,
+      updatedAt: getActionTime(getState(), previousRecord?.updatedAt),
+    };
+    dispatch(
+      requestEnqueued({
+        recordType: HIGHLIGHT_RECORD_TYPE,
+        recordId: record.id,
+        request: buildRequest(nextRecord),
+        optimisticRecord: nextRecord,
+        rejectionMessage: `Couldn't ${record.deleted ? 'delete' : 'save'} your highlight`,
+      }),
+    );
+  };
 }
 
 /** Creates and returns a highlight. Text beyond MAX_HIGHLIGHT_LENGTH code points is cut off. */
-export function saveHighlight(card: Card, passage: Passage): AppThunk<Highlight> {
+export function saveHighlight(card: Card, passage: Passage): AppThunk<SavedHighlight> {
   return (dispatch, getState) => {
     const createdAt = getActionTime(getState());
-    const highlight: Highlight = {
+    const highlight: SavedHighlight = {
       id: randomUUID(),
       itemId: card.id,
       segmentId: passage.segmentId ?? null,
       startSec: passage.startSec ?? null,
+      chapterOrder: passage.chapterOrder ?? null,
       text: [...passage.text].slice(0, MAX_HIGHLIGHT_LENGTH).join(''),
       note: passage.note ?? null,
       deleted: false,
@@ -57,28 +79,22 @@ export function saveHighlight(card: Card, passage: Passage): AppThunk<Highlight>
   };
 }
 
-function reviseHighlight(id: string, changes: Partial<Highlight>): AppThunk {
+export function updateHighlightNote(id: string, note: string | null): AppThunk {
   return (dispatch, getState) => {
     const highlight = selectHighlight(getState(), id);
-    if (!highlight) return;
-    const updatedAt = getActionTime(getState(), highlight.updatedAt);
-    dispatch(enqueueHighlight({ ...highlight, ...changes, updatedAt }));
+    if (highlight) dispatch(enqueueHighlight({ ...highlight, note }));
   };
-}
-
-export function updateHighlightNote(id: string, note: string | null): AppThunk {
-  return reviseHighlight(id, { note });
 }
 
 export function deleteHighlight(id: string): AppThunk {
-  return reviseHighlight(id, { deleted: true });
+  return (dispatch, getState) => {
+    const highlight = selectHighlight(getState(), id);
+    if (highlight)
+      dispatch(enqueueHighlight({ id, deleted: true, updatedAt: highlight.updatedAt }));
+  };
 }
 
-/** Undoes a deletion. It takes the whole highlight because a tombstone may lack its text. */
-export function restoreHighlight(highlight: Highlight): AppThunk {
-  return (dispatch, getState) => {
-    const previousTime = (selectHighlight(getState(), highlight.id) ?? highlight).updatedAt;
-    const updatedAt = getActionTime(getState(), previousTime);
-    dispatch(enqueueHighlight({ ...highlight, deleted: false, updatedAt }));
-  };
+/** Undoes a deletion. It takes the whole highlight because a tombstone has no content. */
+export function restoreHighlight(highlight: SavedHighlight): AppThunk {
+  return enqueueHighlight(highlight);
 }

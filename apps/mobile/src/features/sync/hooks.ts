@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { Card, Highlight } from '@/api/generated/schema';
+import type { Card, SavedHighlight } from '@/api/generated/schema';
 import { selectIsConnected } from '@/features/connectivity/connectivitySlice';
 import { useIsForeground } from '@/features/connectivity/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -57,7 +57,7 @@ export function useItemActions(card: Card) {
 }
 
 /** Newest first. */
-export function useItemHighlights(itemId: string): Highlight[] {
+export function useItemHighlights(itemId: string): SavedHighlight[] {
   const highlights = useAppSelector(selectHighlights);
   return useMemo(
     () => highlights.filter((highlight) => highlight.itemId === itemId),

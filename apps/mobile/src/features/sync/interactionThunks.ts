@@ -1,12 +1,15 @@
-import type { Card, Interaction } from '@/api/generated/schema';
+import type {
+  Card,
+  InteractionKind,
+  InteractionRecord,
+  InteractionRequest,
+} from '@/api/generated/schema';
 import type { AppThunk } from '@/store/types';
 
 import { getActionTime } from './clockSlice';
 import { requestEnqueued } from './outboxSlice';
 import { cardReferenced, getInteractionId, INTERACTION_RECORD_TYPE } from './replicaSlice';
 import { COMPLETION_THRESHOLD, selectInteraction, selectIsActive } from './selectors';
-
-type Kind = Interaction['kind'];
 
 export interface ItemPosition {
   /** From 0 to 1. */
@@ -15,7 +18,7 @@ export interface ItemPosition {
   segmentId?: string;
 }
 
-const REJECTION_MESSAGES: Partial<Record<Kind, string>> = {
+const REJECTION_MESSAGES: Partial<Record<InteractionKind, string>> = {
   like: "Couldn't update your like",
   save: "Couldn't update your saved items",
   hide: "Couldn't update your feed",
@@ -23,27 +26,40 @@ const REJECTION_MESSAGES: Partial<Record<Kind, string>> = {
 
 function enqueueInteraction(
   card: Card,
-  kind: Kind,
+  kind: InteractionKind,
   fields: { active: boolean } & Partial<ItemPosition>,
 ): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const at = getActionTime(state, selectInteraction(state, card.id, kind)?.at);
-    const interaction = { itemId: card.id, kind, at, ...fields };
+    const interaction: InteractionRequest = { itemId: card.id, kind, at, ...fields };
+    const optimisticRecord: InteractionRecord = {
+      ...interaction,
+      at,
+      active: fields.active,
+      progress: fields.progress ?? null,
+      positionSec: fields.positionSec ?? null,
+      segmentId: fields.segmentId ?? null,
+      progressAt: fields.progress === undefined ? null : at,
+    };
     dispatch(cardReferenced(card));
     dispatch(
       requestEnqueued({
         recordType: INTERACTION_RECORD_TYPE,
         recordId: getInteractionId(interaction),
         request: { method: 'POST', url: '/interactions', data: interaction },
-        optimisticRecord: interaction,
+        optimisticRecord,
         rejectionMessage: REJECTION_MESSAGES[kind],
       }),
     );
   };
 }
 
-export function setInteraction(card: Card, kind: Exclude<Kind, 'view'>, active: boolean): AppThunk {
+export function setInteraction(
+  card: Card,
+  kind: Exclude<InteractionKind, 'view'>,
+  active: boolean,
+): AppThunk {
   return enqueueInteraction(card, kind, { active });
 }
 

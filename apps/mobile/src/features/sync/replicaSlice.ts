@@ -1,7 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import * as v from 'valibot';
 
-import type { Card, Highlight, Interaction, LibraryChanges } from '@/api/generated/schema';
+import type {
+  Card,
+  HighlightRecord,
+  InteractionRecord,
+  LibraryChanges,
+} from '@/api/generated/schema';
 import { cardShape, highlightShape, interactionShape } from '@/api/shapes';
 
 import { requestAcknowledged } from './outboxSlice';
@@ -26,8 +32,16 @@ const initialState: v.InferOutput<typeof replicaSchema> & { isPullRequested: boo
   isPullRequested: false,
 };
 
-export function getInteractionId({ itemId, kind }: Pick<Interaction, 'itemId' | 'kind'>): string {
+export function getInteractionId({
+  itemId,
+  kind,
+}: Pick<InteractionRecord, 'itemId' | 'kind'>): string {
   return `${kind}:${itemId}`;
+}
+
+/** A pull repeats this device's own writes. Skipping them avoids a render and a storage write. */
+function storeRecord<Value>(records: Record<string, Value>, id: string, record: Value): void {
+  records[id] = copyWithStructuralSharing(records[id], record);
 }
 
 export const replicaSlice = createSlice({
@@ -41,10 +55,11 @@ export const replicaSlice = createSlice({
       state.isPullRequested = false;
     },
     changesReceived(state, { payload }: PayloadAction<LibraryChanges>) {
-      for (const card of payload.items) state.cards[card.id] = card;
-      for (const highlight of payload.highlights) state.highlights[highlight.id] = highlight;
+      for (const card of payload.items) storeRecord(state.cards, card.id, card);
+      for (const highlight of payload.highlights)
+        storeRecord(state.highlights, highlight.id, highlight);
       for (const interaction of payload.interactions) {
-        state.interactions[getInteractionId(interaction)] = interaction;
+        storeRecord(state.interactions, getInteractionId(interaction), interaction);
       }
       state.cursor = payload.cursor;
     },
@@ -56,10 +71,10 @@ export const replicaSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(requestAcknowledged, (state, { payload: { entry, response } }) => {
       if (entry.recordType === INTERACTION_RECORD_TYPE) {
-        state.interactions[entry.recordId] = response as Interaction;
+        state.interactions[entry.recordId] = response as InteractionRecord;
       }
       if (entry.recordType === HIGHLIGHT_RECORD_TYPE) {
-        if (response) state.highlights[entry.recordId] = response as Highlight;
+        if (response) state.highlights[entry.recordId] = response as HighlightRecord;
         else delete state.highlights[entry.recordId];
       }
     });

@@ -1,7 +1,13 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { Card, Highlight, Interaction } from '@/api/generated/schema';
+import type {
+  Card,
+  HighlightRecord,
+  InteractionKind,
+  InteractionRecord,
+  SavedHighlight,
+} from '@/api/generated/schema';
 import type { RootState } from '@/store/types';
 
 import { selectOutboxEntries } from './outboxSlice';
@@ -32,8 +38,9 @@ export function createPendingRecordsSelector<Value>(
 }
 
 const selectPendingInteractions =
-  createPendingRecordsSelector<Interaction>(INTERACTION_RECORD_TYPE);
-const selectPendingHighlights = createPendingRecordsSelector<Highlight>(HIGHLIGHT_RECORD_TYPE);
+  createPendingRecordsSelector<InteractionRecord>(INTERACTION_RECORD_TYPE);
+const selectPendingHighlights =
+  createPendingRecordsSelector<HighlightRecord>(HIGHLIGHT_RECORD_TYPE);
 
 function sortNewestFirst<Value>(values: Value[], getTime: (value: Value) => string): Value[] {
   return values
@@ -47,17 +54,13 @@ export const selectCardsById = (state: RootState) => state.replica.cards;
 export function selectInteraction(
   state: RootState,
   itemId: string,
-  kind: Interaction['kind'],
-): Interaction | undefined {
+  kind: InteractionKind,
+): InteractionRecord | undefined {
   const id = getInteractionId({ itemId, kind });
   return selectPendingInteractions(state)[id] ?? state.replica.interactions[id];
 }
 
-export function selectIsActive(
-  state: RootState,
-  itemId: string,
-  kind: Interaction['kind'],
-): boolean {
+export function selectIsActive(state: RootState, itemId: string, kind: InteractionKind): boolean {
   return selectInteraction(state, itemId, kind)?.active ?? false;
 }
 
@@ -66,7 +69,7 @@ const selectAllInteractions = createSelector(
   (confirmed, pending) => Object.values({ ...confirmed, ...pending }),
 );
 
-function createActiveInteractionsSelector(kind: Interaction['kind']) {
+function createActiveInteractionsSelector(kind: InteractionKind) {
   return createSelector(
     [selectAllInteractions],
     (interactions) =>
@@ -75,7 +78,7 @@ function createActiveInteractionsSelector(kind: Interaction['kind']) {
   );
 }
 
-function listCards(interactions: Interaction[], cardsById: Record<string, Card>): Card[] {
+function listCards(interactions: InteractionRecord[], cardsById: Record<string, Card>): Card[] {
   return sortNewestFirst(interactions, ({ at }) => at).flatMap(
     ({ itemId }) => cardsById[itemId] ?? [],
   );
@@ -104,9 +107,14 @@ export const selectInProgressCards = createSelector(
   STABLE_RESULT,
 );
 
-/** Includes a deleted highlight, which has `deleted: true`. */
-export function selectHighlight(state: RootState, id: string): Highlight | undefined {
+/** Returns the tombstone of a deleted highlight. */
+export function selectHighlightRecord(state: RootState, id: string): HighlightRecord | undefined {
   return selectPendingHighlights(state)[id] ?? state.replica.highlights[id];
+}
+
+export function selectHighlight(state: RootState, id: string): SavedHighlight | undefined {
+  const record = selectHighlightRecord(state, id);
+  return record?.deleted ? undefined : record;
 }
 
 /** Newest first. */
@@ -114,7 +122,7 @@ export const selectHighlights = createSelector(
   [(state: RootState) => state.replica.highlights, selectPendingHighlights],
   (confirmed, pending) =>
     sortNewestFirst(
-      Object.values({ ...confirmed, ...pending }).filter(({ deleted }) => !deleted),
+      Object.values({ ...confirmed, ...pending }).filter((record) => !record.deleted),
       ({ createdAt }) => createdAt,
     ),
 );

@@ -111,6 +111,7 @@ test('retries back off during an outage and succeed after it', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
   expect(server.history.put.length).toBeLessThan(16);
 
+  server.resetHandlers();
   server.onAny().reply(200, buildChanges());
   await jest.advanceTimersByTimeAsync(30_000);
   expect(getPendingCount(store)).toBe(0);
@@ -151,6 +152,18 @@ test('a pull follows the cursor to the last page', async () => {
   store.dispatch(pullRequested());
   await waitForRequests();
   expect(selectHighlights(store.getState())).toHaveLength(2);
+});
+
+test('a pull that repeats known records leaves the replica unchanged', () => {
+  const { store } = createTestStore();
+  const receiveChanges = () =>
+    store.dispatch(
+      changesReceived(buildChanges({ items: [buildCard()], highlights: [buildHighlight()] })),
+    );
+  receiveChanges();
+  const { replica } = store.getState();
+  receiveChanges();
+  expect(store.getState().replica).toBe(replica);
 });
 
 test('a pull that returns after a user switch is discarded', async () => {
