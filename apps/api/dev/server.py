@@ -14,7 +14,7 @@ from werkzeug.serving import make_server
 
 from dev.configuration import DATA_DIRECTORY, build_dev_services, build_dev_settings
 from dev.logins import create_test_login
-from dev.seed import prepare_database
+from dev.seed import prepare_database, publish_sample_catalog
 from tangent.app import create_app, get_runtime
 from tangent.http.router import DEFAULT_MAX_BODY_BYTES
 from tangent.jobs import add_jobs
@@ -58,6 +58,7 @@ def serve_api(host: str, port: int, is_in_memory: bool) -> None:
         )
         app = create_dev_app(build_dev_settings(data_directory, is_in_memory=is_in_memory))
         prepare_database(get_runtime(app))
+        publish_sample_catalog(get_runtime(app))
         # `make_server` has no debugger, which would let anyone on the network run code.
         server = make_server(host, port, app, threaded=True)
         scheduler = BackgroundScheduler(timezone="UTC")

@@ -115,7 +115,7 @@ _SCHEMAS_BY_DIRECTORY: dict[str, type[Source]] = {
 
 
 def read_sources() -> list[Source]:
-    """Return every item's validated source, sorted by id so that media types are mixed."""
+    """Return every item's validated source, sorted by id."""
     sources = [
         _read_source(path, schema)
         for directory, schema in _SCHEMAS_BY_DIRECTORY.items()

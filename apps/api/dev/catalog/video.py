@@ -6,8 +6,10 @@ import tempfile
 from bisect import bisect_right
 from collections.abc import Iterator
 from pathlib import Path
+from typing import Any
 
 import av
+import numpy as np
 from PIL import Image
 
 from dev.catalog.narration import Narration
@@ -60,7 +62,7 @@ def encode_video(slides: list[Image.Image], narration: Narration, output_path: P
         audio_stream = file.add_stream("aac", rate=SAMPLE_RATE, layout="mono")
         audio_stream.bit_rate = AAC_BIT_RATE
 
-        packets = audio_stream.encode(create_audio_frame(narration.clip))
+        packets: list[av.Packet[Any]] = audio_stream.encode(create_audio_frame(narration.clip))
         packets += audio_stream.encode(None)
         for frame_index, frame in enumerate(_generate_frames(slides, narration)):
             frame.pts = frame_index
@@ -85,8 +87,8 @@ def _generate_frames(slides: list[Image.Image], narration: Narration) -> Iterato
 
 
 def _convert_to_frame(image: Image.Image) -> av.VideoFrame:
-    return av.VideoFrame.from_image(image).reformat(format="yuv420p")
+    return av.VideoFrame.from_ndarray(np.asarray(image), format="rgb24").reformat(format="yuv420p")
 
 
-def _get_decode_time_sec(packet: av.Packet) -> float:
+def _get_decode_time_sec(packet: "av.Packet[Any]") -> float:
     return float((packet.dts or 0) * packet.time_base)
