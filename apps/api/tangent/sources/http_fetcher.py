@@ -1,14 +1,15 @@
 """The production `SourceFetcher`: HTTP to public addresses, with timeouts and size limits."""
 
+import math
 import time
 from collections.abc import Callable
 from contextlib import closing, suppress
-from datetime import UTC, datetime
 from functools import cached_property
 from typing import BinaryIO
 
 import httpx
 
+from tangent.clock import get_current_time
 from tangent.sources.addresses import Resolver, resolve_host, resolve_public_addresses
 from tangent.sources.errors import (
     HostUnreachableError,
@@ -28,6 +29,7 @@ _MAX_ADDRESS_COUNT = 3
 _MAX_RETRY_COUNT = 2
 # A longer `Retry-After` fails the request instead of blocking the other imports.
 _MAX_RETRY_DELAY_SEC = 30
+_MAX_RETRY_AFTER_SEC = 7 * 24 * 3600
 _BUSY_STATUS_CODES = (429, 503)
 _DOCUMENT_TYPE_PARTS = ("text/", "xml", "json", "epub")
 
@@ -133,7 +135,7 @@ def _copy_body(
     response: httpx.Response, destination: BinaryIO, max_bytes: int, deadline_sec: float
 ) -> None:
     declared_length = response.headers.get("Content-Length", "")
-    if declared_length.isdecimal() and int(declared_length) > max_bytes:
+    if declared_length.isdecimal() and float(declared_length) > max_bytes:
         raise SizeLimitError("This download", max_bytes)
     # httpx decompresses a whole chunk at once, and stacked encodings multiply the ratio.
     if "," in response.headers.get("Content-Encoding", ""):
@@ -153,16 +155,19 @@ def _build_status_error(response: httpx.Response, host: str) -> HttpStatusError:
     status_code = response.status_code
     if status_code in _BUSY_STATUS_CODES:
         delay_sec = _parse_retry_after(response.headers.get("Retry-After", ""))
-        return HttpStatusError(f"{host} is busy. Try again later.", status_code, delay_sec)
+        return HttpStatusError(f"{host} is busy. Try again later.", retry_after_sec=delay_sec)
     if status_code in (404, 410):
-        return HttpStatusError(f"{host} has nothing at this link.", status_code)
+        return HttpStatusError(f"{host} has nothing at this link.")
     if status_code in (401, 403):
-        return HttpStatusError(f"{host} doesn't allow this download.", status_code)
-    return HttpStatusError(f"{host} answered with error {status_code}.", status_code)
+        return HttpStatusError(f"{host} doesn't allow this download.")
+    return HttpStatusError(f"{host} answered with error {status_code}.")
 
 
-def _parse_retry_after(value: str) -> float | None:
-    if value.strip().isdecimal():
-        return float(value)
-    retry_at = parse_date(value)
-    return max((retry_at - datetime.now(UTC)).total_seconds(), 0) if retry_at else None
+def _parse_retry_after(value: str) -> int | None:
+    if value.isdecimal():
+        delay_sec = float(value)
+    elif retry_at := parse_date(value):
+        delay_sec = (retry_at - get_current_time()).total_seconds()
+    else:
+        return None
+    return math.ceil(min(max(delay_sec, 0), _MAX_RETRY_AFTER_SEC))

@@ -44,12 +44,8 @@ def parse_file(
     `file_name` is the title of a source that has none, `url` is where it was fetched from, and
     `item_type` decides whether a text is a book or an article.
     """
-    with path.open("rb") as file:
-        is_recording = has_recording_signature(file.read(_SIGNATURE_LENGTH))
-    max_bytes = MAX_MEDIA_BYTES if is_recording else MAX_DOCUMENT_BYTES
-    if path.stat().st_size > max_bytes:
-        raise SizeLimitError("This file", max_bytes)
-    if is_recording:
+    check_file_size(path)
+    if _is_recording(path):
         # PyAV and numpy take longer to import than most documents take to parse.
         from tangent.sources.parsers.recordings import probe_recording
 
@@ -57,8 +53,15 @@ def parse_file(
     return parse_document(path.read_bytes(), file_name, url, item_type)
 
 
-def has_recording_signature(head: bytes) -> bool:
-    return bool(_RECORDING_SIGNATURE.match(head))
+def check_file_size(path: Path) -> None:
+    max_bytes = MAX_MEDIA_BYTES if _is_recording(path) else MAX_DOCUMENT_BYTES
+    if path.stat().st_size > max_bytes:
+        raise SizeLimitError("This file", max_bytes)
+
+
+def _is_recording(path: Path) -> bool:
+    with path.open("rb") as file:
+        return bool(_RECORDING_SIGNATURE.match(file.read(_SIGNATURE_LENGTH)))
 
 
 def parse_document(

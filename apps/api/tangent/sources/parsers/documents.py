@@ -93,6 +93,7 @@ class Book:
     title: str
     author: str | None
     chapters: list[Chapter]
+    description: str = ""
     subjects: list[str] = field(default_factory=list)
     cover_image: bytes | None = None
 

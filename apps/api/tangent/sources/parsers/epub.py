@@ -9,6 +9,7 @@ from tangent.sources.parsers.epub_archive import EpubArchive, TocEntry
 from tangent.sources.parsers.html_divisions import is_heading, split_at_headings
 from tangent.sources.parsers.markup import (
     Element,
+    convert_html_to_text,
     find_descendants,
     get_text,
     iterate_paragraphs,
@@ -20,6 +21,7 @@ _NON_BODY_TYPES = {
     "dedication", "foreword", "preface", "acknowledgments", "appendix", "bibliography", "index",
     "glossary", "colophon", "imprint", "endnotes", "rearnotes",
 }  # fmt: skip
+_GENRE_PROPERTIES = ("se:subject", "schema:genre")
 _APPARATUS_TYPES = {"noteref", "footnote", "footnotes", "endnote", "rearnote", "pagebreak"}
 _APPARATUS_CLASSES = {"pagenum", "fnanchor", "footnote", "footnotes", "pg-boilerplate", "caption"}
 
@@ -40,13 +42,20 @@ def parse_epub(content: bytes, default_title: str) -> Book:
         title=title,
         author=_find_authors(archive),
         chapters=chapters,
-        subjects=_list_metadata(archive, "subject"),
+        description=convert_html_to_text("\n".join(_list_metadata(archive, "description"))),
+        subjects=_list_subjects(archive),
         cover_image=archive.read_bytes(cover_path) if cover_path else None,
     )
 
 
 def _list_metadata(archive: EpubArchive, local_name: str) -> list[str]:
     return list(filter(None, map(get_text, find_descendants(archive.package, local_name))))
+
+
+def _list_subjects(archive: EpubArchive) -> list[str]:
+    metas = find_descendants(archive.package, "meta")
+    genres = [get_text(meta) for meta in metas if meta.get("property") in _GENRE_PROPERTIES]
+    return genres + _list_metadata(archive, "subject")
 
 
 def _find_authors(archive: EpubArchive) -> str | None:

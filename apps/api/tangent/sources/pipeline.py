@@ -1,0 +1,172 @@
+"""The steps of one import: read the source, fetch its companions, generate, store.
+
+Only the last step writes content, in one transaction, so an interrupted run leaves no item.
+"""
+
+from contextlib import suppress
+from pathlib import Path
+
+import structlog
+from sqlalchemy.orm import Session
+
+from tangent.catalog.drafts import ItemDraft
+from tangent.catalog.types import ItemStatus
+from tangent.editor.intake import store_imported_item
+from tangent.generation.drafts import generate_item_draft
+from tangent.llm import LlmError
+from tangent.runtime import Runtime
+from tangent.sources import conversion
+from tangent.sources.companions import (
+    HostCircuitBreaker,
+    fetch_episode_companions,
+    load_attached_companions,
+)
+from tangent.sources.conversion import PreparedSource
+from tangent.sources.downloading import download_document
+from tangent.sources.episodes import apply_item_status
+from tangent.sources.errors import SourceError
+from tangent.sources.identity import IdentifiedEpisode, find_item_id, identify_episodes, store_keys
+from tangent.sources.leases import MAX_ATTEMPT_COUNT, JobLease, LeaseLostError
+from tangent.sources.models import ImportJob, ImportStatus
+from tangent.sources.parsers.detection import derive_title, parse_file
+from tangent.sources.parsers.documents import Article, Book, ChapterList, Document, Feed, Recording, Transcript
+from tangent.sources.parsers.urls import get_url_file_name
+from tangent.sources.service import publish_job_event
+from tangent.sources.storage import JobFiles
+
+logger = structlog.get_logger()
+
+_COMPANION_STEP, _GENERATION_STEP, _STORAGE_STEP = 2, 3, 4
+
+
+class ImportPipeline:
+    def __init__(self, runtime: Runtime, lease: JobLease):
+        self._runtime = runtime
+        self._fetcher = runtime.services.source_fetcher
+        self._lease = lease
+        self._job = lease.job
+        self._files = JobFiles(runtime.settings, lease.job.id)
+
+    def run(self) -> None:
+        """Run the job until it is done, has failed, awaits a selection or has lost its lease."""
+        with self._lease.keep_alive(), suppress(LeaseLostError):
+            try:
+                self._import_source()
+            except LeaseLostError:
+                raise
+            except Exception as error:
+                self._record_failure(self._describe_failure(error))
+
+    def _import_source(self) -> None:
+        if self._job.attempt_count > MAX_ATTEMPT_COUNT:
+            raise SourceError("The server stopped several times during this import.")
+        if self._job.episode:
+            self._generate_item(self._prepare_episode())
+            return
+        document, path = self._read_document()
+        if isinstance(document, Feed):
+            self._offer_episodes(document)
+        else:
+            self._generate_item(self._prepare_document(document, path))
+        self._files.delete_inputs()
+
+    def _read_document(self) -> tuple[Document, Path]:
+        job = self._job
+        if job.url:
+            path = self._files.create_input_path("file", "download")
+            return download_document(self._fetcher, job.url, path, job.type), path
+        upload_path = self._files.find_input_path("file")
+        if upload_path is None:
+            raise SourceError("The uploaded file is no longer on the server. Upload it again.")
+        return parse_file(upload_path, job.file_name or "", item_type=job.type), upload_path
+
+    def _offer_episodes(self, feed: Feed) -> None:
+        episodes = [episode.model_dump(mode="json") for episode in identify_episodes(feed.episodes)]
+        with self._lease.open_transaction() as (session, job):
+            job.title, job.cover_url = feed.title[: conversion.MAX_TITLE_LENGTH], feed.cover_url
+            job.type = feed.episodes[0].type if feed.episodes else None
+            job.feed_episodes = episodes
+            if feed.skipped_entry_count:
+                job.notes = [f"Entries left out as repeated or without audio or video: {feed.skipped_entry_count}."]
+            _end_run(session, job, ImportStatus.AWAITING_SELECTION)
+
+    def _prepare_episode(self) -> PreparedSource:
+        identified = IdentifiedEpisode.model_validate(self._job.episode)
+        if identified.episode.transcript_links or identified.episode.chapters_url:
+            self._lease.report_step(_COMPANION_STEP, "Fetching the transcript", is_slow=True)
+        breaker = self._runtime.get_instance(HostCircuitBreaker)
+        companions = fetch_episode_companions(self._fetcher, breaker, identified.episode)
+        return conversion.prepare_episode(identified, companions)
+
+    def _prepare_document(
+        self, document: Book | Article | Recording | Transcript | ChapterList, path: Path
+    ) -> PreparedSource:
+        job = self._job
+        if isinstance(document, Book):
+            return conversion.prepare_book(document, self._files, job.url)
+        if isinstance(document, Article):
+            return conversion.prepare_article(document, job.url)
+        if isinstance(document, ChapterList):
+            raise SourceError("This is only a chapter list. Attach it to its audio or video file.")
+        self._lease.report_step(_COMPANION_STEP, "Reading the transcript")
+        companions = load_attached_companions(self._fetcher, self._files, job.transcript_url)
+        if isinstance(document, Recording):
+            return conversion.prepare_recording(document, companions, path, self._files, job.url)
+        title = derive_title(job.file_name or get_url_file_name(job.url or ""))
+        return conversion.prepare_transcript(document, companions, title, job.url)
+
+    def _generate_item(self, source: PreparedSource) -> None:
+        self._job.title, self._job.type = source.draft.title, source.draft.type
+        with self._runtime.open_session() as session:
+            is_imported = find_item_id(session, source.keys) is not None
+        draft = source.draft
+        if not is_imported:
+            generator = self._runtime.services.content_generator
+            draft = generate_item_draft(draft, source.content, generator, self._report_generation)
+        self._lease.report_step(_STORAGE_STEP, "Saving")
+        if self._store_item(source, draft).is_duplicate:
+            self._files.delete_outputs()
+
+    def _report_generation(self, label: str, fraction: float) -> None:
+        uses_model = self._runtime.settings.llm_base_url is not None
+        self._lease.report_step(_GENERATION_STEP, label, fraction, is_slow=uses_model)
+
+    def _store_item(self, source: PreparedSource, draft: ItemDraft) -> ImportJob:
+        with self._lease.open_transaction() as (session, job):
+            # Another process may have imported the same source during generation.
+            item_id = find_item_id(session, source.keys)
+            job.is_duplicate = item_id is not None
+            if item_id is None:
+                is_draft = job.item_status is ItemStatus.DRAFT
+                status = ItemStatus.DRAFT if is_draft else ItemStatus.REVIEW
+                item = store_imported_item(session, draft, source.content, status, notes=source.notes)
+                item_id, job.notes = item.id, source.notes
+            store_keys(session, item_id, source.keys)
+            apply_item_status(session, item_id, job.item_status)
+            job.item_id, job.title, job.type = item_id, draft.title, draft.type
+            job.episode = None
+            _end_run(session, job, ImportStatus.DONE)
+        return job
+
+    def _describe_failure(self, error: Exception) -> str:
+        if isinstance(error, SourceError):
+            return error.message
+        logger.error("import_failed", job_id=self._job.id, exc_info=error)
+        if isinstance(error, LlmError):
+            return "The language model didn't answer properly. Check that it is running, then retry."
+        if isinstance(error, OSError):
+            return "The server couldn't store the files. Its disk may be full."
+        return "Something went wrong on the server. The operator's log has the details."
+
+    def _record_failure(self, reason: str) -> None:
+        with self._lease.open_transaction() as (session, job):
+            self._files.delete_outputs()
+            job.title, job.type, job.failure_reason = self._job.title, self._job.type, reason
+            _end_run(session, job, ImportStatus.FAILED)
+
+
+def _end_run(session: Session, job: ImportJob, status: ImportStatus) -> None:
+    job.status = status
+    job.progress = 1 if status is ImportStatus.DONE else 0
+    job.lease_token = job.lease_expires_at = job.step_label = None
+    publish_job_event(session, job)
