@@ -7,9 +7,11 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from dev.canned_answers import CannedAnswerGenerator
+from dev.fixture_fetcher import FixtureSourceFetcher
 from tangent.assistant.llm_generator import create_answer_generator
 from tangent.runtime import Services
 from tangent.settings import Settings
+from tangent.sources.http_fetcher import HttpSourceFetcher
 
 DATA_DIRECTORY = Path(os.environ.get("DEV_DATA_DIRECTORY", Path(__file__).parent / "data"))
 IN_MEMORY_DATABASE_URL = "sqlite:///file:/tangent?vfs=memdb&uri=true"
@@ -38,6 +40,9 @@ def build_dev_services(settings: Settings) -> Services:
     has_canned_answers = bool(os.environ.get("DEV_CANNED_ANSWERS"))
     return Services(
         mailer=ConsoleMailer(),
+        source_fetcher=FixtureSourceFetcher(
+            HttpSourceFetcher(settings.operator_contact or "development server")
+        ),
         answer_generator=CannedAnswerGenerator()
         if has_canned_answers
         else create_answer_generator(settings),

@@ -8,11 +8,12 @@ from tempfile import TemporaryDirectory
 
 import click
 from apscheduler.schedulers.background import BackgroundScheduler
-from flask import Flask, Response, request, send_file
+from flask import Flask, Response, abort, request, send_file
 from flask_cors import CORS
 from werkzeug.serving import make_server
 
 from dev.configuration import DATA_DIRECTORY, build_dev_services, build_dev_settings
+from dev.fixture_fetcher import FIXTURE_PATH_PREFIX, FIXTURE_PATHS
 from dev.logins import create_test_login
 from dev.seed import prepare_database, publish_sample_catalog
 from tangent.app import create_app, get_runtime
@@ -39,6 +40,11 @@ def create_dev_app(settings: Settings) -> Flask:
     @app.get("/dev/<any(terms, privacy):name>")
     def get_legal_page(name: str) -> Response:
         return send_file(PAGES_DIRECTORY / f"{name}.html")
+
+    @app.get(f"{FIXTURE_PATH_PREFIX}<name>")
+    def get_fixture(name: str) -> Response:
+        """The app streams a fixture feed's audio from here, as it would from a publisher."""
+        return send_file(FIXTURE_PATHS.get(name) or abort(404))
 
     return app
 

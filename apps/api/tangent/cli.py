@@ -2,10 +2,10 @@
 
 from __future__ import annotations
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from functools import wraps
 from pkgutil import resolve_name
-from typing import TYPE_CHECKING, Concatenate, ParamSpec
+from typing import TYPE_CHECKING, Any, Concatenate, ParamSpec
 
 import click
 
@@ -21,6 +21,7 @@ COMMAND_LOCATIONS = {
     "database": "tangent.commands:database_group",
     "openapi": "tangent.commands:write_openapi",
     "search": "tangent.search.commands:search_group",
+    "sources": "tangent.sources.commands:sources_group",
     "users": "tangent.users.commands:users_group",
     "worker": "tangent.commands:run_worker",
 }
@@ -29,12 +30,22 @@ COMMAND_LOCATIONS = {
 class LazyGroup(click.Group):
     """Imports a command when it runs, so that each command loads only its own libraries."""
 
+    def __init__(
+        self,
+        name: str | None = None,
+        locations: Mapping[str, str] = COMMAND_LOCATIONS,
+        **options: Any,
+    ) -> None:
+        """`locations` maps each lazy command's name to its "module:attribute"."""
+        super().__init__(name, **options)
+        self._locations = locations
+
     def list_commands(self, ctx: click.Context) -> list[str]:
-        return sorted([*super().list_commands(ctx), *COMMAND_LOCATIONS])
+        return sorted([*super().list_commands(ctx), *self._locations])
 
     def get_command(self, ctx: click.Context, cmd_name: str) -> click.Command | None:
-        if cmd_name in COMMAND_LOCATIONS:
-            command: click.Command = resolve_name(COMMAND_LOCATIONS[cmd_name])
+        if cmd_name in self._locations:
+            command: click.Command = resolve_name(self._locations[cmd_name])
             return command
         return super().get_command(ctx, cmd_name)
 

@@ -15,6 +15,8 @@ from tangent.events.service import delete_old_events
 from tangent.feed.cursors import delete_old_scrolls
 from tangent.feed.relations import refresh_relations
 from tangent.runtime import Runtime
+from tangent.sources.following import refresh_due_feeds
+from tangent.sources.jobs import delete_old_imports, run_queued_imports
 
 logger = structlog.get_logger()
 
@@ -23,11 +25,14 @@ Job = Callable[[Runtime], object]
 JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_old_events: timedelta(minutes=10),
+    delete_old_imports: timedelta(hours=1),
     delete_old_scrolls: timedelta(hours=1),
     delete_unused_narration_files: timedelta(hours=1),
+    refresh_due_feeds: timedelta(seconds=2),
     refresh_relations: timedelta(seconds=2),
     run_generation_jobs: timedelta(seconds=1),
     run_narration_jobs: timedelta(seconds=1),
+    run_queued_imports: timedelta(seconds=0.5),
 }
 
 

@@ -6,6 +6,7 @@ from tangent.assistant.llm_generator import create_answer_generator
 from tangent.auth.mailer import SmtpMailer
 from tangent.runtime import Services
 from tangent.settings import Settings, SmtpSettings
+from tangent.sources.http_fetcher import HttpSourceFetcher
 
 
 class ProductionSettings(Settings, SmtpSettings):
@@ -21,5 +22,6 @@ def load_production_configuration() -> tuple[Settings, Services]:
         raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
     return settings, Services(
         mailer=SmtpMailer(settings),
+        source_fetcher=HttpSourceFetcher(settings.operator_contact or settings.smtp_sender),
         answer_generator=create_answer_generator(settings),
     )

@@ -7,6 +7,7 @@ from tangent.events.routes import router as events_router
 from tangent.feed.routes import router as feed_router
 from tangent.library.routes import router as library_router
 from tangent.search.routes import router as search_router
+from tangent.sources.routes import router as sources_router
 from tangent.system import router as system_router
 from tangent.users.routes import router as users_router
 
@@ -18,6 +19,7 @@ ROUTERS = [
     feed_router,
     library_router,
     search_router,
+    sources_router,
     system_router,
     users_router,
 ]

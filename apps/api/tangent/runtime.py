@@ -15,6 +15,7 @@ from tangent.settings import Settings
 if TYPE_CHECKING:
     from tangent.assistant.generator import AnswerGenerator
     from tangent.auth.mailer import Mailer
+    from tangent.sources.fetching import SourceFetcher
 
 InstanceT = TypeVar("InstanceT")
 
@@ -24,6 +25,7 @@ class Services:
     """The implementations that an entry point chooses."""
 
     mailer: Mailer
+    source_fetcher: SourceFetcher
     answer_generator: AnswerGenerator
 
 

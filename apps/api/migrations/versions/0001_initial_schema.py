@@ -66,6 +66,21 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "followed_feeds",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("url", sa.String(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("cover_url", sa.String(), nullable=True),
+        sa.Column("etag", sa.String(), nullable=True),
+        sa.Column("last_modified", sa.String(), nullable=True),
+        sa.Column("checked_at", sa.DateTime(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(), nullable=False),
+        sa.Column("failure_reason", sa.String(), nullable=True),
+        sa.Column("seen_keys", sa.JSON(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_followed_feeds")),
+        sa.UniqueConstraint("url", name=op.f("uq_followed_feeds_url")),
+    )
+    op.create_table(
         "search_blocks",
         sa.Column("block", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column("item_count", sa.Integer(), nullable=False),
@@ -301,6 +316,74 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "import_jobs",
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "awaiting_selection",
+                "done",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "item_status",
+            sa.Enum(
+                "draft",
+                "review",
+                "published",
+                "withdrawn",
+                name="itemstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "podcast", "book", "video", "wiki", name="itemtype", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("cover_url", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("url", sa.String(), nullable=True),
+        sa.Column("transcript_url", sa.String(), nullable=True),
+        sa.Column("file_name", sa.String(), nullable=True),
+        sa.Column("episode", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("feed_episodes", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("lease_token", sa.String(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("step_number", sa.Integer(), nullable=False),
+        sa.Column("step_label", sa.String(), nullable=True),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("failure_reason", sa.String(), nullable=True),
+        sa.Column("notes", sa.JSON(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=True),
+        sa.Column("is_duplicate", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["content_items.id"],
+            name=op.f("fk_import_jobs_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_import_jobs")),
+        sa.UniqueConstraint("id", name=op.f("uq_import_jobs_id")),
+    )
+    with op.batch_alter_table("import_jobs", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_import_jobs_status"), ["status"], unique=False)
+
+    op.create_table(
         "interactions",
         sa.Column("user_id", sa.String(), nullable=False),
         sa.Column("item_id", sa.String(), nullable=False),
@@ -518,6 +601,21 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_segments_item_id_kind_order"), ["item_id", "kind", "order"], unique=False
         )
+
+    op.create_table(
+        "source_keys",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"],
+            ["content_items.id"],
+            name=op.f("fk_source_keys_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_source_keys")),
+    )
+    with op.batch_alter_table("source_keys", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_source_keys_item_id"), ["item_id"], unique=False)
 
     op.create_table(
         "ai_messages",

@@ -80,7 +80,9 @@ def fetch_episode_companions(
             companions.markers = chapters.markers or episode.markers
         except SourceError as error:
             if not episode.markers:
-                companions.notes.append(f"The publisher's chapters couldn't be used. {error.message}")
+                companions.notes.append(
+                    f"The publisher's chapters couldn't be used. {error.message}"
+                )
     return companions
 
 

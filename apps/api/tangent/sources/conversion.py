@@ -51,7 +51,11 @@ def prepare_recording(
     draft.cover_url = files.save_cover(recording.cover_image)
     companions.markers = companions.markers or recording.markers
     content = _build_timed_content(draft, companions, recording.description)
-    return PreparedSource(draft, content, [key], recording.notes)
+    notes = [
+        f"Some phones can't play {codec}. Use MP3, or MP4 with H.264 and AAC."
+        for codec in recording.unsupported_codecs
+    ]
+    return PreparedSource(draft, content, [key], notes)
 
 
 def prepare_transcript(
@@ -110,7 +114,9 @@ def _build_draft(item_type: ItemType, title: str, key: str, url: str | None) -> 
     )
 
 
-def _build_timed_content(draft: ItemDraft, companions: Companions, description: str) -> SourceContent:
+def _build_timed_content(
+    draft: ItemDraft, companions: Companions, description: str
+) -> SourceContent:
     """Also sets an unknown `draft.duration_sec` to the end of the transcript."""
     transcript = companions.transcript
     if transcript and draft.duration_sec is None:

@@ -1,6 +1,5 @@
 """Fetching and parsing of the source at a URL."""
 
-import posixpath
 import re
 from pathlib import Path
 from urllib.parse import parse_qs, quote, unquote, urlencode, urlsplit
@@ -10,6 +9,7 @@ from tangent.sources.errors import HttpStatusError
 from tangent.sources.fetching import FetchRequest, SourceFetcher, fetch_content
 from tangent.sources.parsers.detection import parse_document, parse_file
 from tangent.sources.parsers.documents import Document
+from tangent.sources.parsers.urls import get_url_file_name
 
 _WIKI_PATH_PREFIX = "/wiki/"
 _MOBILE_SUBDOMAIN = re.compile(r"\.m(?=\.wik\w+\.org$)")
@@ -38,8 +38,7 @@ def download_document(
             return parse_document(content, url=result.url)
     with path.open("wb") as file:
         result = fetcher.fetch(FetchRequest(url, allows_recording=True), file)
-    file_name = unquote(posixpath.basename(urlsplit(result.url).path))
-    return parse_file(path, file_name, result.url, item_type)
+    return parse_file(path, get_url_file_name(result.url), result.url, item_type)
 
 
 def list_wiki_api_urls(url: str) -> list[str]:

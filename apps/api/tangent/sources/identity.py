@@ -58,7 +58,9 @@ def load_item_ids(session: Session, keys: Sequence[str]) -> dict[str, str]:
     item_ids: dict[str, str] = {}
     for start in range(0, len(keys), _KEYS_PER_QUERY):
         condition = SourceKey.key.in_(keys[start : start + _KEYS_PER_QUERY])
-        item_ids |= {row.key: row.item_id for row in session.scalars(select(SourceKey).where(condition))}
+        item_ids |= {
+            row.key: row.item_id for row in session.scalars(select(SourceKey).where(condition))
+        }
     return {key: item_ids[key] for key in keys if key in item_ids}
 
 

@@ -110,7 +110,12 @@ def _enqueue_source(
                 check_file_size(path)
                 uploads[role] = (path.name, stack.enter_context(path.open("rb")))
         job = service.enqueue_source(
-            session, runtime.settings, uploads, url=url, item_type=item_type, item_status=item_status
+            session,
+            runtime.settings,
+            uploads,
+            url=url,
+            item_type=item_type,
+            item_status=item_status,
         )
         session.commit()
     return job
@@ -119,7 +124,9 @@ def _enqueue_source(
 def _choose_episode_indexes(job: ImportJob, match: str, latest: int | None) -> list[int]:
     episodes = [identified.episode for identified in load_feed_episodes(job)]
     indexes = [
-        index for index, episode in enumerate(episodes) if match.casefold() in episode.title.casefold()
+        index
+        for index, episode in enumerate(episodes)
+        if match.casefold() in episode.title.casefold()
     ]
     indexes.sort(key=lambda index: episodes[index].published_at or _UNKNOWN_DATE, reverse=True)
     return indexes[:latest]

@@ -29,7 +29,15 @@ from tangent.sources.identity import IdentifiedEpisode, find_item_id, identify_e
 from tangent.sources.leases import MAX_ATTEMPT_COUNT, JobLease, LeaseLostError
 from tangent.sources.models import ImportJob, ImportStatus
 from tangent.sources.parsers.detection import derive_title, parse_file
-from tangent.sources.parsers.documents import Article, Book, ChapterList, Document, Feed, Recording, Transcript
+from tangent.sources.parsers.documents import (
+    Article,
+    Book,
+    ChapterList,
+    Document,
+    Feed,
+    Recording,
+    Transcript,
+)
 from tangent.sources.parsers.urls import get_url_file_name
 from tangent.sources.service import publish_job_event
 from tangent.sources.storage import JobFiles
@@ -87,7 +95,9 @@ class ImportPipeline:
             job.type = feed.episodes[0].type if feed.episodes else None
             job.feed_episodes = episodes
             if feed.skipped_entry_count:
-                job.notes = [f"Entries left out as repeated or without audio or video: {feed.skipped_entry_count}."]
+                job.notes = [
+                    f"Entries left out as repeated or without audio or video: {feed.skipped_entry_count}."
+                ]
             _end_run(session, job, ImportStatus.AWAITING_SELECTION)
 
     def _prepare_episode(self) -> PreparedSource:
@@ -139,7 +149,9 @@ class ImportPipeline:
             if item_id is None:
                 is_draft = job.item_status is ItemStatus.DRAFT
                 status = ItemStatus.DRAFT if is_draft else ItemStatus.REVIEW
-                item = store_imported_item(session, draft, source.content, status, notes=source.notes)
+                item = store_imported_item(
+                    session, draft, source.content, status, notes=source.notes
+                )
                 item_id, job.notes = item.id, source.notes
             store_keys(session, item_id, source.keys)
             apply_item_status(session, item_id, job.item_status)
@@ -153,7 +165,9 @@ class ImportPipeline:
             return error.message
         logger.error("import_failed", job_id=self._job.id, exc_info=error)
         if isinstance(error, LlmError):
-            return "The language model didn't answer properly. Check that it is running, then retry."
+            return (
+                "The language model didn't answer properly. Check that it is running, then retry."
+            )
         if isinstance(error, OSError):
             return "The server couldn't store the files. Its disk may be full."
         return "Something went wrong on the server. The operator's log has the details."

@@ -30,7 +30,9 @@ def list_episodes(session: Session, job: ImportJob, query: FeedEpisodeQuery) -> 
             title=identified.episode.title,
             duration_sec=identified.episode.duration_sec,
             published_at=identified.episode.published_at,
-            has_transcript=any(link.format != "text" for link in identified.episode.transcript_links),
+            has_transcript=any(
+                link.format != "text" for link in identified.episode.transcript_links
+            ),
             is_imported=item_id is not None,
         )
         for (index, identified), item_id in zip(page, item_ids, strict=True)

@@ -52,8 +52,12 @@ def enqueue_source(
     return job
 
 
+def find_job(session: Session, job_id: str) -> ImportJob | None:
+    return session.scalar(select(ImportJob).where(ImportJob.id == job_id))
+
+
 def get_job(session: Session, job_id: str) -> ImportJob:
-    job = session.scalar(select(ImportJob).where(ImportJob.id == job_id))
+    job = find_job(session, job_id)
     if job is None:
         raise NotFoundError("import_not_found", "This import is no longer in the queue.")
     return job

@@ -51,7 +51,9 @@ class JobFiles:
 
     def save_recording(self, path: Path, suffix: str) -> str:
         """Copy the recording at `path` to the outputs and return its `media_url`."""
-        return self._build_media_url(shutil.copyfile(path, self._create_output_path(f"media{suffix}")))
+        return self._build_media_url(
+            shutil.copyfile(path, self._create_output_path(f"media{suffix}"))
+        )
 
     def save_cover(self, content: bytes | None) -> str | None:
         """Store `content` as a JPEG and return its `cover_url`; None when it is not a bitmap."""

@@ -137,6 +137,8 @@ class Recording:
     markers: list[ChapterMarker]
     waveform_peaks: list[float] | None
     cover_image: bytes | None
+    # Codecs of the file that iOS or Android cannot play.
+    unsupported_codecs: list[str]
 
 
 Document = Feed | Transcript | ChapterList | Book | Article | Recording

@@ -23,6 +23,7 @@ _SUFFIXES_BY_DEMUXER = {
 }  # fmt: skip
 # Playlist demuxers would open the other files and URLs that their input names.
 _OPEN_OPTIONS = {"format_whitelist": ",".join(_SUFFIXES_BY_DEMUXER), "protocol_whitelist": "file"}
+_PHONE_CODECS = ("h264", "hevc", "aac", "mp3", "flac", "pcm_")
 _PEAK_COUNT = 96
 _FRAMES_PER_PEAK = 12
 _POSTER_POSITIONS = (0.1, 0.25, 0.5)
@@ -60,6 +61,11 @@ def _read_recording(container: InputContainer, default_title: str) -> Recording:
         markers=_list_markers(container),
         waveform_peaks=None if videos else _measure_peaks(container),
         cover_image=cover_image,
+        unsupported_codecs=[
+            name
+            for stream in (*videos[:1], *container.streams.audio[:1])
+            if not (name := stream.codec_context.codec.canonical_name).startswith(_PHONE_CODECS)
+        ],
     )
 
 

@@ -1,7 +1,7 @@
 """URLs found inside sources."""
 
 from pathlib import PurePosixPath
-from urllib.parse import urljoin, urlsplit
+from urllib.parse import unquote, urljoin, urlsplit
 
 
 def resolve_web_url(reference: str | None, base_url: str | None = None) -> str | None:
@@ -18,6 +18,10 @@ def resolve_web_url(reference: str | None, base_url: str | None = None) -> str |
     return url if parts.scheme in ("http", "https") and parts.hostname else None
 
 
+def get_url_file_name(url: str) -> str:
+    return unquote(PurePosixPath(urlsplit(url).path).name)
+
+
 def get_url_suffix(url: str) -> str:
     """Return the lower-case file suffix of the path of `url`, such as `.mp3`."""
-    return PurePosixPath(urlsplit(url).path).suffix.lower()
+    return PurePosixPath(get_url_file_name(url)).suffix.lower()
