@@ -23,8 +23,6 @@ __all__ = ["MEDIA_DIRECTORY", "MEDIA_PREFIX", "load_sample_drafts"]
 MEDIA_PREFIX = "sample"
 
 SOURCE_NAME = "Tangent sample catalog (model-written)"
-LICENSE_NAME = "CC0 1.0"
-LICENSE_URL = "https://creativecommons.org/publicdomain/zero/1.0/"
 
 _SECTION_HEADING = re.compile(r"\n\n## (.+)\n\n")
 
@@ -121,8 +119,6 @@ def _build_article_draft(source: ArticleSource) -> ItemDraft:
     return replace(
         _build_base_draft(source, ItemType.WIKI, segments),
         source_name=SOURCE_NAME,
-        license_name=LICENSE_NAME,
-        license_url=LICENSE_URL,
     )
 
 
