@@ -9,6 +9,8 @@ from pydantic import SecretStr
 from dev.canned_answers import CannedAnswerGenerator
 from dev.fixture_fetcher import FixtureSourceFetcher
 from tangent.assistant.llm_generator import create_answer_generator
+from tangent.generation.factory import create_content_generator
+from tangent.generation.speech import FliteSynthesizer
 from tangent.runtime import Services
 from tangent.settings import Settings
 from tangent.sources.http_fetcher import HttpSourceFetcher
@@ -46,6 +48,8 @@ def build_dev_services(settings: Settings) -> Services:
         answer_generator=CannedAnswerGenerator()
         if has_canned_answers
         else create_answer_generator(settings),
+        content_generator=create_content_generator(settings),
+        speech_synthesizer=FliteSynthesizer(),
     )
 
 

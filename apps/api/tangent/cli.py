@@ -19,6 +19,7 @@ Parameters = ParamSpec("Parameters")
 COMMAND_LOCATIONS = {
     "backup": "tangent.backup:backup_group",
     "database": "tangent.commands:database_group",
+    "items": "tangent.editor.commands:items_group",
     "openapi": "tangent.commands:write_openapi",
     "search": "tangent.search.commands:search_group",
     "sources": "tangent.sources.commands:sources_group",

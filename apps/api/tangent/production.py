@@ -4,6 +4,8 @@ from pydantic import ValidationError
 
 from tangent.assistant.llm_generator import create_answer_generator
 from tangent.auth.mailer import SmtpMailer
+from tangent.generation.factory import create_content_generator
+from tangent.generation.speech import FliteSynthesizer
 from tangent.runtime import Services
 from tangent.settings import Settings, SmtpSettings
 from tangent.sources.http_fetcher import HttpSourceFetcher
@@ -24,4 +26,6 @@ def load_production_configuration() -> tuple[Settings, Services]:
         mailer=SmtpMailer(settings),
         source_fetcher=HttpSourceFetcher(settings.operator_contact or settings.smtp_sender),
         answer_generator=create_answer_generator(settings),
+        content_generator=create_content_generator(settings),
+        speech_synthesizer=FliteSynthesizer(),
     )

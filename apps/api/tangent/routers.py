@@ -3,6 +3,7 @@
 from tangent.assistant.routes import router as assistant_router
 from tangent.auth.routes import router as auth_router
 from tangent.catalog.routes import router as catalog_router
+from tangent.editor.routes import router as editor_router
 from tangent.events.routes import router as events_router
 from tangent.feed.routes import router as feed_router
 from tangent.library.routes import router as library_router
@@ -15,6 +16,7 @@ ROUTERS = [
     assistant_router,
     auth_router,
     catalog_router,
+    editor_router,
     events_router,
     feed_router,
     library_router,

@@ -15,6 +15,8 @@ from tangent.settings import Settings
 if TYPE_CHECKING:
     from tangent.assistant.generator import AnswerGenerator
     from tangent.auth.mailer import Mailer
+    from tangent.generation.speech import SpeechSynthesizer
+    from tangent.generation.types import ContentGenerator
     from tangent.sources.fetching import SourceFetcher
 
 InstanceT = TypeVar("InstanceT")
@@ -27,6 +29,8 @@ class Services:
     mailer: Mailer
     source_fetcher: SourceFetcher
     answer_generator: AnswerGenerator
+    content_generator: ContentGenerator
+    speech_synthesizer: SpeechSynthesizer
 
 
 class Runtime:
