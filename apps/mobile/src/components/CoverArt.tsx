@@ -136,5 +136,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
     backgroundColor: lightColors.cardBackground,
+    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
   },
 });

@@ -81,6 +81,8 @@ function OpenSheet({
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
       enablePanDownToClose={!hasUnsavedChanges}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}

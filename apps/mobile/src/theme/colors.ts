@@ -31,7 +31,7 @@ export const lightColors = {
   highlightBackground: '#fde9a6',
   outline: '#e5e6d2',
   inputOutline: '#8b8e84',
-  backdrop: 'rgba(30, 18, 66, 0.66)',
+  backdrop: 'rgba(26, 16, 56, 0.68)',
   podcastForeground: '#b5175a',
   podcastBackground: '#fde4f0',
   bookForeground: '#9a4508',

@@ -23,7 +23,7 @@ export function EmailForm() {
   async function submitEmail() {
     if (isLoading) return;
     const { success, output: email } = v.safeParse(emailSchema, emailText);
-    setErrorMessage(success ? null : 'Enter an email address like name@example.com.');
+    setErrorMessage(success ? null : 'Enter a valid email address.');
     if (!success) return;
 
     const { error } = await requestCode({ email });
