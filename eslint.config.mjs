@@ -63,8 +63,8 @@ export default defineConfig([
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    // Playwright's fixture callback is named `use`, which this rule mistakes for React's.
+    // Playwright's fixtures take a callback named `use` and a destructuring pattern that may be empty.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 ]);

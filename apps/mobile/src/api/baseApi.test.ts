@@ -58,6 +58,12 @@ test.each([
   expect(selectIsOnline(store.getState())).toBe(false);
 });
 
+test("a proxy's refusal is not reported as offline", async () => {
+  const { store, server } = createTestStore();
+  server.onGet('/resource').reply(413, '<html>Too large</html>');
+  expect((await store.dispatch(read.initiate())).error.kind).toBe('server');
+});
+
 test("hides an unexpected error's text from the user", () => {
   expect(mapFailure(new TypeError('x is undefined')).message).toBe(
     'Something went wrong. Please try again.',

@@ -43,10 +43,15 @@ export const offlineCacheSlice = createSlice({
       state[cacheKey] = { endpointName, data, characterCount, sequence };
       evictLeastRecentlyUsed(state, endpointName);
     },
+    endpointEvicted(state, action: PayloadAction<string>) {
+      for (const [cacheKey, { endpointName }] of Object.entries(state)) {
+        if (endpointName === action.payload) delete state[cacheKey];
+      }
+    },
     responseEvicted(state, action: PayloadAction<string>) {
       delete state[action.payload];
     },
   },
 });
 
-export const { responseCached, responseEvicted } = offlineCacheSlice.actions;
+export const { endpointEvicted, responseCached, responseEvicted } = offlineCacheSlice.actions;

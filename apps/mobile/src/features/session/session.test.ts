@@ -109,3 +109,22 @@ test('an upgrade refetches tier-dependent responses', async () => {
   await Promise.all(store.dispatch(catalogApi.util.getRunningQueriesThunk()));
   expect(server.history.get).toHaveLength(2);
 });
+
+test('the end of Premium removes stored segments', async () => {
+  const { store, server, restart } = createTestStore({ user: buildPremiumUser() });
+  server.onGet('/items/item-1/segments').replyOnce(200, { items: [] });
+  await store.dispatch(catalogApi.endpoints.getSegments.initiate('item-1', { subscribe: false }));
+
+  store.dispatch(userReceived(buildUser()));
+  const { data } = await (
+    await restart()
+  ).dispatch(catalogApi.endpoints.getSegments.initiate('item-1'));
+  expect(data).toBeUndefined();
+});
+
+test('an unreadable token leads to sign-in', async () => {
+  const { store, services, restart } = createTestStore();
+  store.dispatch(userReceived(buildUser()));
+  jest.spyOn(services.tokenStore, 'getToken').mockRejectedValue(new Error('Could not decrypt'));
+  expect((await restart()).getState().session).toEqual({ user: buildUser(), token: null });
+});

@@ -1,4 +1,6 @@
 import { baseApi } from '@/api/baseApi';
+import { endpointEvicted } from '@/api/offlineCacheSlice';
+import { catalogApi } from '@/features/catalog/catalogApi';
 import type { AppStartListening } from '@/store/types';
 
 import { sessionApi } from './sessionApi';
@@ -20,9 +22,11 @@ export function addSessionListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: userReceived,
     effect: (_action, { dispatch, getState, getOriginalState }) => {
-      if (selectIsPremium(getState()) !== selectIsPremium(getOriginalState())) {
-        dispatch(baseApi.util.invalidateTags(['Tier']));
-      }
+      const isPremium = selectIsPremium(getState());
+      if (isPremium === selectIsPremium(getOriginalState())) return;
+      dispatch(baseApi.util.invalidateTags(['Tier']));
+      // Stored segments include text that is locked again.
+      if (!isPremium) dispatch(endpointEvicted(catalogApi.endpoints.getSegments.name));
     },
   });
 

@@ -8,7 +8,8 @@ import { selectUser, sessionStarted, signedOut, userReceived, userSwitched } fro
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
     const user = selectUser(getState());
-    const token = user && (await tokenStore.getToken(user.id));
+    // An unreadable token, as after Android loses its keystore key, leads to sign-in.
+    const token = user && (await tokenStore.getToken(user.id).catch(() => null));
     if (token) dispatch(sessionStarted(token));
   };
 }

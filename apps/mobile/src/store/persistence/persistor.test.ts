@@ -68,7 +68,7 @@ test('removes state stored under another version', async () => {
   expect(storage.values.has('user/user-1/replica/v0/cursor/0')).toBe(false);
 });
 
-test('reports a failed write and retries it', async () => {
+test('reports a failed write and retries it with the next change', async () => {
   const { store, storage, persistor } = createTestStore({ isOnline: false });
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
@@ -76,6 +76,7 @@ test('reports a failed write and retries it', async () => {
   await persistor.flush();
   expect(toast.error).toHaveBeenCalledTimes(1);
 
+  store.dispatch(changesReceived(buildChanges()));
   await persistor.flush();
   expect(storage.values.get(OUTBOX_KEY)).toContain('Unsent');
 });

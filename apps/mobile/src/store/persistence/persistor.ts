@@ -1,4 +1,5 @@
 import type { Store } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import * as v from 'valibot';
 
 import type { RootState } from '../types';
@@ -36,6 +37,7 @@ function selectFields(state: object, { schema: { entries } }: PersistedSlice): F
 /** Mirrors slices to storage. Each slice is a separate record, so a corrupt one affects no other. */
 export class Persistor {
   private readonly storedFieldsByRecordKey = new Map<string, Fields>();
+  private attemptedFieldsByRecordKey = new Map<string, Fields>();
   private lastWrite = Promise.resolve();
   private isWriteScheduled = false;
   private store?: Store<RootState>;
@@ -87,10 +89,7 @@ export class Persistor {
   ): Promise<Partial<RootState>> {
     const slices = this.persistedSlices.filter((persistedSlice) => persistedSlice.scope === scope);
     const recordKeys = slices.map((persistedSlice) => getRecordKey(prefix, persistedSlice));
-    const obsoleteKeys = (await listKeys(this.storage, prefix)).filter(
-      (key) => !recordKeys.some((recordKey) => key.startsWith(recordKey)),
-    );
-    await removeKeys(this.storage, obsoleteKeys).catch(this.onWriteError);
+    await this.removeObsoleteKeys(prefix, recordKeys).catch(this.onWriteError);
 
     const entries = await Promise.all(
       slices.map(async (persistedSlice) => [
@@ -99,6 +98,14 @@ export class Persistor {
       ]),
     );
     return Object.fromEntries(entries);
+  }
+
+  private async removeObsoleteKeys(prefix: string, recordKeys: string[]): Promise<void> {
+    const keys = await listKeys(this.storage, prefix);
+    await removeKeys(
+      this.storage,
+      keys.filter((key) => !recordKeys.some((recordKey) => key.startsWith(recordKey))),
+    );
   }
 
   private async loadSlice(recordKey: string, { slice, schema }: PersistedSlice): Promise<object> {
@@ -115,14 +122,29 @@ export class Persistor {
     return { ...slice.getInitialState(), ...(result.success && result.output) };
   }
 
-  private async writeState(state: RootState): Promise<void> {
+  private listRecords(state: RootState): { recordKey: string; fields: Fields }[] {
     const userId = state.session.user?.id;
-    for (const persistedSlice of this.persistedSlices) {
-      const prefix =
-        persistedSlice.scope === 'device' ? DEVICE_PREFIX : userId && getUserPrefix(userId);
-      if (!prefix) continue;
-      const recordKey = getRecordKey(prefix, persistedSlice);
+    const prefixes = { device: DEVICE_PREFIX, user: userId && getUserPrefix(userId) };
+    return this.persistedSlices.flatMap((persistedSlice) => {
+      const prefix = prefixes[persistedSlice.scope];
+      if (!prefix) return [];
       const fields = selectFields(state[persistedSlice.slice.name], persistedSlice);
+      return { recordKey: getRecordKey(prefix, persistedSlice), fields };
+    });
+  }
+
+  private async writeState(state: RootState): Promise<void> {
+    const records = this.listRecords(state);
+    // With a full disk, retrying on unrelated actions would serialize on every playback tick.
+    const isUnchanged = records.every(({ recordKey, fields }) =>
+      shallowEqual(fields, this.attemptedFieldsByRecordKey.get(recordKey)),
+    );
+    if (isUnchanged) return;
+    this.attemptedFieldsByRecordKey = new Map(
+      records.map(({ recordKey, fields }) => [recordKey, fields]),
+    );
+
+    for (const { recordKey, fields } of records) {
       try {
         await writeFields(
           this.storage,
