@@ -1,0 +1,30 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { OptionRow } from './OptionRow';
+import { SettingsSection } from './SettingsSection';
+import {
+  formatPlaybackRate,
+  PLAYBACK_RATES,
+  selectDefaultPlaybackRate,
+  settingsChanged,
+} from './settingsSlice';
+
+const RATE_OPTIONS = PLAYBACK_RATES.map((value) => ({ value, label: formatPlaybackRate(value) }));
+
+export function PlaybackSection() {
+  const dispatch = useAppDispatch();
+  return (
+    <SettingsSection title="Playback and downloads">
+      <OptionRow
+        icon={Gauge}
+        tone="podcast"
+        label="Default speed"
+        options={RATE_OPTIONS}
+        value={useAppSelector(selectDefaultPlaybackRate)}
+        onChange={(defaultPlaybackRate) => dispatch(settingsChanged({ defaultPlaybackRate }))}
+      />
+    </SettingsSection>
+  );
+}
