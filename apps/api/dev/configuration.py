@@ -6,6 +6,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
+from dev.billing import FakeReceiptVerifier
 from dev.canned_answers import CannedAnswerGenerator
 from dev.fixture_fetcher import FixtureSourceFetcher
 from tangent.assistant.llm_generator import create_answer_generator
@@ -42,6 +43,7 @@ def build_dev_services(settings: Settings) -> Services:
     has_canned_answers = bool(os.environ.get("DEV_CANNED_ANSWERS"))
     return Services(
         mailer=ConsoleMailer(),
+        receipt_verifier=FakeReceiptVerifier(),
         source_fetcher=FixtureSourceFetcher(
             HttpSourceFetcher(settings.operator_contact or "development server")
         ),

@@ -21,6 +21,7 @@ COMMAND_LOCATIONS = {
     "database": "tangent.commands:database_group",
     "items": "tangent.editor.commands:items_group",
     "openapi": "tangent.commands:write_openapi",
+    "premium": "tangent.billing.commands:premium_group",
     "search": "tangent.search.commands:search_group",
     "sources": "tangent.sources.commands:sources_group",
     "users": "tangent.users.commands:users_group",

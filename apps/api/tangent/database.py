@@ -92,6 +92,8 @@ def create_database_engine(database_url: str) -> Engine:
 def _configure_connection(connection: sqlite3.Connection, _record: Any) -> None:
     connection.execute("PRAGMA journal_mode = WAL")
     connection.execute("PRAGMA foreign_keys = ON")
+    # Overwrites deleted rows, so that a purged account is not readable in the file's free pages.
+    connection.execute("PRAGMA secure_delete = ON")
 
 
 def lock_connection(connection: Connection) -> bool:

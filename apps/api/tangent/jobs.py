@@ -8,6 +8,7 @@ import structlog
 from apscheduler.schedulers.base import BaseScheduler
 
 from tangent.auth.jobs import delete_expired_credentials
+from tangent.billing.entitlements import expire_entitlements
 from tangent.clock import get_current_time
 from tangent.editor.narration import delete_unused_narration_files, run_narration_jobs
 from tangent.editor.regeneration import run_generation_jobs
@@ -17,6 +18,7 @@ from tangent.feed.relations import refresh_relations
 from tangent.runtime import Runtime
 from tangent.sources.following import refresh_due_feeds
 from tangent.sources.jobs import delete_old_imports, run_queued_imports
+from tangent.users.deletion import purge_deleted_users
 
 logger = structlog.get_logger()
 
@@ -29,6 +31,8 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_old_scrolls: timedelta(hours=1),
     delete_unused_narration_files: timedelta(hours=1),
     refresh_due_feeds: timedelta(seconds=2),
+    expire_entitlements: timedelta(minutes=1),
+    purge_deleted_users: timedelta(minutes=1),
     refresh_relations: timedelta(seconds=2),
     run_generation_jobs: timedelta(seconds=1),
     run_narration_jobs: timedelta(seconds=1),

@@ -4,6 +4,7 @@ from pydantic import ValidationError
 
 from tangent.assistant.llm_generator import create_answer_generator
 from tangent.auth.mailer import SmtpMailer
+from tangent.billing.verifier import RejectingReceiptVerifier
 from tangent.generation.factory import create_content_generator
 from tangent.generation.speech import FliteSynthesizer
 from tangent.runtime import Services
@@ -24,6 +25,7 @@ def load_production_configuration() -> tuple[Settings, Services]:
         raise SystemExit("\n".join(["Invalid settings:", *problems])) from None
     return settings, Services(
         mailer=SmtpMailer(settings),
+        receipt_verifier=RejectingReceiptVerifier(),
         source_fetcher=HttpSourceFetcher(settings.operator_contact or settings.smtp_sender),
         answer_generator=create_answer_generator(settings),
         content_generator=create_content_generator(settings),

@@ -2,6 +2,7 @@
 
 from tangent.assistant.routes import router as assistant_router
 from tangent.auth.routes import router as auth_router
+from tangent.billing.routes import router as billing_router
 from tangent.catalog.routes import router as catalog_router
 from tangent.editor.routes import router as editor_router
 from tangent.events.routes import router as events_router
@@ -15,6 +16,7 @@ from tangent.users.routes import router as users_router
 ROUTERS = [
     assistant_router,
     auth_router,
+    billing_router,
     catalog_router,
     editor_router,
     events_router,

@@ -15,6 +15,7 @@ from tangent.settings import Settings
 if TYPE_CHECKING:
     from tangent.assistant.generator import AnswerGenerator
     from tangent.auth.mailer import Mailer
+    from tangent.billing.verifier import ReceiptVerifier
     from tangent.generation.speech import SpeechSynthesizer
     from tangent.generation.types import ContentGenerator
     from tangent.sources.fetching import SourceFetcher
@@ -27,6 +28,7 @@ class Services:
     """The implementations that an entry point chooses."""
 
     mailer: Mailer
+    receipt_verifier: ReceiptVerifier
     source_fetcher: SourceFetcher
     answer_generator: AnswerGenerator
     content_generator: ContentGenerator

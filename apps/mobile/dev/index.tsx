@@ -1,21 +1,32 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { DevSettings, Platform } from 'react-native';
 
 import { Root } from '@/Root';
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
 
 import { getDevApiUrl } from './devApiUrl';
+import { FakeBilling } from './fakeBilling';
+import { FakeBillingHost } from './FakeBillingHost';
 import { browserServices } from './standIns/browserServices';
 import { polyfillTextInputState } from './standIns/polyfillTextInputState';
 
 if (Platform.OS === 'web') polyfillTextInputState();
 
+const billing = new FakeBilling();
+globalThis.fakeBilling = billing;
+if (Platform.OS !== 'web') DevSettings.addMenuItem('Fake store', () => billing.setPanelOpen(true));
+
 const services: Services = {
   ...createDeviceServices(getDevApiUrl()),
   ...(Platform.OS === 'web' && browserServices),
+  billing,
 };
 
-registerRootComponent(() => <Root services={services} />);
+registerRootComponent(() => (
+  <FakeBillingHost billing={billing}>
+    <Root services={services} />
+  </FakeBillingHost>
+));

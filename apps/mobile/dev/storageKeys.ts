@@ -2,4 +2,9 @@
 
 export const API_URL_KEY = 'dev/apiUrl';
 
+export const NOTIFICATIONS_KEY = 'dev/notifications';
+
+/** 'granted' or 'denied'; absent until the app asks. */
+export const NOTIFICATION_PERMISSION_KEY = 'dev/notificationPermission';
+
 export const getTokenKey = (userId: string) => `dev/token/${userId}`;

@@ -159,6 +159,12 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "used_trials",
+        sa.Column("store_account_hash", sa.String(), nullable=False),
+        sa.Column("trial_hash", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("store_account_hash", name=op.f("pk_used_trials")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("auth_id", sa.String(), nullable=False),
@@ -235,6 +241,12 @@ def upgrade() -> None:
             sa.Enum("store", "operator", name="entitlementsource", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column(
+            "billing_period",
+            sa.Enum("month", "year", name="billingperiod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
@@ -616,6 +628,36 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("source_keys", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_source_keys_item_id"), ["item_id"], unique=False)
+
+    op.create_table(
+        "store_subscriptions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "trial", "premium", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "billing_period",
+            sa.Enum("month", "year", name="billingperiod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_store_subscriptions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_subscriptions")),
+    )
+    with op.batch_alter_table("store_subscriptions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_store_subscriptions_user_id"), ["user_id"], unique=False
+        )
 
     op.create_table(
         "ai_messages",

@@ -4,7 +4,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field, StringConstraints
 
 from tangent.assistant.quota import QuotaStatus
-from tangent.billing.models import Tier
+from tangent.billing.schemas import EntitlementStatus
 from tangent.catalog.schemas import TopicId
 from tangent.http.schemas import Schema
 from tangent.users.models import Role
@@ -29,11 +29,6 @@ Interests = Annotated[list[TopicId], Field(max_length=100), AfterValidator(valid
 class ProfileUpdate(Schema):
     display_name: DisplayName | None = None
     interests: Interests | None = None
-
-
-class EntitlementStatus(Schema):
-    tier: Tier
-    expires_at: datetime | None
 
 
 class Profile(Schema):

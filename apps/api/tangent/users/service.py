@@ -6,11 +6,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tangent.assistant.quota import get_quota_status
-from tangent.billing.access import get_effective_tier, has_premium_access
+from tangent.billing.access import has_premium_access
 from tangent.billing.models import Entitlement
+from tangent.billing.schemas import build_entitlement_status
 from tangent.http.context import PublicContext
 from tangent.users.models import User
-from tangent.users.schemas import MAX_DISPLAY_NAME_LENGTH, EntitlementStatus, Profile, ProfileUpdate
+from tangent.users.schemas import MAX_DISPLAY_NAME_LENGTH, Profile, ProfileUpdate
 
 
 def find_user(session: Session, email: str) -> User | None:
@@ -48,10 +49,7 @@ def build_profile(context: PublicContext, user: User) -> Profile:
         interests=user.interests,
         role=user.role,
         created_at=user.created_at,
-        entitlement=EntitlementStatus(
-            tier=get_effective_tier(user.entitlement, context.now),
-            expires_at=user.entitlement.expires_at if has_premium else None,
-        ),
+        entitlement=build_entitlement_status(user.entitlement, context.now),
         quota=get_quota_status(context.session, user.id, context.now, has_premium=has_premium),
         early_access_features=context.settings.early_access_features if has_premium else [],
     )

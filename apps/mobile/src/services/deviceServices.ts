@@ -1,11 +1,15 @@
+import { expoNotificationService } from './expoNotificationService';
 import { netInfoConnectivityMonitor } from './netInfoConnectivityMonitor';
 import { secureTokenStore } from './secureTokenStore';
 import type { Services } from './services';
+import { unavailableBillingService } from './unavailableBillingService';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    billing: unavailableBillingService,
     connectivityMonitor: netInfoConnectivityMonitor,
+    notifications: expoNotificationService,
     tokenStore: secureTokenStore,
   };
 }

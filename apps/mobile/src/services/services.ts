@@ -1,13 +1,17 @@
 import { createContext, use } from 'react';
 
+import type { BillingService } from './billingService';
 import type { ConnectivityMonitor } from './connectivityMonitor';
+import type { NotificationService } from './notificationService';
 import type { TokenStore } from './tokenStore';
 
 /** Everything that differs between the production entry, the dev entry and tests. */
 export interface Services {
   /** Base URL of the API, without a trailing slash. */
   apiUrl: string;
+  billing: BillingService;
   connectivityMonitor: ConnectivityMonitor;
+  notifications: NotificationService;
   tokenStore: TokenStore;
 }
 

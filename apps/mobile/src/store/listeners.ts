@@ -1,5 +1,6 @@
 import { addOfflineCacheListeners } from '@/api/offlineCache';
 import { addConnectivityListeners } from '@/features/connectivity/connectivityListeners';
+import { addNotificationListeners } from '@/features/notifications/notificationListeners';
 import { addSessionListeners } from '@/features/session/sessionListeners';
 import { addSyncListeners } from '@/features/sync/syncListeners';
 
@@ -7,6 +8,7 @@ import type { AppStartListening } from './types';
 
 export function addListeners(startListening: AppStartListening): void {
   addConnectivityListeners(startListening);
+  addNotificationListeners(startListening);
   addOfflineCacheListeners(startListening);
   addSessionListeners(startListening);
   addSyncListeners(startListening);

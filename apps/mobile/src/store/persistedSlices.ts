@@ -1,4 +1,5 @@
 import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { billingSchema, billingSlice } from '@/features/billing/billingSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
@@ -13,6 +14,7 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: sessionSlice, schema: sessionSchema, version: 1, scope: 'device' },
   { slice: clockSlice, schema: clockSchema, version: 1, scope: 'device' },
   { slice: settingsSlice, schema: settingsSchema, version: 1, scope: 'user' },
+  { slice: billingSlice, schema: billingSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
   { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },
 ];

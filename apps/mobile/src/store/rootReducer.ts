@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/baseApi';
 import { offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { billingSlice } from '@/features/billing/billingSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
 import { feedSlice } from '@/features/feed/feedSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
@@ -12,6 +13,7 @@ import { replicaSlice } from '@/features/sync/replicaSlice';
 
 export const rootReducer = combineSlices(
   baseApi,
+  billingSlice,
   clockSlice,
   connectivitySlice,
   feedSlice,

@@ -1,8 +1,18 @@
+import { unavailableBillingService } from '@/services/unavailableBillingService';
+
 export function createTestServices(overrides = {}) {
   const tokensByUserId = new Map();
   return {
     apiUrl: 'http://api.test',
+    billing: unavailableBillingService,
     connectivityMonitor: { subscribe: () => () => {} },
+    notifications: {
+      requestPermission: jest.fn(async () => true),
+      schedule: jest.fn(async () => {}),
+      cancel: jest.fn(async () => {}),
+      clearAll: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
     tokenStore: {
       getToken: async (userId) => tokensByUserId.get(userId) ?? null,
       setToken: async (userId, token) => void tokensByUserId.set(userId, token),

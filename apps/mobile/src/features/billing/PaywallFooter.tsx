@@ -33,7 +33,10 @@ export function PaywallFooter({ plan, action }: PaywallFooterProps) {
       <View style={styles.links}>
         <FooterLink label="Terms" onPress={() => openLegalPage('termsUrl')} />
         <FooterLink label="Privacy" onPress={() => openLegalPage('privacyUrl')} />
-        <FooterLink label="Restore purchases" onPress={() => action.runAction(restorePurchases())} />
+        <FooterLink
+          label="Restore purchases"
+          onPress={() => action.runAction(restorePurchases())}
+        />
       </View>
     </View>
   );
@@ -43,7 +46,9 @@ function PurchaseButton({ plan, action }: { plan: Plan; action: BillingAction })
   const { runAction, isRunning, outcome } = action;
   // The store has already sold the plan, so the button sends that receipt again.
   if (outcome?.status === 'unconfirmed') {
-    return <RaisedButton label="Confirm my purchase" onPress={() => runAction(restorePurchases())} />;
+    return (
+      <RaisedButton label="Confirm my purchase" onPress={() => runAction(restorePurchases())} />
+    );
   }
   return (
     <>

@@ -45,7 +45,12 @@ export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
         isInverse
         actions={
           onRestore && (
-            <TextButton label="Restore" size="large" color="inverseForeground" onPress={onRestore} />
+            <TextButton
+              label="Restore"
+              size="large"
+              color="inverseForeground"
+              onPress={onRestore}
+            />
           )
         }
       />

@@ -52,7 +52,9 @@ export function PaywallScreen() {
   useCloseOnUpgrade(isPremium);
 
   const canOffer = isOnline && !error && !isPremium;
-  const plan = canOffer ? (plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0]) : undefined;
+  const plan = canOffer
+    ? (plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0])
+    : undefined;
 
   function renderContent() {
     if (isPremium && entitlement) {

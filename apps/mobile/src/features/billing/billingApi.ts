@@ -1,7 +1,6 @@
 import { baseApi } from '@/api/baseApi';
 import type { ApiFailure } from '@/api/failure';
 import type { Profile } from '@/api/generated/schema';
-import { sendRequest } from '@/api/sendRequest';
 import { userReceived } from '@/features/session/sessionSlice';
 import type { Plan } from '@/services/billingService';
 import type { ThunkExtra } from '@/store/types';
@@ -15,11 +14,11 @@ export const STORE_FAILURE: ApiFailure = {
 const billingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getPlans: build.query<Plan[], void>({
-      async queryFn(_argument, { dispatch, extra }) {
+      async queryFn(_argument, { dispatch, extra }, _options, baseQuery) {
         // No plan is offered unless the server, which has to accept the receipt, answers.
-        const { data: user, error } = await dispatch(sendRequest<Profile>({ url: '/me' }));
+        const { data: user, error } = await baseQuery('/me');
         if (error) return { error };
-        dispatch(userReceived(user));
+        dispatch(userReceived(user as Profile));
         try {
           return { data: await (extra as ThunkExtra).billing.getPlans() };
         } catch {

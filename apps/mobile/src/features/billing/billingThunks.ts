@@ -60,7 +60,8 @@ export function buyPlan(plan: Plan): AppThunk<Promise<BillingOutcome>> {
     const request = plan.isTrialAvailable ? billing.startTrial(plan.id) : billing.purchase(plan.id);
     const result = await request.catch(() => null);
     if (!result) return { status: 'failed', message: STORE_FAILURE.message };
-    if (result.status !== 'purchased') return { status: 'failed', message: MESSAGES[result.status] };
+    if (result.status !== 'purchased')
+      return { status: 'failed', message: MESSAGES[result.status] };
 
     const outcome = await dispatch(confirmPurchase(result));
     if (plan.isTrialAvailable && outcome.status !== 'failed') void dispatch(enableTrialReminder());

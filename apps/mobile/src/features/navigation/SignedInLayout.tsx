@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
 
+import { TrialReminderSheet } from '@/features/billing/TrialReminderSheet';
+import { useEntitlementEffects } from '@/features/billing/useEntitlementEffects';
 import { useServerEvents } from '@/features/events/useServerEvents';
+import { useNotificationTaps } from '@/features/notifications/useNotificationTaps';
 import { useUserRefresh } from '@/features/session/hooks';
 import { useLibrarySync } from '@/features/sync/hooks';
 
@@ -9,6 +12,8 @@ function BackgroundEffects() {
   useUserRefresh();
   useLibrarySync();
   useServerEvents();
+  useEntitlementEffects();
+  useNotificationTaps();
   return null;
 }
 
@@ -18,8 +23,14 @@ export function SignedInLayout() {
     <>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        {/* The screen below a transparent modal stays laid out, so it keeps its positions. */}
+        <Stack.Screen
+          name="paywall"
+          options={{ presentation: 'transparentModal', animation: 'slide_from_bottom' }}
+        />
       </Stack>
       <BackgroundEffects />
+      <TrialReminderSheet />
     </>
   );
 }

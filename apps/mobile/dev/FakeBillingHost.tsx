@@ -32,7 +32,13 @@ const PURCHASE_STATUSES = [
 const Overlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /** Renders the app, and the fake store's switches above it after a three-finger tap. */
-export function FakeBillingHost({ billing, children }: { billing: FakeBilling; children: ReactNode }) {
+export function FakeBillingHost({
+  billing,
+  children,
+}: {
+  billing: FakeBilling;
+  children: ReactNode;
+}) {
   const { isPanelOpen } = useSyncExternalStore(billing.subscribeToState, billing.getState);
   return (
     <View
@@ -92,7 +98,10 @@ function SubscriptionActions({ billing }: { billing: FakeBilling }) {
   if (!subscription) {
     return (
       <ListGroup>
-        <ListRow title="Add a purchase to restore" onPress={() => billing.addRestorablePurchase()} />
+        <ListRow
+          title="Add a purchase to restore"
+          onPress={() => billing.addRestorablePurchase()}
+        />
       </ListGroup>
     );
   }
