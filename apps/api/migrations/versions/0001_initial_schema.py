@@ -482,9 +482,10 @@ def upgrade() -> None:
         sa.Column("parts", sa.JSON(), nullable=False),
         sa.Column("message", sa.String(), nullable=False),
         sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("queued_at", sa.DateTime(), nullable=False),
+        sa.Column("lease_token", sa.String(), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("lease_id", sa.String(), nullable=True),
-        sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["item_id"], ["content_items.id"], name=op.f("fk_item_jobs_item_id"), ondelete="CASCADE"
         ),
@@ -493,6 +494,7 @@ def upgrade() -> None:
     op.create_table(
         "item_sources",
         sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column("notes", sa.JSON(), nullable=False),
         sa.Column("content", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
             ["item_id"],

@@ -74,7 +74,7 @@ def show_item(runtime: Runtime, item_id: str, tier: str | None) -> None:
 @click.option("--topic", "topics", multiple=True, help="Repeat for each topic.")
 @click.option("--featured/--no-featured", default=None)
 @pass_runtime
-def edit_item(runtime: Runtime, item_id: str, **options: object) -> None:
+def edit_item(runtime: Runtime, /, item_id: str, **options: object) -> None:
     """Change an item's fields."""
     with _change_item(runtime, item_id) as (session, item):
         items.update_item(session, item, _parse_options(schemas.ItemChanges, **options))
@@ -108,12 +108,22 @@ def withdraw_stored_item(runtime: Runtime, item_id: str) -> None:
         withdraw_item(session, item)
 
 
+@items_group.command("delete")
+@click.argument("item_id")
+@pass_runtime
+def delete_item(runtime: Runtime, item_id: str) -> None:
+    """Delete an item that was never published."""
+    with runtime.open_transaction() as session:
+        items.delete_unpublished_item(runtime.settings, session, get_item(session, item_id))
+    click.echo("Deleted.")
+
+
 @items_group.command("generate")
 @click.argument("item_id")
 @click.option("--part", "parts", multiple=True, type=click.Choice([p.value for p in GeneratedPart]))
 @click.option("--edits", type=click.Choice(["keep", "discard"]), help="Needed after an edit.")
 @pass_runtime
-def generate_item(runtime: Runtime, item_id: str, **options: object) -> None:
+def generate_item(runtime: Runtime, /, item_id: str, **options: object) -> None:
     """Generate an item's content again, or only the given parts."""
     request = _parse_options(schemas.GenerationRequest, **options)
     with runtime.open_transaction() as session:
@@ -161,7 +171,7 @@ def remove_narration(runtime: Runtime, item_id: str, chapter_id: str) -> None:
 @click.option("--chapter-order", type=int, help="The chapter of a chapter_highlight, from 0.")
 @click.option("--premium", is_flag=True)
 @pass_runtime
-def add_segment(runtime: Runtime, item_id: str, **options: object) -> None:
+def add_segment(runtime: Runtime, /, item_id: str, **options: object) -> None:
     """Add a segment."""
     with _change_item(runtime, item_id) as (session, item):
         segments.add_segment(session, item, _parse_options(schemas.NewSegment, **options))
@@ -176,7 +186,7 @@ def add_segment(runtime: Runtime, item_id: str, **options: object) -> None:
 @click.option("--start-sec", type=float)
 @click.option("--premium/--no-premium", default=None)
 @pass_runtime
-def edit_segment(runtime: Runtime, item_id: str, segment_id: str, **options: object) -> None:
+def edit_segment(runtime: Runtime, /, item_id: str, segment_id: str, **options: object) -> None:
     """Change a segment."""
     changes = _parse_options(schemas.SegmentChanges, **options)
     with _change_item(runtime, item_id) as (session, item):
@@ -198,7 +208,7 @@ def delete_segment(runtime: Runtime, item_id: str, segment_id: str) -> None:
 @click.argument("kind", type=_KIND_CHOICE)
 @click.argument("segment_ids", nargs=-1, required=True)
 @pass_runtime
-def reorder_segments(runtime: Runtime, item_id: str, **options: object) -> None:
+def reorder_segments(runtime: Runtime, /, item_id: str, **options: object) -> None:
     """Put all segments of KIND in the order of SEGMENT_IDS."""
     with _change_item(runtime, item_id) as (session, item):
         segments.reorder_segments(session, item, _parse_options(schemas.SegmentOrder, **options))

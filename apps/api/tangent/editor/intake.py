@@ -1,5 +1,7 @@
 """Storing an imported item with the generator's input, and reading that input back."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -17,13 +19,14 @@ def store_imported_item(
     draft: ItemDraft,
     source: SourceContent,
     status: ItemStatus = ItemStatus.REVIEW,
+    notes: Sequence[str] = (),
 ) -> ContentItem:
     """Store `draft` as `draft` or `review`. A book's narration is queued."""
     item = create_item(session, draft)
     item.status = status
     is_book = item.type is ItemType.BOOK
     content = source.model_dump_json(exclude=None if is_book else {"transcript", "sections"})
-    session.add(ItemSource(item_id=item.id, content=content))
+    session.add(ItemSource(item_id=item.id, notes=list(notes), content=content))
     if is_book:
         enqueue_job(session, item, ItemTask.NARRATE)
     session.flush()

@@ -6,6 +6,7 @@ from sqlalchemy import JSON, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tangent.database import Base
+from tangent.leases import LeasedJob
 
 ItemKey = Annotated[
     str, mapped_column(ForeignKey("content_items.id", ondelete="CASCADE"), primary_key=True)
@@ -43,6 +44,8 @@ class ItemSource(Base):
     __tablename__ = "item_sources"
 
     item_id: Mapped[ItemKey]
+    # The importer's remarks for the editor, such as a transcript that failed to download.
+    notes: Mapped[list[str]] = mapped_column(JSON)
     # A `SourceContent` as JSON.
     content: Mapped[str]
 
@@ -56,7 +59,7 @@ class ItemEdit(Base):
     part: Mapped[GeneratedPart] = mapped_column(primary_key=True)
 
 
-class ItemJob(Base):
+class ItemJob(LeasedJob):
     """Slow work on an item. The row is deleted when the work succeeds."""
 
     __tablename__ = "item_jobs"
@@ -69,10 +72,7 @@ class ItemJob(Base):
     # The progress step, or the reason for a failure.
     message: Mapped[str]
     progress: Mapped[float]
-    attempt_count: Mapped[int]
-    # Changes with each claim, so that a worker whose lease expired cannot write.
-    lease_id: Mapped[str | None]
-    updated_at: Mapped[datetime]
+    queued_at: Mapped[datetime]
 
 
 class UploadedNarration(Base):

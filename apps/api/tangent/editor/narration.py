@@ -15,7 +15,7 @@ from tangent.catalog.service import get_item
 from tangent.catalog.types import ItemType, SegmentKind
 from tangent.clock import get_current_time
 from tangent.database import begin_write, generate_id
-from tangent.editor.job_queue import JobLease, enqueue_job, run_queued_jobs
+from tangent.editor.job_queue import ItemJobLease, complete_job, enqueue_job, run_queued_jobs
 from tangent.editor.models import ItemTask, UploadedNarration
 from tangent.editor.segments import get_segment, load_kind
 from tangent.errors import ConflictError, InvalidRequestError
@@ -47,15 +47,15 @@ def run_narration_jobs(runtime: Runtime) -> None:
     run_queued_jobs(runtime, ItemTask.NARRATE, narrate_item)
 
 
-def narrate_item(lease: JobLease) -> None:
+def narrate_item(lease: ItemJobLease) -> None:
     """Store each chapter as it finishes, so that a restarted job continues where it stopped."""
     is_available = lease.runtime.services.speech_synthesizer.is_available()
     while True:
         with lease.open_transaction() as (session, job):
-            chapters = load_kind(session, get_item(session, lease.item_id), SegmentKind.CHAPTER)
+            chapters = load_kind(session, get_item(session, lease.job.item_id), SegmentKind.CHAPTER)
             pending_chapters = [chapter for chapter in chapters if chapter.media_url is None]
             if not pending_chapters or not is_available:
-                session.delete(job)
+                complete_job(session, job)
                 return
         chapter = pending_chapters[0]
         fraction = 1 - len(pending_chapters) / len(chapters)
@@ -63,7 +63,7 @@ def narrate_item(lease: JobLease) -> None:
         _narrate_chapter(lease, chapter.id, _build_script(chapter))
 
 
-def _narrate_chapter(lease: JobLease, chapter_id: str, script: str) -> None:
+def _narrate_chapter(lease: ItemJobLease, chapter_id: str, script: str) -> None:
     clip = lease.runtime.services.speech_synthesizer.synthesize_speech(script)
     path = _create_file_path(lease.runtime, ".m4a")
     encode_aac(clip, path)

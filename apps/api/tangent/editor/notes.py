@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from tangent.catalog.models import ContentItem, Segment
 from tangent.catalog.types import ItemType, SegmentKind
-from tangent.editor.models import UploadedNarration
+from tangent.editor.models import ItemSource, UploadedNarration
 from tangent.editor.narration import NO_SYNTHESIZER_MESSAGE
 from tangent.editor.schemas import ItemNote, ItemNoteCode
 from tangent.http.context import PublicContext
@@ -17,7 +17,10 @@ _Note = tuple[ItemNoteCode, str]
 def list_notes(
     context: PublicContext, item: ContentItem, segments: Sequence[Segment], has_transcript: bool
 ) -> list[ItemNote]:
-    notes = []
+    import_notes = context.session.scalar(
+        select(ItemSource.notes).where(ItemSource.item_id == item.id)
+    )
+    notes: list[_Note] = [(ItemNoteCode.IMPORT, message) for message in import_notes or ()]
     if item.type is ItemType.BOOK:
         chapters = [segment for segment in segments if segment.kind is SegmentKind.CHAPTER]
         notes.extend(_find_narration_notes(context, chapters))

@@ -13,7 +13,7 @@ from tangent.catalog.service import get_item
 from tangent.catalog.types import ItemStatus, SegmentKind
 from tangent.editor import parts
 from tangent.editor.intake import has_source_content, load_source_content
-from tangent.editor.job_queue import JobLease, enqueue_job, run_queued_jobs
+from tangent.editor.job_queue import ItemJobLease, complete_job, enqueue_job, run_queued_jobs
 from tangent.editor.models import GeneratedPart, ItemEdit, ItemJob, ItemJobStatus, ItemTask
 from tangent.editor.schemas import EditPolicy, GenerationRequest
 from tangent.editor.segments import (
@@ -52,15 +52,15 @@ def run_generation_jobs(runtime: Runtime) -> None:
     run_queued_jobs(runtime, ItemTask.GENERATE, regenerate_item)
 
 
-def regenerate_item(lease: JobLease) -> None:
+def regenerate_item(lease: ItemJobLease) -> None:
     """Generate outside the write lock, then store the result in one transaction."""
     with lease.runtime.open_session() as session:
-        source = load_source_content(session, get_item(session, lease.item_id))
+        source = load_source_content(session, get_item(session, lease.job.item_id))
     generator = lease.runtime.services.content_generator
     content = generator.generate_content(source, lease.report_progress)
     with lease.open_transaction() as (session, job):
-        _apply_content(session, get_item(session, lease.item_id), content, job.parts)
-        session.delete(job)
+        _apply_content(session, get_item(session, lease.job.item_id), content, job.parts)
+        complete_job(session, job)
 
 
 def _apply_content(

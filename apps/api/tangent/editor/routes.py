@@ -1,4 +1,4 @@
-"""The item routes of the admin console. Every change answers with the whole item."""
+"""The item routes of the admin console. A change answers with the whole item."""
 
 from flask import request
 
@@ -67,6 +67,13 @@ def update_admin_item(context: EditorContext, item_id: str, body: ItemChanges) -
     item = get_item(context.session, item_id)
     items.update_item(context.session, item, body)
     return views.build_admin_item(context, item)
+
+
+@router.delete("/admin/items/<item_id>")
+def delete_admin_item(context: EditorContext, item_id: str) -> None:
+    """Delete an item that was never published."""
+    item = get_item(context.session, item_id)
+    items.delete_unpublished_item(context.settings, context.session, item)
 
 
 @router.post("/admin/items/<item_id>/draft")

@@ -129,6 +129,7 @@ class AdminSegmentList(Schema):
 
 
 class ItemNoteCode(StrEnum):
+    IMPORT = "import"
     NO_TRANSCRIPT = "no_transcript"
     NO_INSIGHTS = "no_insights"
     NO_HOOK = "no_hook"

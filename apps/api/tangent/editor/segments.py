@@ -22,6 +22,9 @@ _TITLED_KINDS = (SegmentKind.KEY_MOMENT, SegmentKind.BREAKDOWN, SegmentKind.CHAP
 _TIMED_KINDS = (SegmentKind.KEY_MOMENT, SegmentKind.BREAKDOWN)
 _SECTION_LEVEL = 2
 
+# New chapter orders by old order; a deleted chapter is absent.
+_ChapterOrders = Mapping[int | None, int]
+
 
 def get_segment(session: Session, item: ContentItem, segment_id: str) -> Segment:
     segment = session.get(Segment, segment_id)
@@ -123,10 +126,8 @@ def finish_segment_changes(session: Session, item: ContentItem) -> None:
     refresh_item(session, item)
 
 
-def move_reader_highlights(
-    session: Session, item: ContentItem, new_orders: Mapping[int, int]
-) -> None:
-    """Keep users' highlights with their chapters. `new_orders` omits deleted chapters."""
+def move_reader_highlights(session: Session, item: ContentItem, new_orders: _ChapterOrders) -> None:
+    """Keep users' highlights with their chapters."""
     unmoved_orders = [old for old, new in new_orders.items() if old == new]
     rows = session.execute(
         select(Highlight, User)
@@ -147,7 +148,9 @@ def _arrange_segments(
 ) -> None:
     """Make `segments` the item's list of that `kind`."""
     if kind is SegmentKind.CHAPTER:
-        new_orders = {chapter.order: index for index, chapter in enumerate(segments)}
+        new_orders: _ChapterOrders = {
+            chapter.order: index for index, chapter in enumerate(segments)
+        }
         _move_chapter_highlights(session, item, new_orders)
         move_reader_highlights(session, item, new_orders)
     _number_segments(segments)
@@ -156,7 +159,7 @@ def _arrange_segments(
 
 
 def _move_chapter_highlights(
-    session: Session, item: ContentItem, new_orders: Mapping[int, int]
+    session: Session, item: ContentItem, new_orders: _ChapterOrders
 ) -> None:
     kept_segments = []
     for segment in load_kind(session, item, SegmentKind.CHAPTER_HIGHLIGHT):

@@ -14,13 +14,13 @@ from tangent.text.terms import extract_terms
 # Frequent words that say nothing about a subject, beyond the stop words of search.
 GENERIC_TERMS = frozenset(
     extract_terms("""
-        actually ah alright anyway anywhere awesome back basically become bit call certainly come cool
+        actually ah alright anyway anywhere awesome back basically become bit call certainly come
         course definitely especially everybody everyone everything exactly feel get give go gonna
         good gosh gotta great guess guy hey hmm huh interesting keep kind kinda know least less like
         literally little look lot make maybe mean mm need never next nice nobody none nothing now
         obviously one pretty probably put right say see seem sometimes somewhere sort still stuff
         super sure take talk tell thee thing think thou thy totally try two use wanna want way well
-        wow yep
+        wow yep cool
     """)
 )
 

@@ -17,19 +17,21 @@ _SPONSOR = re.compile(
 _PROMOTION = re.compile(
     r"https?://|www\.|\w\.(?:com|org|net|fm|io|co|tv|dev|ly|me)\b|\bdot com\b|(?<!\w)@\w|\w@\w"
     r"|^\W*\d{1,2}:\d\d|\b(?:podcast (?:player|app) of|your (?:favorite )?podcast (?:player|app))"
-    r"|\b(?:patreon|patrons?|show ?notes|privacy (?:policy|information)|all rights reserved"
-    r"|(?:please|to|and|hit) subscribe|subscribe (?:to|on|for|now)|follow (?:us|me)"
+    r"|\b(?:patreon|(?:our|my) patrons|show ?notes|privacy (?:policy|information)"
+    r"|all rights reserved|(?:please|to|and|hit) subscribe|subscribe (?:to|on|for|now)|follow (?:us|me)"
     r"|(?:leave|give) us a|rate and review|sign up (?:for|at|to|now|today)|our newsletter"
     r"|links? (?:is |are )?(?:in the description|below)|support (?:the|this|our) (?:show|podcast)"
-    r"|learn more (?:at|about (?:our|your))|(?:email|contact|send|text|join|find) us|find me (?:on|at)"
-    r"|(?:hosted on|produced by|edited by|music by|mixed by|fact-checked by)|become a \w+ member"
-    r"|originally (?:aired|published)|click here|check out|(?:connect|us) on social media|part of the show)\b",
+    r"|learn more (?:at|about (?:our|your))|(?:email|contact|send|text|join|find) us"
+    r"|(?:hosted on|(?:produced|edited|music|mixed|fact-checked) by) (?-i:[A-Z])\w*"
+    r"|become a \w+ member|originally aired|click here|check out|find me (?:on|at)"
+    r"|(?:connect|us) on social media|part of the show)\b",
     re.IGNORECASE,
 )
 _GREETING = re.compile(
     r"^\W*(?:hi|hello|hey|howdy|good (?:morning|afternoon|evening)|goodbye|bye|thanks|welcome)\b"
-    r"|\b(?:welcome (?:back|to)|thank you|thanks (?:so much|again|for|to)|my name is"
-    r"|your (?:co-?)?hosts?|(?:another|this) episode of|you(?:['’]re| are) (?:listening to|watching)|tuning in"
+    r"|\b(?:welcome (?:back|to)|thank you|thanks (?:so much|again|for)|my name is|tuning in"
+    r"|your (?:co-?)?hosts?|(?:another|this) episode of"
+    r"|you(?:['’]re| are) (?:listening to|watching)"
     r"|see you (?:next|in the next|soon|later)|(?:until|till) next (?:time|week)"
     r"|(?:great|good|glad|happy|nice) to (?:be here|have you)|we['’]ll be right back"
     r"|joining (?:me|us))\b",

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from tangent.catalog.drafts import SegmentDraft
 from tangent.catalog.types import ItemType
 from tangent.generation.analysis import Sentence, analyze_prose
+from tangent.generation.boilerplate import extract_content_sentences
 from tangent.generation.lens import build_lens_segments
 from tangent.generation.outline import PART_KINDS, outline_recording
 from tangent.generation.quotation import quote_passages, quote_text
@@ -13,11 +14,12 @@ from tangent.generation.recording import build_recording_segments
 from tangent.generation.summary import (
     MAX_SUMMARY_WORDS,
     describe_contents,
-    summarize_description,
+    join_opening_sentences,
     summarize_sentences,
 )
 from tangent.generation.teaser import (
     build_teaser,
+    choose_teaser,
     remove_parentheticals,
     select_hook,
     shorten_teaser,
@@ -30,7 +32,7 @@ from tangent.generation.types import (
     ignore_progress,
 )
 from tangent.text.markdown import convert_markdown_to_text
-from tangent.text.sentences import count_words
+from tangent.text.sentences import count_words, split_sentences
 
 # A shorter description is a tagline, and the source gives a better summary.
 _MIN_DESCRIPTION_WORDS = 15
@@ -62,10 +64,10 @@ class ExtractiveGenerator:
 
 def _generate_article(source: SourceContent) -> GeneratedContent:
     texts = [convert_markdown_to_text(section.body) for section in source.sections]
-    introduction = remove_parentheticals(next(filter(None, texts), source.description))
+    introduction = split_sentences(remove_parentheticals(next(filter(None, texts), "")))
     return GeneratedContent(
-        teaser_text=build_teaser(source.title, introduction),
-        summary=summarize_description(introduction),
+        teaser_text=choose_teaser(source.title, introduction),
+        summary=join_opening_sentences(introduction),
         topics=classify_topics(source.title, "\n\n".join(texts), source.categories),
         segments=[],
     )
@@ -91,7 +93,7 @@ def _build_overview(
     source: SourceContent, sentences: Sequence[Sentence], part_titles: Sequence[str]
 ) -> _Overview:
     teaser_text = build_teaser(source.title, source.description)
-    summary = summarize_description(source.description)
+    summary = join_opening_sentences(extract_content_sentences(source.description))
     quoted_sentences: set[Sentence] = set()
     if not teaser_text:
         hook = select_hook(source.title, sentences)

@@ -35,18 +35,19 @@ def build_lens_segments(
     takeaways = select_claims(chapters, book_weights, TAKEAWAY_COUNT, excluded)
     used_sentences = {*excluded, *takeaways}
     segments = [SegmentDraft(SegmentKind.TAKEAWAY, quote_text(s.text)) for s in takeaways]
+    highlight_segments: list[SegmentDraft] = []
     for order, weights in enumerate(compute_part_weights(chapters)):
         chapter = chapters[order]
         highlights = select_claims([chapter], weights, HIGHLIGHTS_PER_CHAPTER, used_sentences)
         passages = _condense_chapter(chapter, weights, used_sentences, highlights)
         title = sections[order].title or f"Chapter {order + 1}"
         segments.append(SegmentDraft(SegmentKind.CHAPTER, quote_passages(passages, "\n\n"), title))
-        segments.extend(
+        highlight_segments.extend(
             SegmentDraft(SegmentKind.CHAPTER_HIGHLIGHT, quote_text(s.text), chapter_order=order)
             for s in chapter
             if s in highlights
         )
-    return segments
+    return segments + highlight_segments
 
 
 def _condense_chapter(

@@ -29,10 +29,9 @@ _READABILITY_FACTORS = _compile_factors(
 _GENERALITY_FACTORS = _compile_factors(
     (r"\b(?:was|were|had|did|said|went|came|saw|got|told|took|thought)\b", 0.6),
     (r"\b(?:I|[Mm]e|[Mm]y)\b", 0.75),
-    (
-        r"(?i)\b(?:he|she|him|her|this|these|those|here|such|thus|also|too|then|again|still|already|of course)\b",
-        0.7,
-    ),
+    (r"(?i)\b(?:he|she|him|her|this|these|those|here|such|(?:that|it)(?=[.,]))\b", 0.7),
+    (r"(?i)\b(?:thus|also|too|then|again|still|already|of course)\b", 0.7),
+    (r"(?i)\b(?:really|pretty|stuff|probably|maybe|might|like|talk|I think|haven['’]t)\b", 0.7),
     (r"(?i)\b(?:going to|gonna|we['’](?:ll|re|ve)|today|now|yesterday|example|instance)\b", 0.5),
     (r"(?<=[a-z,] )[A-Z][a-z]+", 0.85),
     (r"\d+", 0.85),
@@ -45,7 +44,9 @@ _CLAIM_FACTORS = _compile_factors(
     (r"\b(?:should|must|ought|cannot|never|always|need)\b", 1.2),
     (r"(?i)\b(?:because|means|unless|rather than|instead of|not \w+(?: \w+){0,5},? but)\b", 1.25),
     (r"(?i)\b(?:more|less|better|than|only|most|best|greatest)\b", 1.15),
-    (r"(?i)\b(?:key|idea|point|important|lesson|secret|principle|truth|reason|matters)\b", 1.25),
+    (r"(?i)\b(?:key|idea|important|lesson|secret|principle|truth|solution|matters)\b", 1.4),
+    # A definition: "Mining is the ...", "A signature is a ...".
+    (r"^(?:[\w-]+ ){1,5}(?:is|are|means) (?:an?|the|just|to|that|not)\b", 1.4),
     (r"(?i)\b(?:people|everyone|anyone|man|men|life|lives|we|our|your)\b", 1.2),
 )
 # Claims about these are lessons more often than descriptions.

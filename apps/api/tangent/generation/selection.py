@@ -46,8 +46,9 @@ def select_passages(
     Other sentences are used only when those passages do not reach `min_words`.
     """
     usable = {s for s in sentences if not s.is_boilerplate and s not in excluded}
+    continuations = usable.difference(required)
     passages = [
-        _extend_passage(sentences, index, passage_words, usable)
+        _extend_passage(sentences, index, passage_words, continuations)
         for index, sentence in enumerate(sentences)
         if sentence in usable and is_quotable(sentence)
     ]
@@ -79,7 +80,8 @@ def select_claims(
         for sentence in group_indexes
         if sentence not in excluded and _is_claim(sentence)
     ]
-    selector = _GreedySelector(weights)
+    # Squaring favours the central terms over a long list of minor ones.
+    selector = _GreedySelector({term: weight**2 for term, weight in weights.items()})
     claims: list[Sentence] = []
     while len(claims) < count:
         used_groups = {group_indexes[claim] for claim in claims}

@@ -15,7 +15,7 @@ from numpy.typing import NDArray
 from scipy.special import pdtrc
 
 from tangent.generation.analysis import Sentence, count_terms, has_terminal_punctuation
-from tangent.generation.boilerplate import extract_content_sentences, is_non_content_title
+from tangent.generation.boilerplate import is_non_content_title
 from tangent.generation.quality import is_quotable, score_readability
 from tangent.generation.selection import Passage, merge_adjacent_sentences
 from tangent.text.sentences import count_words
@@ -40,11 +40,11 @@ _CONVERSATIONAL_WORDS = frozenset(
 )
 
 
-def summarize_description(description: str) -> str:
-    """Return the opening sentences of `description`, without boilerplate, headings and lists."""
+def join_opening_sentences(candidates: Sequence[str]) -> str:
+    """Return the start of a description or an introduction, without its headings and lists."""
     sentences: list[str] = []
     word_count = 0
-    for sentence in filter(has_terminal_punctuation, extract_content_sentences(description)):
+    for sentence in filter(has_terminal_punctuation, candidates):
         word_count += count_words(sentence)
         if sentences and word_count > MAX_SUMMARY_WORDS:
             break

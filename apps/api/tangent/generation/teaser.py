@@ -24,10 +24,14 @@ _SELF_REFERENCE = re.compile(r"(?:in )?this (?:\w+ )?(?:week|episode|talk|video|
 
 
 def build_teaser(title: str, text: str) -> str:
-    """Return an early sentence of `text` that stands alone, or "" if `text` has none."""
+    """Return an early sentence of `text` that stands alone, or "" if it is all boilerplate."""
+    return choose_teaser(title, extract_content_sentences(remove_parentheticals(text)))
+
+
+def choose_teaser(title: str, sentences: Sequence[str]) -> str:
     candidates = [
         sentence
-        for sentence in extract_content_sentences(remove_parentheticals(text))
+        for sentence in sentences
         if len(sentence) >= _MIN_TEASER_LENGTH and not sentence.rstrip(".").endswith(title)
     ][:_CANDIDATE_COUNT]
     if not candidates:
@@ -65,8 +69,11 @@ def select_hook(title: str, sentences: Sequence[Sentence]) -> Sentence | None:
 
 def shorten_teaser(text: str) -> str:
     """Cut `text` to `MAX_TEASER_LENGTH` characters at a clause or word boundary."""
-    shortened = textwrap.shorten(text, MAX_TEASER_LENGTH, placeholder="…", break_on_hyphens=False)
-    return _INCOMPLETE_CLAUSE.sub("…", shortened)
+    if len(text) <= MAX_TEASER_LENGTH:
+        return text
+    words = textwrap.shorten(text, MAX_TEASER_LENGTH - 1, placeholder="…", break_on_hyphens=False)
+    clauses = _INCOMPLETE_CLAUSE.sub("…", words)
+    return f"{clauses}”" if clauses.count("“") > clauses.count("”") else clauses
 
 
 def remove_parentheticals(text: str) -> str:

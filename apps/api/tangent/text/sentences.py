@@ -22,8 +22,10 @@ _CONNECTIVE_OPENING = re.compile(
     r"(?:and|but|or|nor|so|yet|then|thus|hence|therefore|however|moreover|furthermore|also|besides?"
     r"|instead|otherwise|nevertheless|nonetheless|meanwhile|likewise|similarly|consequently|again"
     r"|accordingly|conversely|additionally|finally|lastly|secondly|thirdly|still|plus|anyway|nay"
-    r"|namely|specifically|interestingly|which|whereas|yes|yeah|okay|ok|well|oh|um|uh|indeed|afterwards?|earlier|later|thereafter|here"
-    r"|for (?:example|instance|neither|if|it|he|they|there)|in (?:addition|contrast|other words|fact|short|turn|particular)"
+    r"|namely|specifically|interestingly|which|whereas|yes|yeah|okay|ok|well|oh|um|uh|indeed"
+    r"|afterwards?|earlier|later|thereafter|here"
+    r"|for (?:example|instance|neither|if|it|he|they|there)"
+    r"|in (?:addition|contrast|other words|fact|short|turn|particular)"
     r"|on the (?:other hand|contrary)|as a result|by contrast|at the same time|after all"
     r"|(?:no|now|next|second|third|fourth|fifth|sixth|rather|like|right|you see)(?=,))\b(?!-)",
     re.IGNORECASE,
@@ -47,8 +49,10 @@ _EARLY_REFERENCE = re.compile(
 )
 _BACK_REFERENCE = re.compile(
     r"\b(?:the (?:former|latter|above|aforementioned|foregoing)"
+    r"|(?:do|does|did|doing) (?:that|so)(?=[.,])|(?:do|does|did) that is"
     r"|(?:mentioned|said|described|discussed|noted|shown|saw) (?:above|earlier|before|below)"
-    r"|these (?:two|three|four|five|six)|(?:as|like) (?:I|we|you) (?:have |just )?(?:said|mentioned))\b",
+    r"|these (?:two|three|four|five|six)"
+    r"|(?:as|like) (?:I|we|you) (?:have |just )?(?:said|mentioned))\b",
     re.IGNORECASE,
 )
 

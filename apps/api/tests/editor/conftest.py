@@ -31,11 +31,11 @@ def services(services, synthesizer, generator):
 def import_item(runtime):
     """Return a function that generates and stores a source, and returns the item's id."""
 
-    def store_source(source, status=ItemStatus.REVIEW):
+    def store_source(source, status=ItemStatus.REVIEW, notes=()):
         draft = ItemDraft(source.type, source.title, generate_id())
         draft = generate_item_draft(draft, source, ExtractiveGenerator())
         with runtime.open_transaction() as session:
-            return store_imported_item(session, draft, source, status).id
+            return store_imported_item(session, draft, source, status, notes).id
 
     return store_source
 

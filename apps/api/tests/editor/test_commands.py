@@ -92,3 +92,9 @@ def test_narration_commands_set_each_chapter(run_items, editor, book_id, tmp_pat
     run_items("remove-narration", book_id, chapter_ids[2])
 
     assert [c["durationSec"] for c in fetch_segments(editor, book_id, "chapter")] == [5, 2, None]
+
+
+def test_delete_removes_an_item_with_a_queued_job(run_items, book_id):
+    run_items("delete", book_id)
+
+    assert run_items("list") == ""

@@ -156,3 +156,24 @@ def test_notes_say_what_an_episode_lacks(editor, import_item):
     item_id = import_item(build_recording([]))
 
     assert fetch_note_codes(editor, item_id) == ["no_transcript", "no_hook", "no_summary"]
+
+
+def test_importer_notes_are_shown(editor, import_item):
+    item_id = import_item(build_article(), notes=["Check the licence."])
+
+    notes = fetch_item(editor, item_id)["notes"]
+    assert notes == [{"code": "import", "message": "Check the licence."}]
+
+
+def test_deleted_draft_leaves_no_row_or_file(editor, add_item, settings):
+    path = settings.media_directory / "episode.m4a"
+    path.touch()
+    item_id = add_item(is_published=False, media_url=path.name)
+
+    editor.delete(f"/admin/items/{item_id}")
+
+    assert (list_ids(editor, "/admin/items"), path.exists()) == ([], False)
+
+
+def test_published_item_cannot_be_deleted(editor, add_item):
+    assert get_error(editor.delete(f"/admin/items/{add_item()}")) == (409, "already_published")

@@ -5,8 +5,8 @@ import time_machine
 
 from tangent.catalog.types import ItemStatus
 from tangent.clock import get_current_time
-from tangent.editor.job_queue import LEASE_DURATION, MAX_ATTEMPT_COUNT
 from tangent.editor.regeneration import run_generation_jobs
+from tangent.leases import LEASE_DURATION, MAX_ATTEMPT_COUNT
 from tests.editor.support import (
     fetch_item,
     fetch_segments,

@@ -98,3 +98,14 @@ def test_article_draft_keeps_its_markdown_sections():
 )
 def test_quote_text_nests_quotes_and_marks_fragments(text, expected):
     assert quote_text(text) == expected
+
+
+def test_article_text_is_never_taken_for_boilerplate():
+    definition = "Example.com is a website sponsored by a standards body."
+    source = build_article().model_copy(
+        update={"sections": [TextSection(title=None, body=definition)]}
+    )
+
+    content = generate_content(source)
+
+    assert (content.teaser_text, content.summary) == (definition, definition)

@@ -60,6 +60,10 @@ def test_teaser_is_empty_without_content():
     assert build_teaser("Bread", ADVERTISEMENT) == ""
 
 
+def test_shortened_quotation_is_closed():
+    assert build_teaser("Bread", "“" + "Knead the dough " * 20 + "well.”").endswith("…”")
+
+
 def test_long_teaser_is_cut_at_a_clause():
     opening = "Slow fermentation " + "really " * 10 + "gives bread its flavour"
 
@@ -67,3 +71,9 @@ def test_long_teaser_is_cut_at_a_clause():
 
     assert teaser == f"{opening}…"
     assert len(teaser) <= MAX_TEASER_LENGTH
+
+
+def test_subject_matter_is_not_taken_for_a_credit():
+    sentence = "Insulin is produced by the pancreas, thanks to its beta cells."
+
+    assert build_teaser("Sugar", sentence) == sentence
