@@ -1,0 +1,37 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+
+import type { Card } from '@/api/generated/schema';
+import { ActionMenuSheet } from '@/components/ActionMenuSheet';
+import { IconButton } from '@/components/IconButton';
+import { ToggleIconButton } from '@/components/ToggleIconButton';
+import { useItemActions, useItemState } from '@/features/sync/hooks';
+
+import { useItemMenuActions } from './useItemMenuActions';
+
+interface ItemActionsProps {
+  card: Card;
+  variant?: 'outlined' | 'plain';
+}
+
+/** Like, save and the "more" menu, as siblings for a row such as ScreenHeader's `actions`. */
+export function ItemActions({ card, variant = 'outlined' }: ItemActionsProps) {
+  const { isLiked, isSaved } = useItemState(card.id);
+  const { toggleLike, toggleSave } = useItemActions(card);
+  const menuActions = useItemMenuActions(card);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <>
+      <ToggleIconButton kind="like" variant={variant} isActive={isLiked} onPress={toggleLike} />
+      <ToggleIconButton kind="save" variant={variant} isActive={isSaved} onPress={toggleSave} />
+      <IconButton icon={Ellipsis} label="More" variant={variant} onPress={() => setIsMenuOpen(true)} />
+      <ActionMenuSheet
+        title={card.title}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={menuActions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Item, ItemSegment, SegmentList } from '@/api/generated/schema';
+
+export type SegmentKind = ItemSegment['kind'];
+
+export interface ItemContent {
+  item: Item;
+  segmentList: SegmentList;
+}
+
+export function getSegments({ segmentList }: ItemContent, kind: SegmentKind): ItemSegment[] {
+  return segmentList.items.filter((segment) => segment.kind === kind);
+}
+
+export function getLockedCount({ segmentList }: ItemContent, kind: SegmentKind): number {
+  return segmentList.lockedCounts[kind] ?? 0;
+}
+
+/** The index of the last of `segments` that starts at or before `positionSec`, or -1. */
+export function findActiveSegmentIndex(
+  segments: readonly ItemSegment[],
+  positionSec: number,
+): number {
+  return segments.findLastIndex(({ startSec }) => startSec !== null && startSec <= positionSec);
+}

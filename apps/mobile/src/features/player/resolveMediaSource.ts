@@ -1,0 +1,28 @@
+import type { AppThunk } from '@/store/types';
+
+import { mediaApi } from './mediaApi';
+import { getMediaId, type Track } from './tracks';
+
+/** A link is reused for this long, which covers the prefetch of the next track's link. */
+const MAX_LINK_AGE_SEC = 120;
+
+export interface MediaSource {
+  uri: string;
+  expiresAt: string | null;
+}
+
+/** The one function that decides where a track's audio comes from. Rejects with an ApiFailure. */
+export function resolveMediaSource(
+  track: Track,
+  { isRenewal = false } = {},
+): AppThunk<Promise<MediaSource>> {
+  return async (dispatch) => {
+    const { url, expiresAt } = await dispatch(
+      mediaApi.endpoints.getMediaLink.initiate(getMediaId(track), {
+        subscribe: false,
+        forceRefetch: isRenewal || MAX_LINK_AGE_SEC,
+      }),
+    ).unwrap();
+    return { uri: url, expiresAt };
+  };
+}
