@@ -74,6 +74,9 @@ class SegmentList(Schema):
     locked_counts: dict[SegmentKind, int] = Field(
         description="The number of locked segments of each kind that has any."
     )
+    transcript_lock_sec: float | None = Field(
+        description="The start of the locked lines that end the transcript, if any."
+    )
 
 
 class MediaLink(Schema):

@@ -81,16 +81,29 @@ def list_segments(session: Session, item_id: str, *, has_premium: bool) -> Segme
     )
     segments = []
     locked_counts: Counter[SegmentKind] = Counter()
+    transcript_lock_sec = None
     for row in rows.all():
         segment = dict(zip(SEGMENT_FIELD_NAMES, row, strict=True))
-        if has_premium or not segment["locked"]:
+        is_readable = has_premium or not segment["locked"]
+        if segment["kind"] is SegmentKind.TRANSCRIPT_LINE:
+            if is_readable:
+                transcript_lock_sec = None
+            elif transcript_lock_sec is None:
+                transcript_lock_sec = segment["start_sec"]
+        if is_readable:
             segment["locked"] = False
             segments.append(segment)
             continue
         locked_counts[segment["kind"]] += 1
         if segment["kind"] is SegmentKind.CHAPTER:
             segments.append({**segment, "body": None})
-    return SegmentList.model_validate({"items": segments, "locked_counts": locked_counts})
+    return SegmentList.model_validate(
+        {
+            "items": segments,
+            "locked_counts": locked_counts,
+            "transcript_lock_sec": transcript_lock_sec,
+        }
+    )
 
 
 def list_related_cards(context: PublicContext, item: ContentItem) -> list[Card]:

@@ -51,6 +51,17 @@ def test_locked_segments_are_counted(learner, podcast_id):
     assert locked_counts == {"key_moment": 5, "insight": 2, "transcript_line": 44}
 
 
+def test_transcript_lock_time_is_the_start_of_the_first_locked_line(learner, premium, add_item):
+    lines = [
+        SegmentDraft(SegmentKind.TRANSCRIPT_LINE, "Line", start_sec=index * 5)
+        for index in range(10)
+    ]
+    url = f"/items/{add_item(type=ItemType.PODCAST, segments=lines)}/segments"
+
+    assert learner.get(url).json["transcriptLockSec"] == 10
+    assert premium.get(url).json["transcriptLockSec"] is None
+
+
 def test_short_transcript_has_one_free_line(learner, add_item):
     lines = build_segment_drafts(SegmentKind.TRANSCRIPT_LINE, 3)
     item_id = add_item(type=ItemType.PODCAST, segments=lines)

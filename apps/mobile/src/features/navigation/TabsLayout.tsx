@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { TabBar, type TabDefinition } from '@/components/TabBar';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 const TABS: TabDefinition[] = [
   { routeName: 'index', label: 'Feed', icon: GalleryVerticalEnd },
@@ -17,7 +18,7 @@ export function TabsLayout() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={TABS} />}
+      tabBar={(props) => <TabBar {...props} tabs={TABS} accessory={<MiniPlayer />} />}
     >
       <Tabs.Screen name="index" />
     </Tabs>

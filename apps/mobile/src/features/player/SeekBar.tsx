@@ -141,7 +141,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: MARKER_SIZE,
     marginLeft: -MARKER_SIZE / 2,
     borderRadius: radii.full,
-    backgroundColor: colors.markerForeground,
+    backgroundColor: colors.bookForeground,
   },
   thumb: {
     position: 'absolute',
