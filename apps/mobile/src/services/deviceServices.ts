@@ -1,3 +1,4 @@
+import { ExpoAudioPlayer } from './expoAudioPlayer';
 import { expoNotificationService } from './expoNotificationService';
 import { netInfoConnectivityMonitor } from './netInfoConnectivityMonitor';
 import { secureTokenStore } from './secureTokenStore';
@@ -7,6 +8,7 @@ import { unavailableBillingService } from './unavailableBillingService';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    audioPlayer: new ExpoAudioPlayer(),
     billing: unavailableBillingService,
     connectivityMonitor: netInfoConnectivityMonitor,
     notifications: expoNotificationService,

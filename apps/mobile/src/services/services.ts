@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { AudioPlayer } from './audioPlayer';
 import type { BillingService } from './billingService';
 import type { ConnectivityMonitor } from './connectivityMonitor';
 import type { NotificationService } from './notificationService';
@@ -9,6 +10,7 @@ import type { TokenStore } from './tokenStore';
 export interface Services {
   /** Base URL of the API, without a trailing slash. */
   apiUrl: string;
+  audioPlayer: AudioPlayer;
   billing: BillingService;
   connectivityMonitor: ConnectivityMonitor;
   notifications: NotificationService;

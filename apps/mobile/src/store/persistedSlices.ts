@@ -1,5 +1,10 @@
 import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { billingSchema, billingSlice } from '@/features/billing/billingSlice';
+import {
+  highlightSheetSchema,
+  highlightSheetSlice,
+} from '@/features/highlights/highlightSheetSlice';
+import { playerSchema, playerSlice } from '@/features/player/playerSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
@@ -15,6 +20,8 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: clockSlice, schema: clockSchema, version: 1, scope: 'device' },
   { slice: settingsSlice, schema: settingsSchema, version: 1, scope: 'user' },
   { slice: billingSlice, schema: billingSchema, version: 1, scope: 'user' },
+  { slice: playerSlice, schema: playerSchema, version: 1, scope: 'user' },
+  { slice: highlightSheetSlice, schema: highlightSheetSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
   { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },
 ];

@@ -5,6 +5,8 @@ import { offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { billingSlice } from '@/features/billing/billingSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
 import { feedSlice } from '@/features/feed/feedSlice';
+import { highlightSheetSlice } from '@/features/highlights/highlightSheetSlice';
+import { playerSlice } from '@/features/player/playerSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSlice } from '@/features/sync/clockSlice';
@@ -17,8 +19,10 @@ export const rootReducer = combineSlices(
   clockSlice,
   connectivitySlice,
   feedSlice,
+  highlightSheetSlice,
   offlineCacheSlice,
   outboxSlice,
+  playerSlice,
   replicaSlice,
   sessionSlice,
   settingsSlice,

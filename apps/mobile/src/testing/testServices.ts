@@ -1,9 +1,12 @@
+import { createFakeAudioPlayer } from './fakeAudioPlayer';
+
 import { unavailableBillingService } from '@/services/unavailableBillingService';
 
 export function createTestServices(overrides = {}) {
   const tokensByUserId = new Map();
   return {
     apiUrl: 'http://api.test',
+    audioPlayer: createFakeAudioPlayer(),
     billing: unavailableBillingService,
     connectivityMonitor: { subscribe: () => () => {} },
     notifications: {

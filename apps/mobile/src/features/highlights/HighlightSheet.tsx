@@ -45,7 +45,12 @@ export function HighlightSheet() {
       onClose={close}
       title={isNew ? 'Highlight saved' : 'Your highlight'}
       leading={
-        <IconTile isRound size={28} icon={isNew ? Check : Highlighter} tone={isNew ? 'success' : 'book'} />
+        <IconTile
+          isRound
+          size={28}
+          icon={isNew ? Check : Highlighter}
+          tone={isNew ? 'success' : 'book'}
+        />
       }
     >
       <QuoteCard card={card} highlight={highlight} />

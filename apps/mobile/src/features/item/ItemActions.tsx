@@ -25,7 +25,12 @@ export function ItemActions({ card, variant = 'outlined' }: ItemActionsProps) {
     <>
       <ToggleIconButton kind="like" variant={variant} isActive={isLiked} onPress={toggleLike} />
       <ToggleIconButton kind="save" variant={variant} isActive={isSaved} onPress={toggleSave} />
-      <IconButton icon={Ellipsis} label="More" variant={variant} onPress={() => setIsMenuOpen(true)} />
+      <IconButton
+        icon={Ellipsis}
+        label="More"
+        variant={variant}
+        onPress={() => setIsMenuOpen(true)}
+      />
       <ActionMenuSheet
         title={card.title}
         isOpen={isMenuOpen}

@@ -41,7 +41,13 @@ export function SegmentRow({ startSec, isActive, ...rowProps }: SegmentRowProps)
 }
 
 /** "5 more key moments". Opens the Paywall with `paywallReason`. */
-export function LockedSegmentsRow({ label, paywallReason }: { label: string; paywallReason: string }) {
+export function LockedSegmentsRow({
+  label,
+  paywallReason,
+}: {
+  label: string;
+  paywallReason: string;
+}) {
   const styles = useStyles();
   return (
     <Touchable

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { TrialReminderSheet } from '@/features/billing/TrialReminderSheet';
 import { useEntitlementEffects } from '@/features/billing/useEntitlementEffects';
 import { useServerEvents } from '@/features/events/useServerEvents';
+import { HighlightSheet } from '@/features/highlights/HighlightSheet';
 import { useNotificationTaps } from '@/features/notifications/useNotificationTaps';
 import { useUserRefresh } from '@/features/session/hooks';
 import { useLibrarySync } from '@/features/sync/hooks';
@@ -30,6 +31,7 @@ export function SignedInLayout() {
         />
       </Stack>
       <BackgroundEffects />
+      <HighlightSheet />
       <TrialReminderSheet />
     </>
   );

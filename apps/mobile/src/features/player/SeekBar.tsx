@@ -38,7 +38,9 @@ export function SeekBar(props: SeekBarProps) {
   const getFraction = (seconds: number) => (durationSec ? Math.min(1, seconds / durationSec) : 0);
   const progress = getFraction(positionSec);
 
-  const elapsedLabel = <TimeLabel text={formatTimestamp(positionSec)} isActive={scrubSec !== null} />;
+  const elapsedLabel = (
+    <TimeLabel text={formatTimestamp(positionSec)} isActive={scrubSec !== null} />
+  );
   const remainingLabel = (
     <TimeLabel text={durationSec ? `−${formatTimestamp(durationSec - positionSec)}` : ''} />
   );
@@ -65,7 +67,10 @@ export function SeekBar(props: SeekBarProps) {
           {markerSeconds.map((seconds, index) => (
             <View
               key={index}
-              style={[styles.marker, { top: peaks ? 0 : 7, left: `${getFraction(seconds) * 100}%` }]}
+              style={[
+                styles.marker,
+                { top: peaks ? 0 : 7, left: `${getFraction(seconds) * 100}%` },
+              ]}
             />
           ))}
           {peaks ? (

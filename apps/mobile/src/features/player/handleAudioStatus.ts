@@ -64,7 +64,9 @@ function handleTick(track: Track, previousSec: number, positionSec: number): App
     if (elapsedSec > 0 && elapsedSec <= MAX_TICK_SEC) {
       dispatch(audioPlayed({ card: track.card, elapsedSec }));
     }
-    if (Math.floor(positionSec / SAVE_INTERVAL_SEC) !== Math.floor(previousSec / SAVE_INTERVAL_SEC)) {
+    if (
+      Math.floor(positionSec / SAVE_INTERVAL_SEC) !== Math.floor(previousSec / SAVE_INTERVAL_SEC)
+    ) {
       dispatch(savePosition());
     }
     const prefetchSec = Math.max(0, track.durationSec - PREFETCH_LEAD_SEC);

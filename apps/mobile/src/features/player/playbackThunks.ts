@@ -14,7 +14,13 @@ import {
   selectItemStatus,
   selectSavedPosition,
 } from './playerSelectors';
-import { positionChanged, replayAbandoned, statusChanged, trackUnloaded, type Replay } from './playerSlice';
+import {
+  positionChanged,
+  replayAbandoned,
+  statusChanged,
+  trackUnloaded,
+  type Replay,
+} from './playerSlice';
 import { savePosition, savePositionIfPlaying } from './savePosition';
 import { clampPosition, type Track } from './tracks';
 
@@ -80,7 +86,10 @@ export function seekTo(positionSec: number): AppThunk {
     const { track, status } = getState().player;
     if (!track) return;
     const startSec = clampPosition(positionSec, track.durationSec);
-    if (status === 'loading' || (selectIsPlaying(getState()) && selectIsSourceExpired(getState()))) {
+    if (
+      status === 'loading' ||
+      (selectIsPlaying(getState()) && selectIsSourceExpired(getState()))
+    ) {
       void dispatch(loadItem(track.card, { chapter: track.chapter ?? undefined, startSec }));
       return;
     }
@@ -129,7 +138,8 @@ export function endReplay(): AppThunk {
   return (dispatch, getState) => {
     const { replay } = getState().player;
     if (!replay) return;
-    if (replay.previousTrack && replay.wasPlaying) void dispatch(loadItem(replay.previousTrack.card));
+    if (replay.previousTrack && replay.wasPlaying)
+      void dispatch(loadItem(replay.previousTrack.card));
     else dispatch(stopPlayback(replay.previousTrack));
   };
 }

@@ -27,14 +27,24 @@ export interface SavedPosition {
 
 /** A book has a `durationSec` only if it is narrated. */
 export function isPlayable(card: Card): boolean {
-  return card.available && (card.type === 'podcast' || (card.type === 'book' && !!card.durationSec));
+  return (
+    card.available && (card.type === 'podcast' || (card.type === 'book' && !!card.durationSec))
+  );
 }
 
 export function buildItemTrack(card: Card): Track {
-  return { card, chapter: null, durationSec: card.type === 'podcast' ? (card.durationSec ?? 0) : 0 };
+  return {
+    card,
+    chapter: null,
+    durationSec: card.type === 'podcast' ? (card.durationSec ?? 0) : 0,
+  };
 }
 
-export function buildChapterTrack(card: Card, chapters: ItemSegment[], chapter: ItemSegment): Track {
+export function buildChapterTrack(
+  card: Card,
+  chapters: ItemSegment[],
+  chapter: ItemSegment,
+): Track {
   const index = chapters.indexOf(chapter);
   const title = chapter.title ?? `Chapter ${index + 1}`;
   return {

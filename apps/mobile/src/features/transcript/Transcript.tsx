@@ -72,7 +72,9 @@ function TranscriptList(props: TranscriptProps) {
   );
   const highlightLine = useCallback(
     ({ id, text, startSec }: TranscriptLine, highlight?: SavedHighlight) =>
-      highlight ? openHighlight(highlight) : createHighlight(card, { segmentId: id, text, startSec }),
+      highlight
+        ? openHighlight(highlight)
+        : createHighlight(card, { segmentId: id, text, startSec }),
     [card, createHighlight, openHighlight],
   );
 
@@ -144,7 +146,11 @@ const LIST_BOTTOM_PADDING = 60;
 const styles = StyleSheet.create({
   container: { flex: 1 },
   placeholder: { flexGrow: 1, padding: spacing.lg },
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: LIST_BOTTOM_PADDING },
+  list: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: LIST_BOTTOM_PADDING,
+  },
   lockPrompt: { marginTop: spacing.sm },
   followButton: { position: 'absolute', bottom: spacing.gap, alignSelf: 'center' },
 });

@@ -30,7 +30,10 @@ interface TranscriptRowProps {
 export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowProps) {
   const { line, clock, highlight, isHighlightEnd, searchPattern, isSelectedMatch } = props;
   const styles = useStyles();
-  const isActive = useClockValue(clock, (seconds) => seconds >= line.startSec && seconds < line.endSec);
+  const isActive = useClockValue(
+    clock,
+    (seconds) => seconds >= line.startSec && seconds < line.endSec,
+  );
   const highlightLine = () => props.onLongPress(line, highlight);
   const textParts = searchPattern ? line.text.split(searchPattern) : [line.text];
 
@@ -91,7 +94,12 @@ export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowPro
 const TIMESTAMP_WIDTH = 34;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { gap: 2, padding: spacing.md, paddingVertical: spacing.gap, borderRadius: radii.compactCard },
+  row: {
+    gap: 2,
+    padding: spacing.md,
+    paddingVertical: spacing.gap,
+    borderRadius: radii.compactCard,
+  },
   activeRow: { backgroundColor: colors.selectionBackground },
   columns: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   timestamp: { minWidth: TIMESTAMP_WIDTH, fontVariant: ['tabular-nums'] },

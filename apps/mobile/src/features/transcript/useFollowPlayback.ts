@@ -12,7 +12,10 @@ const LINE_VIEW_POSITION = 0.35;
 const AUTO_SCROLL_WINDOW_MS = 1_000;
 
 /** The line at `positionSec`. Outside the readable lines it is the first or the last one. */
-export function findNearestLineIndex(lines: readonly TranscriptLine[], positionSec: number): number {
+export function findNearestLineIndex(
+  lines: readonly TranscriptLine[],
+  positionSec: number,
+): number {
   const index = findLineIndex(lines, positionSec);
   if (index >= 0) return index;
   return positionSec < (lines[0]?.startSec ?? 0) ? 0 : lines.length - 1;
