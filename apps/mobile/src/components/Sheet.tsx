@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -129,7 +129,7 @@ function useCloseRequest(onClose: () => void): () => void {
   }, [onClose]);
 
   useEffect(() => {
-    if (process.env.EXPO_OS !== 'android') return;
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;

@@ -33,10 +33,7 @@ export function Skeleton({
   const { colors } = useTheme();
   return (
     <View
-      style={[
-        { width, height, borderRadius: radius, backgroundColor: colors.controlBackground },
-        style,
-      ]}
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.outline }, style]}
     />
   );
 }
@@ -51,7 +48,7 @@ export function SkeletonGroup({ children, style }: SkeletonGroupProps) {
   const opacity = useSharedValue(1);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: durations.shimmer / 2 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: durations.shimmer / 2 }), -1, true));
   }, [opacity]);
 
   return (

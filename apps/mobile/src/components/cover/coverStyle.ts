@@ -12,63 +12,63 @@ interface TopicStyle {
 const TOPIC_STYLES: NonEmptyList<TopicStyle> = [
   {
     topic: 'philosophy',
-    palettes: ['orange', 'violet', 'yellow', 'navy', 'green', 'pink'],
-    motifs: ['arches', 'sunrise', 'rings', 'balance', 'peaks'],
+    palettes: ['orange', 'navy', 'pink', 'green', 'yellow', 'violet'],
+    motifs: ['arches', 'peaks', 'sunrise', 'leaves', 'balance', 'rings'],
   },
   {
     topic: 'science',
-    palettes: ['navy', 'violet', 'blue', 'green', 'purple'],
-    motifs: ['orbits', 'rings', 'waves', 'leaves', 'rays'],
+    palettes: ['navy', 'blue', 'green', 'purple', 'violet'],
+    motifs: ['orbits', 'rays', 'leaves', 'waves', 'rings'],
   },
   {
     topic: 'history',
-    palettes: ['yellow', 'orange', 'green', 'navy', 'purple'],
-    motifs: ['rays', 'arches', 'peaks', 'waves', 'sunrise'],
+    palettes: ['yellow', 'navy', 'orange', 'purple', 'green'],
+    motifs: ['rays', 'waves', 'peaks', 'sunrise', 'arches'],
   },
   {
     topic: 'mindset',
-    palettes: ['pink', 'violet', 'purple', 'blue', 'orange'],
-    motifs: ['sunrise', 'peaks', 'balance', 'steps', 'rings'],
+    palettes: ['pink', 'blue', 'violet', 'purple', 'orange'],
+    motifs: ['sunrise', 'balance', 'peaks', 'rings', 'steps'],
   },
   {
     topic: 'productivity',
-    palettes: ['blue', 'yellow', 'green', 'violet', 'orange'],
-    motifs: ['steps', 'rays', 'rings', 'balance', 'peaks'],
+    palettes: ['blue', 'violet', 'orange', 'green', 'yellow'],
+    motifs: ['steps', 'peaks', 'rings', 'balance', 'rays'],
   },
   {
     topic: 'psychology',
-    palettes: ['purple', 'pink', 'violet', 'navy', 'lime'],
-    motifs: ['eye', 'rings', 'waves', 'balance', 'orbits'],
+    palettes: ['purple', 'navy', 'lime', 'violet', 'pink'],
+    motifs: ['eye', 'rings', 'orbits', 'balance', 'waves'],
   },
   {
     topic: 'self-improvement',
-    palettes: ['green', 'lime', 'blue', 'yellow', 'violet'],
-    motifs: ['leaves', 'peaks', 'sunrise', 'steps'],
+    palettes: ['green', 'violet', 'blue', 'yellow', 'lime'],
+    motifs: ['leaves', 'steps', 'peaks', 'sunrise'],
   },
   {
     topic: 'art',
-    palettes: ['pink', 'yellow', 'blue', 'purple', 'orange'],
-    motifs: ['tiles', 'waves', 'rays', 'eye', 'rings'],
+    palettes: ['pink', 'purple', 'orange', 'blue', 'yellow'],
+    motifs: ['tiles', 'waves', 'rings', 'rays', 'eye'],
   },
   {
     topic: 'business',
-    palettes: ['yellow', 'green', 'navy', 'blue', 'orange'],
-    motifs: ['balance', 'steps', 'tiles', 'peaks', 'rings'],
+    palettes: ['yellow', 'navy', 'blue', 'orange', 'green'],
+    motifs: ['balance', 'peaks', 'tiles', 'steps', 'rings'],
   },
   {
     topic: 'health',
     palettes: ['blue', 'lime', 'navy', 'green', 'pink'],
-    motifs: ['waves', 'balance', 'leaves', 'sunrise', 'peaks'],
+    motifs: ['waves', 'sunrise', 'balance', 'peaks', 'leaves'],
   },
   {
     topic: 'culture',
-    palettes: ['purple', 'orange', 'pink', 'yellow', 'green'],
-    motifs: ['rays', 'tiles', 'arches', 'waves', 'leaves'],
+    palettes: ['purple', 'green', 'pink', 'yellow', 'orange'],
+    motifs: ['rays', 'waves', 'arches', 'leaves', 'tiles'],
   },
   {
     topic: 'technology',
-    palettes: ['violet', 'navy', 'blue', 'green', 'lime'],
-    motifs: ['steps', 'tiles', 'orbits', 'rings', 'eye'],
+    palettes: ['violet', 'blue', 'green', 'lime', 'navy'],
+    motifs: ['steps', 'eye', 'tiles', 'rings', 'orbits'],
   },
 ];
 
@@ -93,7 +93,7 @@ export function selectCoverStyle(
 ): CoverStyle {
   const topic = item.topics[0] ?? item.id;
   const { palettes, motifs } = getTopicStyle(topic);
-  const random = createRandom(computeHash(`${topic}:${item.id}`));
+  const random = createRandom(computeHash(`${item.id}:${topic}`));
   return {
     paletteName: getCyclicValue(palettes, Math.floor(random() * palettes.length) + paletteOffset),
     motifName: getCyclicValue(motifs, Math.floor(random() * motifs.length)),

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
 
 import { CONTENT_TYPES, type ContentType } from '@/components/contentTypes';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { spacing } from '@/theme';
 
 import { FeedSkeleton } from './FeedSkeleton';
 import { TopicSuggestions } from './TopicSuggestions';
@@ -14,20 +16,20 @@ const TOPICS_ACTION = { label: 'Pick more topics', onPress: () => router.push('/
 
 /** What follows the last card: the loading, error or end-of-list state. */
 export function FeedFooter({ feed, type }: { feed: Feed; type: ContentType | undefined }) {
-  const { entries, failure, hasNextPage } = feed;
-  const isIncomplete = entries === undefined || hasNextPage;
+  const { entries, failure, isComplete } = feed;
 
-  if (isIncomplete && failure) {
+  if (!isComplete && failure) {
     return (
       <ErrorState
         isOffline={failure.kind === 'offline'}
         isCompact={entries !== undefined}
         onRetry={feed.retry}
         secondaryAction={LIBRARY_ACTION}
+        style={styles.error}
       />
     );
   }
-  if (isIncomplete) return <FeedSkeleton hasRail={entries === undefined && type === undefined} />;
+  if (!isComplete) return <FeedSkeleton hasRail={entries === undefined && type === undefined} />;
 
   const itemsName = type ? CONTENT_TYPES[type].pluralName : 'ideas';
   return (
@@ -41,3 +43,7 @@ export function FeedFooter({ feed, type }: { feed: Feed; type: ContentType | und
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginVertical: spacing.xxl },
+});

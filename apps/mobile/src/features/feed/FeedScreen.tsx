@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { LayoutAnimation, RefreshControl, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -56,10 +56,11 @@ export function FeedScreen() {
     );
   }, [isMotionReduced]);
 
-  function changeType(nextType: ContentType | undefined) {
+  // Another filter or another set of interests is a new feed, which starts at its top.
+  const interestsKey = feed.interests.join();
+  useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setType(nextType);
-  }
+  }, [type, interestsKey]);
 
   function renderRow({ item: row }: { item: FeedRow }) {
     switch (row) {
@@ -68,7 +69,7 @@ export function FeedScreen() {
       case 'filter':
         return (
           <View style={styles.filter}>
-            <TypeFilter value={type} onChange={changeType} />
+            <TypeFilter value={type} onChange={setType} />
           </View>
         );
       case 'continue':
@@ -81,7 +82,7 @@ export function FeedScreen() {
             title="For you"
             trailing={
               <AppText variant="caption">
-                Tuned to your {formatCount(feed.interestCount, 'topic')}
+                Tuned to your {formatCount(feed.interests.length, 'topic')}
               </AppText>
             }
             style={styles.heading}

@@ -9,6 +9,8 @@ import type { RootState } from '@/store/types';
 
 import { selectRefreshSeenIds } from './feedSlice';
 
+const RETENTION_SEC = 60 * 60;
+
 interface FeedArguments {
   type: ContentType | undefined;
   /** Not sent. As part of the cache key, a change of interests starts a new feed. */
@@ -23,6 +25,8 @@ interface ReceivedFeedPage extends FeedPage {
 export const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getFeed: build.infiniteQuery<ReceivedFeedPage, FeedArguments, string | null>({
+      // The unfiltered feed is the offline fallback while a filter is selected.
+      keepUnusedDataFor: RETENTION_SEC,
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: (lastPage) => lastPage.nextCursor,

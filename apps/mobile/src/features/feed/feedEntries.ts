@@ -12,9 +12,10 @@ export interface FeedEntry {
   hasAlternateCover: boolean;
 }
 
-function getCoverKey(card: Card): string {
-  const { paletteName, motifName } = selectCoverStyle(card);
-  return card.coverUrl ?? `${paletteName} ${motifName}`;
+function getCoverKey(card: Card, isAlternate: boolean): string {
+  if (card.coverUrl && !isAlternate) return card.coverUrl;
+  const { paletteName, motifName } = selectCoverStyle(card, isAlternate ? 1 : 0);
+  return `${paletteName} ${motifName}`;
 }
 
 export function buildFeedEntries(
@@ -32,7 +33,8 @@ export function buildFeedEntries(
       card,
       isLarge: (index + 1) % LARGE_CARD_INTERVAL === 0,
       hasAlternateCover:
-        previous?.hasAlternateCover === false && getCoverKey(previous.card) === getCoverKey(card),
+        previous !== undefined &&
+        getCoverKey(previous.card, previous.hasAlternateCover) === getCoverKey(card, false),
     });
   });
   return entries;

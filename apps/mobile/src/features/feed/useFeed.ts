@@ -12,6 +12,8 @@ import { buildFeedEntries } from './feedEntries';
 import { refreshFinished, refreshStarted, selectRefreshSeenIds } from './feedSlice';
 
 const MAX_RAIL_LENGTH = 8;
+/** Returning to a filter after this long ranks it again. */
+const MAX_FEED_AGE_SEC = 60;
 
 /** The rails belong to the unfiltered feed. An item in progress appears only in Continue. */
 function useRails(isEnabled: boolean, hiddenIds: ReadonlySet<string>) {
@@ -39,22 +41,29 @@ export function useFeed(type: ContentType | undefined) {
   const { rails, areRailsLoading, refetchRails } = useRails(type === undefined, hiddenIds);
 
   const feedArguments = { type, interests: user?.interests ?? [] };
-  // A refetch on reconnection would reorder the list under a user who is scrolling it.
-  const query = useGetFeedInfiniteQuery(feedArguments, { refetchOnReconnect: false, skip: !user });
-  const pages = areRailsLoading ? undefined : query.currentData?.pages;
+  const query = useGetFeedInfiniteQuery(feedArguments, {
+    skip: !user,
+    refetchOnMountOrArgChange: MAX_FEED_AGE_SEC,
+    // A refetch on reconnection would reorder the list under a user who is scrolling it.
+    refetchOnReconnect: false,
+  });
   const failure = query.isError ? mapFailure(query.error) : null;
+  // Offline, a filter that was never loaded shows the matching cards of the unfiltered feed.
+  const unfiltered = feedApi.endpoints.getFeed.useInfiniteQueryState({
+    ...feedArguments,
+    type: undefined,
+  });
+  const data =
+    query.currentData ?? (failure?.kind === 'offline' ? unfiltered.currentData : undefined);
+  const pages = areRailsLoading ? undefined : data?.pages;
 
   const entries = useMemo(() => {
     const railIds = new Set([...rails.continueCards, ...rails.featuredCards].map(({ id }) => id));
-    return (
-      pages &&
-      buildFeedEntries(
-        pages.flatMap((page) => page.items),
-        hiddenIds,
-        railIds,
-      )
-    );
-  }, [pages, hiddenIds, rails]);
+    const cards = pages
+      ?.flatMap((page) => page.items)
+      .filter((card) => !type || card.type === type);
+    return cards && buildFeedEntries(cards, hiddenIds, railIds);
+  }, [pages, type, hiddenIds, rails]);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !failure) void query.fetchNextPage();
@@ -87,9 +96,9 @@ export function useFeed(type: ContentType | undefined) {
     /** Undefined until the first page is available from the server or the offline cache. */
     entries,
     receivedAt: pages?.[0]?.receivedAt,
-    interestCount: feedArguments.interests.length,
+    interests: feedArguments.interests,
     failure,
-    hasNextPage: query.hasNextPage,
+    isComplete: pages !== undefined && query.currentData !== undefined && !query.hasNextPage,
     isOnline,
     isRefreshing,
     loadNextPage,

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import type { Topic } from '@/api/generated/schema';
@@ -28,14 +27,11 @@ export function TopicOption({ topic, width, isSelected, onPress }: TopicOptionPr
       style={[styles.option, isSelected && styles.selected, { width }]}
     >
       <TopicArt topicId={topic.id} aspectRatio={4 / 3} style={styles.art} />
-      <View style={styles.mark}>
-        <IconTile
-          icon={isSelected ? Check : Plus}
-          tone={isSelected ? 'action' : 'neutral'}
-          size={24}
-          isRound
-        />
-      </View>
+      {isSelected && (
+        <View style={styles.mark}>
+          <IconTile icon={Check} tone="action" size={24} isRound />
+        </View>
+      )}
       <View style={styles.caption}>
         <AppText
           variant="controlLabel"

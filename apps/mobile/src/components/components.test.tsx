@@ -1,0 +1,78 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { buildCard } from '@/testing/factories';
+
+import { ContentRow } from './ContentRow';
+import { LinearProgress } from './LinearProgress';
+import { RaisedButton } from './RaisedButton';
+import { ReorderableList } from './ReorderableList';
+import { Sheet } from './Sheet';
+
+jest.mock('react-native-sortables', () => {
+  const { FlatList, View } = require('react-native');
+  return { Grid: FlatList, Handle: View };
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a withdrawn item cannot be opened and offers Remove', () => {
+  const onRemove = jest.fn();
+  render(
+    <ContentRow item={buildCard({ available: false })} onPress={jest.fn()} onRemove={onRemove} />,
+  );
+  fireEvent.press(screen.getByRole('button'));
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  expect(onRemove).toHaveBeenCalled();
+});
+
+test('a loading button ignores presses', () => {
+  const onPress = jest.fn();
+  render(<RaisedButton label="Save" isLoading onPress={onPress} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  [NaN, 0],
+  [0.64, 64],
+  [3, 100],
+])('a progress of %d is announced as %d percent', (progress, now) => {
+  render(<LinearProgress label="Download" progress={progress} />);
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now });
+});
+
+test("Android's back button closes a sheet and not the screen", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  render(
+    <Sheet isOpen onClose={onClose} title="Options">
+      {null}
+    </Sheet>,
+  );
+  const handleBackPress = addListener.mock.lastCall[1];
+  expect(handleBackPress()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['b', 'moveUp', [[['b', 'a', 'c']]]],
+  ['b', 'moveDown', [[['a', 'c', 'b']]]],
+  ['a', 'moveUp', []],
+])('a screen reader reorders %s with %s', (item, actionName, expectedCalls) => {
+  const onReorder = jest.fn();
+  render(
+    <ReorderableList
+      items={['a', 'b', 'c']}
+      getKey={String}
+      getLabel={String}
+      renderItem={() => null}
+      onReorder={onReorder}
+    />,
+  );
+  fireEvent(screen.getByLabelText(`Reorder ${item}`), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  expect(onReorder.mock.calls).toEqual(expectedCalls);
+});
