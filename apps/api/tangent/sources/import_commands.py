@@ -156,7 +156,7 @@ def _finish_job(runtime: Runtime, job_id: str) -> ImportJob | None:
 
 
 def _report_results(jobs: Sequence[ImportJob], skipped_count: int = 0) -> None:
-    imported_jobs = [job for job in jobs if job.item_id and not job.is_duplicate]
+    imported_count = sum(bool(job.item_id) and not job.is_duplicate for job in jobs)
     for job in jobs:
         if job.item_id:
             click.echo("\n  ".join([f"{job.item_id}  {job.title}", *job.notes]))
@@ -167,7 +167,7 @@ def _report_results(jobs: Sequence[ImportJob], skipped_count: int = 0) -> None:
     ]
     duplicate_count = skipped_count + sum(job.is_duplicate for job in jobs)
     click.echo(
-        f"{len(imported_jobs)} imported, {duplicate_count} already imported, {len(failures)} failed."
+        f"{imported_count} imported, {duplicate_count} already imported, {len(failures)} failed."
     )
     if failures:
         raise click.ClickException("\n".join(failures))

@@ -12,19 +12,15 @@ from sqlalchemy.orm import Session
 
 from tangent.clock import get_current_time
 from tangent.database import begin_write, generate_id
+from tangent.editor.job_queue import LeaseLostError
 from tangent.runtime import Runtime
 from tangent.sources.models import ImportJob, ImportStatus
 from tangent.sources.schemas import STEP_COUNT
 from tangent.sources.service import publish_job_event
 
 LEASE_DURATION = timedelta(seconds=30)
-MAX_ATTEMPT_COUNT = 3
 _RENEWAL_INTERVAL_SEC = 5
 _MIN_PROGRESS_INTERVAL_SEC = 0.2
-
-
-class LeaseLostError(Exception):
-    """The job was dismissed, or another process took it over."""
 
 
 class JobLease:
@@ -40,7 +36,7 @@ class JobLease:
         with self._runtime.open_transaction() as session:
             job = session.get(ImportJob, self.job.number)
             if job is None or job.lease_token != self.job.lease_token:
-                raise LeaseLostError
+                raise LeaseLostError(f"import {self.job.id} was dismissed or claimed again")
             job.lease_expires_at = get_current_time() + LEASE_DURATION
             yield session, job
 

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from tangent.catalog.drafts import ItemDraft
 from tangent.catalog.types import ItemStatus
 from tangent.editor.intake import store_imported_item
+from tangent.editor.job_queue import MAX_ATTEMPT_COUNT, LeaseLostError
 from tangent.generation.drafts import generate_item_draft
 from tangent.llm import LlmError
 from tangent.runtime import Runtime
@@ -26,7 +27,7 @@ from tangent.sources.downloading import download_document
 from tangent.sources.episodes import apply_item_status
 from tangent.sources.errors import SourceError
 from tangent.sources.identity import IdentifiedEpisode, find_item_id, identify_episodes, store_keys
-from tangent.sources.leases import MAX_ATTEMPT_COUNT, JobLease, LeaseLostError
+from tangent.sources.leases import JobLease
 from tangent.sources.models import ImportJob, ImportStatus
 from tangent.sources.parsers.detection import derive_title, parse_file
 from tangent.sources.parsers.documents import (
@@ -39,7 +40,7 @@ from tangent.sources.parsers.documents import (
     Transcript,
 )
 from tangent.sources.parsers.urls import get_url_file_name
-from tangent.sources.service import publish_job_event
+from tangent.sources.service import find_job, publish_job_event
 from tangent.sources.storage import JobFiles
 
 logger = structlog.get_logger()
@@ -57,13 +58,22 @@ class ImportPipeline:
 
     def run(self) -> None:
         """Run the job until it is done, has failed, awaits a selection or has lost its lease."""
-        with self._lease.keep_alive(), suppress(LeaseLostError):
-            try:
+        try:
+            with self._lease.keep_alive():
                 self._import_source()
-            except LeaseLostError:
-                raise
-            except Exception as error:
+        except LeaseLostError:
+            self._delete_files_if_dismissed()
+        except Exception as error:
+            with suppress(LeaseLostError):
                 self._record_failure(self._describe_failure(error))
+
+    def _delete_files_if_dismissed(self) -> None:
+        """Delete what this run wrote after the dismissal. A job claimed again keeps its files."""
+        with self._runtime.open_session() as session:
+            is_dismissed = find_job(session, self._job.id) is None
+        if is_dismissed:
+            self._files.delete_inputs()
+            self._files.delete_outputs()
 
     def _import_source(self) -> None:
         if self._job.attempt_count > MAX_ATTEMPT_COUNT:
@@ -96,7 +106,7 @@ class ImportPipeline:
             job.feed_episodes = episodes
             if feed.skipped_entry_count:
                 job.notes = [
-                    f"Entries left out as repeated or without audio or video: {feed.skipped_entry_count}."
+                    f"Repeated or unplayable entries left out: {feed.skipped_entry_count}."
                 ]
             _end_run(session, job, ImportStatus.AWAITING_SELECTION)
 

@@ -7,6 +7,8 @@ from zipfile import ZIP_DEFLATED, ZipFile
 from tangent.sources.parsers.detection import parse_document, parse_file
 
 CASES_DIRECTORY = Path(__file__).parent / "cases"
+FEED_URL = "https://example.com/feed.xml"
+FIXTURES_URL = "https://example.com/dev/fixtures"
 PROSE = "The keeper trims the lamp at dusk and writes the weather in the log. " * 8
 
 
