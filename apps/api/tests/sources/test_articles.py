@@ -139,8 +139,11 @@ def test_html_and_images_in_markdown_are_reduced():
         ('{"chapters": [}', "damaged at line 1"),
         ('{"name": "lamp"}', "isn't a transcript"),
         (f"<!DOCTYPE html><p>{PROSE}</p>", "web page"),
+        ("<p>1:59</p>", "web page"),
+        ('{"a":' * 5000, "nested too deeply"),
         ("Buy milk", "too short"),
     ],
+    ids=lambda value: value[:20],
 )
 def test_other_files_are_refused_with_the_reason(text, message):
     with pytest.raises(SourceError, match=message):

@@ -55,6 +55,23 @@ def test_epub_parts_are_replaced_by_their_chapters():
     assert list_titles(parse_document(build_epub(documents, toc))) == ["Oil", "Wick"]
 
 
+def test_epub_chapters_under_a_half_title_are_kept():
+    chapter = '<section epub:type="chapter"><hgroup><h2>I</h2><p>Oil</p></hgroup><p>Text.</section>'
+    documents = {
+        "t.xhtml": '<section epub:type="halftitlepage"/>',
+        "a.xhtml": chapter,
+        "b.xhtml": chapter,
+    }
+    links = build_link("a.xhtml", "I: Oil") + build_link("b.xhtml", "II: Wick")
+
+    book = parse_document(build_epub(documents, build_link("t.xhtml", "Lamp", links)))
+
+    assert [(c.title, c.text) for c in book.chapters] == [
+        ("I: Oil", "Text."),
+        ("II: Wick", "Text."),
+    ]
+
+
 def test_epub_without_contents_is_split_at_headings():
     body = f"<h1>The Lamp</h1><h2>Oil</h2>{PARAGRAPH}<h3>Storage</h3>{PARAGRAPH}<h2>Wick</h2>"
 
@@ -99,6 +116,9 @@ def test_truncated_epub_is_refused():
         (["Chapter One", "Chapter Two", "Epilogue"], ["Chapter One", "Chapter Two", "Epilogue"]),
         (["THE FIRST BOOK", "THE SECOND BOOK"], ["THE FIRST BOOK", "THE SECOND BOOK"]),
         (["PART I\n\nChapter 1", "PART II\n\nChapter 2"], ["Chapter 1", "Chapter 2"]),
+        (["BOOK I", "BOOK II", "NOTES", "I. Plato", "II. Zeno"], ["BOOK I", "BOOK II"]),
+        (["BY A. KEEPER\n\nLondon\n\nOIL", "WICK"], ["OIL", "WICK"]),
+        (["A. KEEPER\n\nof London.\n\nOIL", "WICK", "AIR"], ["OIL", "WICK", "AIR"]),
         (["1. Oil", "2. Wick"], ["1. Oil", "2. Wick"]),
         (["OIL", "WICK"], ["OIL", "WICK"]),
         (["\n\nOil and Air", "\n\nThe Wick"], ["Oil and Air", "The Wick"]),

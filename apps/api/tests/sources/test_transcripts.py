@@ -63,7 +63,7 @@ def test_numeric_text_of_an_unnumbered_cue_is_kept():
     "texts",
     [
         ("<v Ada>Tides follow", "the moon.", "<v.loud Dr. Lee>They do indeed."),
-        ("Ada: Tides follow", "the moon.", ">> Dr. Lee: They do indeed."),
+        ("Ada (host): Tides follow", "the moon.", ">> Dr. Lee: They do indeed."),
     ],
 )
 def test_speakers_continue_until_the_next_label(texts):
@@ -94,7 +94,7 @@ def test_unpunctuated_speech_is_split_into_readable_lines():
 
 
 def test_word_level_json_without_end_times():
-    words = ["Tides", "follow", "the", "moon."]
+    words = ["Tides", "follow", " ", "the", "moon", "."]
     segments = [
         {"speaker": "Ada", "startTime": str(index), "body": word}
         for index, word in enumerate(words)

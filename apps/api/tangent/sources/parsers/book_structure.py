@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
+from statistics import median
 from typing import Literal
 
 from tangent.sources.parsers.documents import Chapter
@@ -74,9 +75,7 @@ def select_chapters(divisions: list[Division], book_title: str) -> list[Chapter]
     candidates = [
         division for division in _expand_containers(roots, book_title) if division.count_words()
     ]
-    body = _select_numbered(candidates) or [
-        division for division in candidates if _is_body(division, book_title)
-    ]
+    body = _select_numbered(candidates) or _select_unnumbered(candidates, book_title)
     chapters = [_build_chapter(division.title, division.list_paragraphs()) for division in body]
     if sum(division.count_words() for division in body) < preamble.count_words() / 4:
         chapters = _split_evenly(preamble.paragraphs, book_title) + chapters
@@ -108,11 +107,16 @@ def _build_tree(divisions: list[Division]) -> list[Division]:
     roots: list[Division] = []
     ancestors: list[Division] = []
     for division in divisions:
-        while ancestors and ancestors[-1].level >= division.level:
+        while ancestors and not _can_contain(ancestors[-1], division):
             ancestors.pop()
         (ancestors[-1].children if ancestors else roots).append(division)
         ancestors.append(division)
     return roots
+
+
+def _can_contain(parent: Division, child: Division) -> bool:
+    are_chapters = CHAPTER_LABEL.match(parent.title) and CHAPTER_LABEL.match(child.title)
+    return parent.level < child.level and not are_chapters
 
 
 def _expand_containers(siblings: list[Division], book_title: str) -> list[Division]:
@@ -130,14 +134,32 @@ def _expand_containers(siblings: list[Division], book_title: str) -> list[Divisi
 
 def _is_container(division: Division, is_whole_book: bool) -> bool:
     children = division.children
-    if not children or CHAPTER_LABEL.match(division.title):
+    if not children or division.role == "body" or CHAPTER_LABEL.match(division.title):
         return False
-    if any(CHAPTER_LABEL.match(child.title) or PART_LABEL.match(child.title) for child in children):
-        return division.role != "non_body"
+    if any(_is_chapter_or_part(child) for child in children):
+        return True
     if PART_LABEL.match(division.title):
         has_titles = not all(NUMERAL_LABEL.fullmatch(child.title.rstrip(".")) for child in children)
         return has_titles or division.count_words() / len(children) >= _MIN_MEAN_CHAPTER_WORD_COUNT
     return is_whole_book or "contents" in division.title.lower()
+
+
+def _is_chapter_or_part(division: Division) -> bool:
+    if division.role:
+        return division.role == "body"
+    return bool(CHAPTER_LABEL.match(division.title) or PART_LABEL.match(division.title))
+
+
+def _select_unnumbered(candidates: list[Division], book_title: str) -> list[Division]:
+    """Return the body divisions, without those as short as a byline or a contents entry."""
+    body = [division for division in candidates if _is_body(division, book_title)]
+    word_counts = [division.count_words() for division in body]
+    min_word_count = min(_MAX_TITLE_PAGE_WORD_COUNT, median(word_counts or [0]) / 8)
+    return [
+        division
+        for division, word_count in zip(body, word_counts, strict=True)
+        if division.role or word_count >= min_word_count
+    ]
 
 
 def _select_numbered(candidates: list[Division]) -> list[Division]:

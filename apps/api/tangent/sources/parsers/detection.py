@@ -28,7 +28,6 @@ _RECORDING_SIGNATURE = re.compile(
 )
 _HEAD_LENGTH = 10_000
 _FEED_ROOT = re.compile(r"<(?:rss|feed|rdf:RDF|channel)[\s>]", re.IGNORECASE)
-_HTML_START = re.compile(r"<(?:\?xml|!doctype|html|head|body|cite|div class=.mw-)", re.IGNORECASE)
 # A leading comment or code fence makes JSON invalid, but does not make it prose.
 _JSON_START = re.compile(r'(?:(?://|```).*\n\s*)?(?:\{\s*["}]|\[\s*[{\]])')
 _MARKDOWN_HEADING = re.compile(r"^#{1,6}[ \t]+\S|\S[ \t]*\n={3,}[ \t]*$", re.MULTILINE)
@@ -70,10 +69,13 @@ def parse_document(
     """Parse anything but a recording. The parameters are those of `parse_file`."""
     if content.startswith(b"%PDF"):
         raise SourceError("PDF files can't be imported. Use EPUB, plain text or Markdown.")
-    if content.startswith(b"PK\x03\x04"):
-        document: Document = parse_epub(content, derive_title(file_name))
-    else:
-        document = _parse_text(decode_text(content).strip(), file_name, url, item_type)
+    try:
+        if content.startswith(b"PK\x03\x04"):
+            document: Document = parse_epub(content, derive_title(file_name))
+        else:
+            document = _parse_text(decode_text(content).strip(), file_name, url, item_type)
+    except RecursionError as error:
+        raise SourceError("This file's structure is nested too deeply to read.") from error
     if isinstance(document, Book) and not document.chapters:
         raise SourceError("This book has no chapters with readable text.")
     if isinstance(document, Article) and not document.sections:
@@ -95,7 +97,7 @@ def _parse_text(text: str, file_name: str, url: str | None, item_type: ItemType 
     # Servers sometimes print a warning before the XML declaration of a feed.
     if _FEED_ROOT.search(head) and not _MARKDOWN_HEADING.search(head.partition("<")[0]):
         return parse_feed(text, url)
-    if _HTML_START.match(head):
+    if head.startswith("<") and not file_name.lower().endswith(_MARKDOWN_SUFFIXES):
         return _parse_web_page(text, url)
     if head.startswith("WEBVTT") or cues.TIMING_LINE.search(head):
         return build_transcript(cues.parse_caption_cues(text))
@@ -121,7 +123,7 @@ def _parse_json(text: str, url: str | None) -> Document:
         raise SourceError(
             f"This file's JSON is damaged at line {error.lineno}, column {error.colno}."
         ) from error
-    except (RecursionError, ValueError) as error:
+    except ValueError as error:
         raise SourceError("This file's JSON is too damaged to read.") from error
     match value:
         case {"segments": list(segments)} | ([{"body": _}, *_] as segments):
@@ -137,8 +139,8 @@ def _parse_web_page(html: str, url: str | None) -> Document:
     root = parse_html(html)
     if wiki.is_wiki_html(root):
         return wiki.parse_wiki_html(root, url)
-    if root.find(".//cite") is not None and (html_cues := cues.parse_html_cues(root)):
-        return build_transcript(html_cues)
+    if root.xpath("body/time | //cite/following-sibling::*[1][self::time]"):
+        return build_transcript(cues.parse_html_cues(root))
     raise SourceError(
         "This is a web page, not a source. Use the link of its feed or file, or a wiki page."
     )

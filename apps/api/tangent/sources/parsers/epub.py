@@ -6,7 +6,11 @@ from typing import Literal
 from tangent.sources.parsers.book_structure import Division, select_chapters
 from tangent.sources.parsers.documents import Book
 from tangent.sources.parsers.epub_archive import EpubArchive, TocEntry
-from tangent.sources.parsers.html_divisions import is_heading, split_at_headings
+from tangent.sources.parsers.html_divisions import (
+    is_heading,
+    merge_heading_groups,
+    split_at_headings,
+)
 from tangent.sources.parsers.markup import (
     Element,
     convert_html_to_text,
@@ -80,6 +84,7 @@ def _parse_document(html: str) -> Element:
             # The element stays, empty, because a table of contents may point at its id.
             element.text = None
             del element[:]
+    merge_heading_groups(root)
     return root
 
 

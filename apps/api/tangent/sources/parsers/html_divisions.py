@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from tangent.sources.parsers.book_structure import Division
-from tangent.sources.parsers.markup import HEADING_LEVELS, Element, iterate_paragraphs
+from tangent.sources.parsers.markup import HEADING_LEVELS, Element, get_text, iterate_paragraphs
 
 
 def split_at_headings(roots: Iterable[Element]) -> list[Division]:
@@ -21,6 +21,17 @@ def split_at_headings(roots: Iterable[Element]) -> list[Division]:
             else:
                 divisions[-1].paragraphs.append(part)
     return divisions
+
+
+def merge_heading_groups(root: Element) -> None:
+    """Turn each `hgroup`, such as a number and a title, into one heading."""
+    for group in root.xpath("//hgroup[h1 or h2 or h3 or h4 or h5 or h6]"):
+        tag = next(group.iterchildren(*HEADING_LEVELS)).tag
+        title = " ".join(map(get_text, group))
+        for child in group:
+            # The element stays, empty, because a table of contents may point at its id.
+            child.tag, child.text, child.tail, child[:] = "span", None, None, []
+        group.tag, group.text = tag, title
 
 
 def is_heading(element: Element) -> bool:

@@ -21,7 +21,10 @@ from tangent.sources.parsers.text import normalize_text
 
 _PARAGRAPH = re.compile(r"(\n*)((?:[^\n]+\n?)+)")
 _EMPHASIS = re.compile(r"(?<!\w)_([^_]{1,300})_(?!\w)")
-_BYLINE = re.compile(r"\A\s*(.{1,100}?),?\s+[Bb]y\s+([A-Z].{1,60})$", re.MULTILINE)
+_BYLINE = re.compile(
+    r"\**(?:(?:The )?Project Gutenberg(?:'s| \w+ of) )?(.{1,100}?),?\s+[Bb]y\s+([A-Z][^*\n]{1,60})\**$",
+    re.MULTILINE,
+)
 _MAX_HEADING_LENGTH = 120
 _MAX_HEADING_LINE_COUNT = 3
 _MAX_WRAPPED_LINE_LENGTH = 200
@@ -74,35 +77,43 @@ def _split_at_headings(paragraphs: list[_Paragraph]) -> list[Division]:
 
 
 def _find_heading_levels(paragraphs: list[_Paragraph]) -> dict[int, int]:
-    """Map the index of each heading to its level, using the book's most explicit convention."""
-    short = {index: item for index, item in enumerate(paragraphs) if _is_short(item)}
-    titles = {index: item for index, item in short.items() if _is_title(item)}
-    body_titles = {
-        index: item for index, item in titles.items() if not NON_BODY_TITLE.match(item.text)
-    }
-    parts = [index for index, item in short.items() if _has_label(PART_LABEL, item)]
-    conventions = [
-        [index for index, item in short.items() if _has_label(CHAPTER_LABEL, item)],
-        parts,
-        [index for index, item in titles.items() if NUMERAL_LABEL.match(item.text)],
-        [index for index, item in body_titles.items() if item.text.isupper()],
-        [index for index, item in body_titles.items() if item.preceding_blank_line_count > 1],
-    ]
-    chapters = next((indexes for indexes in conventions if len(indexes) > 1), [])
-    if chapters is parts and _are_titled_chapters([titles[index] for index in conventions[2]]):
-        chapters = conventions[2]
+    """Map the index of each heading to its level."""
+    parts = [index for index, item in enumerate(paragraphs) if _has_label(PART_LABEL, item)]
+    titles = {index: item for index, item in enumerate(paragraphs) if _is_title(item)}
+    chapters = _find_chapter_headings(paragraphs, titles, parts)
     levels = dict.fromkeys(chapters, _CHAPTER_LEVEL) | dict.fromkeys(parts, _PART_LEVEL)
     for index, item in titles.items():
         is_subtitle = index - 1 in levels and _is_bare_label(paragraphs[index - 1].text)
-        if is_subtitle:
-            continue
-        if NON_BODY_TITLE.match(item.text) or FRAME_TITLE.match(item.text):
+        if not is_subtitle and (NON_BODY_TITLE.match(item.text) or FRAME_TITLE.match(item.text)):
             levels.setdefault(index, _PART_LEVEL if chapters is parts else _CHAPTER_LEVEL)
     return levels
 
 
-def _are_titled_chapters(headings: list[_Paragraph]) -> bool:
-    return len(headings) > 1 and not all(_is_bare_label(heading.text) for heading in headings)
+def _find_chapter_headings(
+    paragraphs: list[_Paragraph], titles: dict[int, _Paragraph], parts: list[int]
+) -> list[int]:
+    """Return the indexes of the headings that follow the book's most explicit convention."""
+    labelled = [index for index, item in enumerate(paragraphs) if _has_label(CHAPTER_LABEL, item)]
+    if len(labelled) > 1:
+        return labelled
+    numbered = {index for index, item in titles.items() if NUMERAL_LABEL.match(item.text)}
+    divided_part_count = sum(bool(numbered & {index + 1, index + 2}) for index in parts)
+    if len(parts) > max(1, 2 * divided_part_count):
+        return parts
+    if len(numbered) > 1:
+        return sorted(numbered)
+    body_titles = [pair for pair in titles.items() if not NON_BODY_TITLE.match(pair[1].text)]
+    conventions = (
+        [index for index, item in body_titles if item.text.isupper()],
+        [index for index, item in body_titles if item.preceding_blank_line_count > 1],
+    )
+    return min(
+        (indexes for indexes in conventions if len(indexes) > 1),
+        key=lambda indexes: max(
+            end - start for start, end in pairwise([0, *indexes, len(paragraphs)])
+        ),
+        default=[],
+    )
 
 
 def _is_short(paragraph: _Paragraph) -> bool:
@@ -124,7 +135,7 @@ def _is_title(paragraph: _Paragraph) -> bool:
 def _has_label(label: re.Pattern[str], paragraph: _Paragraph) -> bool:
     """Return whether `paragraph` is a heading like "Chapter 2", not prose that starts so."""
     match = label.match(paragraph.text)
-    if match is None or paragraph.text[0].islower():
+    if match is None or not _is_short(paragraph) or paragraph.text[0].islower():
         return False
     return not paragraph.text[match.end() :].lstrip(" ,")[:1].islower()
 

@@ -23,7 +23,8 @@ _MIN_ROLLING_CUE_SHARE = 0.4
 
 _NAME_WORD = r"[^\W\da-z][\w.'’-]*"
 _SPEAKER_LABEL = re.compile(
-    rf"\[?({_NAME_WORD}(?: (?:{_NAME_WORD}|\d+|van|von|de|der)){{0,3}})\]?:(?: |$)"
+    rf"\[?({_NAME_WORD}(?: (?:{_NAME_WORD}|\d+|van|von|de|der)){{0,3}})"
+    r"(?: \([\w -]{1,20}\))?\]?:(?: |$)"
 )
 _TURN_MARKER = re.compile(r"^(?:>>+|[-–—] )\s*")
 _FIRST_PERSON = re.compile(r"I\b")
