@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tangent.catalog.types import ItemStatus, ItemType
 from tangent.database import Base, generate_id
+from tangent.leases import LeasedJob
 
 
 class ImportStatus(StrEnum):
@@ -18,7 +19,7 @@ class ImportStatus(StrEnum):
     FAILED = "failed"
 
 
-class ImportJob(Base):
+class ImportJob(LeasedJob):
     """The import of one source: a URL, an uploaded file or a feed's episode."""
 
     __tablename__ = "import_jobs"
@@ -43,10 +44,6 @@ class ImportJob(Base):
     # The `IdentifiedEpisode`s of a feed that awaits selection.
     feed_episodes: Mapped[list[Any] | None] = mapped_column(JSON(none_as_null=True), deferred=True)
 
-    # Identifies the run that owns the job; a run whose token was replaced writes nothing.
-    lease_token: Mapped[str | None]
-    lease_expires_at: Mapped[datetime | None]
-    attempt_count: Mapped[int] = mapped_column(default=0)
     step_number: Mapped[int] = mapped_column(default=0)
     step_label: Mapped[str | None]
     progress: Mapped[float] = mapped_column(default=0)

@@ -12,9 +12,8 @@ from sqlalchemy.orm import Session
 from tangent.catalog.drafts import ItemDraft
 from tangent.catalog.types import ItemStatus
 from tangent.editor.intake import store_imported_item
-from tangent.editor.job_queue import MAX_ATTEMPT_COUNT, LeaseLostError
 from tangent.generation.drafts import generate_item_draft
-from tangent.llm import LlmError
+from tangent.leases import MAX_ATTEMPT_COUNT, LeaseLostError
 from tangent.runtime import Runtime
 from tangent.sources import conversion
 from tangent.sources.companions import (
@@ -27,7 +26,7 @@ from tangent.sources.downloading import download_document
 from tangent.sources.episodes import apply_item_status
 from tangent.sources.errors import SourceError
 from tangent.sources.identity import IdentifiedEpisode, find_item_id, identify_episodes, store_keys
-from tangent.sources.leases import JobLease
+from tangent.sources.leases import ImportLease
 from tangent.sources.models import ImportJob, ImportStatus
 from tangent.sources.parsers.detection import derive_title, parse_file
 from tangent.sources.parsers.documents import (
@@ -49,7 +48,7 @@ _COMPANION_STEP, _GENERATION_STEP, _STORAGE_STEP = 2, 3, 4
 
 
 class ImportPipeline:
-    def __init__(self, runtime: Runtime, lease: JobLease):
+    def __init__(self, runtime: Runtime, lease: ImportLease):
         self._runtime = runtime
         self._fetcher = runtime.services.source_fetcher
         self._lease = lease
@@ -174,10 +173,6 @@ class ImportPipeline:
         if isinstance(error, SourceError):
             return error.message
         logger.error("import_failed", job_id=self._job.id, exc_info=error)
-        if isinstance(error, LlmError):
-            return (
-                "The language model didn't answer properly. Check that it is running, then retry."
-            )
         if isinstance(error, OSError):
             return "The server couldn't store the files. Its disk may be full."
         return "Something went wrong on the server. The operator's log has the details."
@@ -192,5 +187,6 @@ class ImportPipeline:
 def _end_run(session: Session, job: ImportJob, status: ImportStatus) -> None:
     job.status = status
     job.progress = 1 if status is ImportStatus.DONE else 0
-    job.lease_token = job.lease_expires_at = job.step_label = None
+    job.step_label = None
+    job.release_lease()
     publish_job_event(session, job)

@@ -1,7 +1,6 @@
 """The cues of WebVTT, SRT, Podcasting 2.0 JSON and HTML transcripts, as they are stored."""
 
 import re
-from dataclasses import replace
 from html import unescape
 
 from tangent.sources.parsers.documents import Cue
@@ -16,7 +15,6 @@ TIMING_LINE = re.compile(
 _BLANK_LINES = re.compile(r"\n\s*\n")
 _METADATA_BLOCK = re.compile(r"(?:NOTE|STYLE|REGION|WEBVTT)(?:\s|$)")
 _VOICE_TAG = re.compile(r"<v(?:\.[^\s<>]*)?\s([^<>]*)>")
-_PUNCTUATION = re.compile(r"[,.;:!?…]+")
 _MARKUP = re.compile(r"</?(?:[biuvc]|font|lang|ruby|rt|span|br|\d[\d:.]*)\b[^<>]*>|\{\\[^{}]*\}")
 
 
@@ -60,7 +58,7 @@ def _split_voices(cue_text: str) -> list[tuple[str, str | None]]:
 
 
 def parse_json_cues(segments: list[object]) -> list[Cue]:
-    cues: list[Cue] = []
+    cues = []
     for segment in segments:
         if not isinstance(segment, dict):
             continue
@@ -68,9 +66,7 @@ def parse_json_cues(segments: list[object]) -> list[Cue]:
         end_sec = parse_json_seconds(segment.get("endTime", segment.get("end")))
         text = normalize_text(str(segment.get("body") or segment.get("text") or ""))
         speaker = normalize_text(str(segment.get("speaker") or "")) or None
-        if cues and _PUNCTUATION.fullmatch(text):
-            cues[-1] = replace(cues[-1], text=cues[-1].text + text)
-        elif text and start_sec is not None:
+        if start_sec is not None:
             cues.append(Cue(start_sec, max(end_sec or start_sec, start_sec), text, speaker))
     return cues
 

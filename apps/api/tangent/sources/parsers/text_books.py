@@ -22,7 +22,8 @@ from tangent.sources.parsers.text import normalize_text
 _PARAGRAPH = re.compile(r"(\n*)((?:[^\n]+\n?)+)")
 _EMPHASIS = re.compile(r"(?<!\w)_([^_]{1,300})_(?!\w)")
 _BYLINE = re.compile(
-    r"\**(?:(?:The )?Project Gutenberg(?:'s| \w+ of) )?(.{1,100}?),?\s+[Bb]y\s+([A-Z][^*\n]{1,60})\**$",
+    r"\**(?:(?:The )?Project Gutenberg(?:'s| \w+ of) )?"
+    r"(.{1,100}?),?\s+[Bb]y\s+([A-Z][^*\n]{1,60})\**$",
     re.MULTILINE,
 )
 _MAX_HEADING_LENGTH = 120

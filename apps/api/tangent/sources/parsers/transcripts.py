@@ -40,7 +40,8 @@ class _Word(NamedTuple):
 
 def build_transcript(cues: list[Cue]) -> Transcript:
     cues = sorted((cue for cue in cues if cue.text), key=lambda cue: cue.start_sec)
-    cues = _join_simultaneous_cues(_assign_speakers(_remove_rolling_repeats(cues)))
+    cues = _attach_punctuation(_remove_rolling_repeats(cues))
+    cues = _join_simultaneous_cues(_assign_speakers(cues))
     lines = [
         Line(round(words[0].start_sec, 3), " ".join(word.text for word in words), speaker)
         for speaker, turn in groupby(_infer_end_times(cues), key=lambda cue: cue.speaker)
@@ -70,6 +71,17 @@ def _measure_overlap(previous_words: list[str], words: list[str]) -> int:
     longest = min(len(previous_words), len(words), _MAX_OVERLAP_WORD_COUNT)
     sizes = range(longest, 0, -1)
     return next((size for size in sizes if previous_words[-size:] == words[:size]), 0)
+
+
+def _attach_punctuation(cues: list[Cue]) -> list[Cue]:
+    """Word-level transcripts can store a comma or a full stop as a cue of its own."""
+    result: list[Cue] = []
+    for cue in cues:
+        if result and not cue.text.strip(",.;:!?…"):
+            result[-1] = replace(result[-1], text=result[-1].text + cue.text)
+        else:
+            result.append(cue)
+    return result
 
 
 def _assign_speakers(cues: list[Cue]) -> list[Cue]:
