@@ -10,6 +10,7 @@ from apscheduler.schedulers.base import BaseScheduler
 from tangent.auth.jobs import delete_expired_credentials
 from tangent.billing.entitlements import expire_entitlements
 from tangent.clock import get_current_time
+from tangent.downloads.jobs import expire_downloads
 from tangent.editor.narration import delete_unused_narration_files, run_narration_jobs
 from tangent.editor.regeneration import run_generation_jobs
 from tangent.events.service import delete_old_events
@@ -31,6 +32,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_old_scrolls: timedelta(hours=1),
     delete_unused_narration_files: timedelta(hours=1),
     refresh_due_feeds: timedelta(seconds=2),
+    expire_downloads: timedelta(minutes=10),
     expire_entitlements: timedelta(minutes=1),
     purge_deleted_users: timedelta(minutes=1),
     refresh_relations: timedelta(seconds=2),

@@ -30,6 +30,11 @@ def get_media_path(settings: Settings, media_url: str) -> Path:
     return path
 
 
+def get_media_size(settings: Settings, media_url: str) -> int | None:
+    """Return the size in bytes, or None when the publisher hosts the file."""
+    return None if is_remote_url(media_url) else get_media_path(settings, media_url).stat().st_size
+
+
 def send_media_file(path: Path, cache_sec: int | None = None) -> Response:
     response = send_file(path, MEDIA_TYPES.get(path.suffix.lower()), max_age=cache_sec)
     # Uploaded files must never run as pages on this origin.
@@ -45,14 +50,11 @@ def build_media_link(
     token = _create_media_serializer(context.settings).dumps([media_id, is_preview])
     # iOS chooses a decoder by the file extension.
     extension = quote(PurePosixPath(urlsplit(media_url).path).suffix)
-    is_remote = is_remote_url(media_url)
     expires_at = context.now.replace(microsecond=0) + MEDIA_URL_LIFETIME
     return MediaLink(
         url=f"{context.base_url}/files/{token}/media{extension}",
         expires_at=expires_at,
-        size_bytes=None
-        if is_remote
-        else get_media_path(context.settings, media_url).stat().st_size,
+        size_bytes=get_media_size(context.settings, media_url),
     )
 
 

@@ -78,7 +78,9 @@ def validate_downloads(context: UserContext, reports: list[DownloadReport]) -> D
 
 
 def list_downloads(context: UserContext) -> DownloadList:
-    return DownloadList(items=[DownloadRecord.model_validate(row) for row in _load_downloads(context)])
+    return DownloadList(
+        items=[DownloadRecord.model_validate(row) for row in _load_downloads(context)]
+    )
 
 
 def _get_expiry_reason(
