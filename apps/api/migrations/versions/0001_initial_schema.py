@@ -717,6 +717,61 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "downloads",
+        sa.Column("auth_session_id", sa.String(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("local_path", sa.String(), nullable=False),
+        sa.Column("bytes", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "downloading",
+                "done",
+                "failed",
+                "expired",
+                name="downloadstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("validated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_downloads_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["content_items.id"], name=op.f("fk_downloads_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_downloads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", "item_id", name=op.f("pk_downloads")),
+    )
+    with op.batch_alter_table("downloads", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_downloads_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "highlight_links",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("highlight_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "highlight_id"],
+            ["highlights.user_id", "highlights.id"],
+            name=op.f("fk_highlight_links_user_id_highlight_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_highlight_links")),
+        sa.UniqueConstraint(
+            "user_id", "highlight_id", name=op.f("uq_highlight_links_user_id_highlight_id")
+        ),
+    )
+    op.create_table(
         "uploaded_narrations",
         sa.Column("segment_id", sa.String(), nullable=False),
         sa.Column("is_outdated", sa.Boolean(), nullable=False),

@@ -3,7 +3,9 @@ import { createContext, use } from 'react';
 import type { AudioPlayer } from './audioPlayer';
 import type { BillingService } from './billingService';
 import type { ConnectivityMonitor } from './connectivityMonitor';
+import type { FileStore } from './fileStore';
 import type { NotificationService } from './notificationService';
+import type { ShareService } from './shareService';
 import type { TokenStore } from './tokenStore';
 
 /** Everything that differs between the production entry, the dev entry and tests. */
@@ -13,7 +15,9 @@ export interface Services {
   audioPlayer: AudioPlayer;
   billing: BillingService;
   connectivityMonitor: ConnectivityMonitor;
+  fileStore: FileStore;
   notifications: NotificationService;
+  sharing: ShareService;
   tokenStore: TokenStore;
 }
 

@@ -24,6 +24,7 @@ export function createMemoryFileStore() {
     listDirectory: async (directory) => [
       ...new Set(listPaths(directory).map((path) => path.slice(directory.length).split('/')[1])),
     ],
-    deleteDirectory: async (directory) => listPaths(directory).forEach((path) => files.delete(path)),
+    deleteDirectory: async (directory) =>
+      listPaths(directory).forEach((path) => files.delete(path)),
   };
 }

@@ -1,6 +1,7 @@
 import { createFakeAudioPlayer } from './fakeAudioPlayer';
 
 import { unavailableBillingService } from '@/services/unavailableBillingService';
+import { createMemoryFileStore } from './memoryFileStore';
 
 export function createTestServices(overrides = {}) {
   const tokensByUserId = new Map();
@@ -9,6 +10,7 @@ export function createTestServices(overrides = {}) {
     audioPlayer: createFakeAudioPlayer(),
     billing: unavailableBillingService,
     connectivityMonitor: { subscribe: () => () => {} },
+    fileStore: createMemoryFileStore(),
     notifications: {
       requestPermission: jest.fn(async () => true),
       schedule: jest.fn(async () => {}),
@@ -16,6 +18,7 @@ export function createTestServices(overrides = {}) {
       clearAll: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
+    sharing: { shareLink: jest.fn(async () => true), shareTextFile: jest.fn(async () => {}) },
     tokenStore: {
       getToken: async (userId) => tokensByUserId.get(userId) ?? null,
       setToken: async (userId, token) => void tokensByUserId.set(userId, token),
