@@ -34,14 +34,15 @@ def compose_answer(
     request = AnswerRequest(question, focus.subject, passages, join_claims(earlier))
     claims = _validate_claims(generator.generate_answer(request), passages)
     cited_titles = {s.section_title for claim in (*earlier, *claims) for s in claim.sources}
+    deeper_passages = select_passages(evidence, [*earlier, *claims], _MAX_PASSAGE_COUNT)
     return Answer(
         question=question,
         question_focus=evidence.focus,
         follow_up_focus=focus,
         claims=claims,
-        related_item_ids=_select_related_item_ids(passages, claims),
+        related_item_ids=_select_related_item_ids([*passages, *deeper_passages], claims),
         aspects=select_aspects(evidence, focus_item_ids, cited_titles),
-        can_deepen=bool(select_passages(evidence, [*earlier, *claims], limit=1)),
+        can_deepen=bool(deeper_passages),
     )
 
 

@@ -5,15 +5,16 @@ from dataclasses import dataclass, field
 
 from tangent.assistant.models import Focus
 from tangent.assistant.passages import Passage, load_passages
-from tangent.assistant.questions import Question, parse_question
-from tangent.assistant.relevance import filter_related_hits, is_answerable, select_sources
+from tangent.assistant.questions import AnswerType, Question, parse_question, select_specific_terms
+from tangent.assistant.relevance import compute_confidence, filter_related_hits, select_sources
 from tangent.assistant.scoring import compute_coverage
+from tangent.catalog.topics import TOPIC_NAMES
 from tangent.catalog.types import ItemType
-from tangent.search.postings import GENERIC_TERMS, IndexReader
+from tangent.search.postings import IndexReader
 from tangent.search.ranking import MAX_QUERY_TERMS, Hit, rank_items
 from tangent.search.spelling import correct_words
 from tangent.text.sentences import count_words
-from tangent.text.terms import WORD_PATTERN, convert_word_to_term, extract_terms
+from tangent.text.terms import GENERIC_TERMS, WORD_PATTERN, convert_word_to_term, extract_terms
 
 MAX_SUBJECT_WORD_COUNT = 3
 
@@ -21,6 +22,8 @@ _MIN_CORRECTED_WORD_LENGTH = 5
 # A shorter unknown word is often a real word, so its correction must be a subject of some item.
 _UNAMBIGUOUS_WORD_LENGTH = 9
 _MIN_SUBJECT_FREQUENCY = 4
+_TOPIC_TERM_SETS = [select_specific_terms(extract_terms(name)) for name in TOPIC_NAMES.values()]
+_LEAD_SOURCE_COUNT = 3
 _FOCUS_SCORE_STEP = 0.08
 _UNFOCUSED_SCORE = 0.7
 _MIN_REFERENCE_COVERAGE = 0.5
@@ -30,18 +33,15 @@ _MIN_IMPLICIT_COVERAGE = 0.8
 @dataclass(frozen=True, slots=True)
 class Evidence:
     question: Question
+    # The terms that passages were scored against; none for the overview of a topic.
     terms: list[str]
     # Every hit that is related to the question, best first.
     hits: list[Hit] = field(default_factory=list)
     # The first passage answers the question.
     passages: list[Passage] = field(default_factory=list)
-    is_confident: bool = False
+    has_answer: bool = False
     # The focus that the passages were read with, if any.
     focus: Focus | None = None
-
-    @property
-    def has_answer(self) -> bool:
-        return self.is_confident and bool(self.passages)
 
 
 def find_evidence(reader: IndexReader, text: str) -> Evidence:
@@ -84,15 +84,21 @@ def build_focus(evidence: Evidence, text: str, item_ids: Sequence[str]) -> Focus
 def name_subject(evidence: Evidence, text: str) -> str:
     """Return the short phrase of `text` that names its subject, or else the best hit's title."""
     best = evidence.hits[0]
-    specific_terms = set(evidence.terms) - GENERIC_TERMS
-    terms = specific_terms & best.metadata_terms or specific_terms
-    matches = [
-        m for m in WORD_PATTERN.finditer(text) if convert_word_to_term(m[0].lower()) in terms
-    ]
-    phrase = text[matches[0].start() : matches[-1].end()] if matches else ""
+    terms = set(map(convert_word_to_term, evidence.question.search_words))
+    is_description = evidence.question.answer_type is AnswerType.DESCRIPTION
+    if is_description and terms <= best.metadata_terms and (phrase := _find_phrase(text, terms)):
+        return phrase
     if best.title_coverage == 1 and best.item_type is ItemType.WIKI:
         return best.title
-    return phrase if 0 < count_words(phrase) <= MAX_SUBJECT_WORD_COUNT else best.title
+    # A misspelled word is not among the evidence's terms, so it never becomes the subject.
+    return _find_phrase(text, select_specific_terms(evidence.terms)) or best.title
+
+
+def _find_phrase(text: str, terms: set[str]) -> str:
+    """Return the part of `text` that spans `terms`, or "" if that is too long for a name."""
+    words = [m for m in WORD_PATTERN.finditer(text) if convert_word_to_term(m[0].lower()) in terms]
+    phrase = text[words[0].start() : words[-1].end()] if words else ""
+    return phrase if count_words(phrase) <= MAX_SUBJECT_WORD_COUNT else ""
 
 
 def _names_item(evidence: Evidence) -> bool:
@@ -124,12 +130,40 @@ def _is_subject(reader: IndexReader, word: str, term: str) -> bool:
 
 
 def _search_catalog(reader: IndexReader, question: Question, terms: list[str]) -> Evidence:
-    hits = filter_related_hits(rank_items(reader, terms), terms)
-    if not hits:
+    ranked = rank_items(reader, terms)
+    if topic_evidence := _browse_topic(reader, question, terms, ranked):
+        return topic_evidence
+    related = filter_related_hits(ranked, terms)
+    # The answer can be in a close runner-up that resembles the best hit too little to be related.
+    sources = {hit.item_id: hit for hit in (*ranked[:_LEAD_SOURCE_COUNT], *select_sources(related))}
+    scores = [(hit, hit.score / ranked[0].score) for hit in sources.values()]
+    passages = load_passages(reader, question, terms, scores)
+    if not passages:
         return Evidence(question, terms)
-    sources = [(hit, hit.score / hits[0].score) for hit in select_sources(hits)]
-    passages = load_passages(reader, question, terms, sources)
-    return Evidence(question, terms, hits, passages, is_answerable(reader, terms, hits[0]))
+    item_ids = {passages[0].item_id, *(hit.item_id for hit in related)}
+    return Evidence(
+        question,
+        terms,
+        hits=[hit for hit in ranked if hit.item_id in item_ids],
+        passages=[passage for passage in passages if passage.item_id in item_ids],
+        has_answer=compute_confidence(reader, terms, ranked[0], passages) >= 1,
+    )
+
+
+def _browse_topic(
+    reader: IndexReader, question: Question, terms: list[str], ranked: list[Hit]
+) -> Evidence | None:
+    """For the name of a topic, return what its items are about instead of uses of the word."""
+    topic_terms = select_specific_terms(terms)
+    if topic_terms not in _TOPIC_TERM_SETS or any(hit.title_coverage == 1 for hit in ranked):
+        return None
+    hits = [hit for hit in ranked if topic_terms <= hit.metadata_terms]
+    passages = [
+        passage
+        for passage in load_passages(reader, question, [], [(h, 1) for h in select_sources(hits)])
+        if passage.is_summary and not passage.has_loose_reference
+    ]
+    return Evidence(question, [], hits, passages, has_answer=bool(passages))
 
 
 def _search_focus(
@@ -140,23 +174,26 @@ def _search_focus(
     all_terms = [*own_terms, *subject_terms]
     ranked = rank_items(reader, all_terms, required_numbers=focus.item_numbers)
     focused = [hit for n in focus.item_numbers for hit in ranked if hit.item_number == n]
-    others = [
-        h for h in filter_related_hits(ranked, all_terms) if h.item_number not in focus.item_numbers
-    ]
+    focused_ids = {hit.item_id for hit in focused}
+    if not own_terms and len(focused) == 1:
+        # "What is this about?" has nothing to match, and no other item can answer it.
+        passages = load_passages(reader, question, [], [(focused[0], 1)])
+        return Evidence(question, [], focused, passages, has_answer=bool(passages), focus=focus)
+    others = [h for h in filter_related_hits(ranked, all_terms) if h.item_id not in focused_ids]
     hits = select_sources([*focused, *others])
     sources = [
-        (hit, 1 - _FOCUS_SCORE_STEP * index if index < len(focused) else _UNFOCUSED_SCORE)
+        (hit, 1 - _FOCUS_SCORE_STEP * index if hit.item_id in focused_ids else _UNFOCUSED_SCORE)
         for index, hit in enumerate(hits)
     ]
     own_idfs = {entry.term: entry.idf for entry in reader.load_postings(own_terms)}
-    focused_ids = {hit.item_id for hit in focused}
     passages = [
         passage
         for passage in load_passages(reader, question, all_terms, sources)
         if compute_coverage(own_idfs, passage.matched_terms) >= min_coverage
+        and (passage.item_id in focused_ids or passage.coverage >= _MIN_IMPLICIT_COVERAGE)
     ]
     lead = next((passage for passage in passages if passage.item_id in focused_ids), None)
     if lead is None:
         return Evidence(question, all_terms)
     passages = [lead, *(passage for passage in passages if passage is not lead)]
-    return Evidence(question, all_terms, hits, passages, is_confident=True, focus=focus)
+    return Evidence(question, all_terms, hits, passages, has_answer=True, focus=focus)

@@ -9,7 +9,6 @@ from tangent.text.sentences import count_words
 
 MAX_CLAIM_COUNT = 4
 
-_MIN_CLAIM_COUNT = 2
 _MAX_WORD_COUNT = 105
 
 
@@ -39,11 +38,13 @@ class ExtractiveAnswerGenerator:
     """Quotes the leading passages, and needs no model."""
 
     def generate_answer(self, request: AnswerRequest) -> list[GeneratedClaim]:
-        claims: list[GeneratedClaim] = []
-        word_count = 0
-        for passage in request.passages[:MAX_CLAIM_COUNT]:
-            word_count += count_words(passage.text)
-            if word_count > _MAX_WORD_COUNT and len(claims) >= _MIN_CLAIM_COUNT:
-                break
-            claims.append(GeneratedClaim(passage.text, [passage.id]))
-        return claims
+        lead, *points = request.passages[:MAX_CLAIM_COUNT]
+        while (
+            len(points) > 1
+            and sum(count_words(passage.text) for passage in (lead, *points)) > _MAX_WORD_COUNT
+        ):
+            points.pop()
+        # Points from one item read best in the order that their author gave them.
+        item_ids = [point.item_id for point in points]
+        points.sort(key=lambda point: (item_ids.index(point.item_id), point.id))
+        return [GeneratedClaim(passage.text, [passage.id]) for passage in (lead, *points)]

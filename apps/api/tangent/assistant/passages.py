@@ -5,16 +5,17 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from tangent.assistant.questions import Question
-from tangent.assistant.quoting import MAX_CONTEXT_SENTENCES, build_quotation
-from tangent.assistant.scoring import Features, compute_coverage, score_sentences
+from tangent.assistant.questions import FACT_TYPES, Question
+from tangent.assistant.quoting import MAX_CONTEXT_SENTENCES, build_quotation, has_loose_reference
+from tangent.assistant.scoring import Features, ItemScorer, compute_coverage
 from tangent.catalog.types import ItemType
 from tangent.search.documents import Sentence
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import Hit, load_sentences
 from tangent.text.terms import extract_terms
 
-# How many sentences of each group are read from the best source. Other sources get half.
+# How many sentences of each group are read from the best sources. The others get half.
+_FULLY_READ_SOURCE_COUNT = 2
 _MATCH_COUNT = 10
 _OPENING_COUNT = 6
 _HEADING_COUNT = 6
@@ -31,12 +32,18 @@ class Passage:
     item_type: ItemType
     item_title: str
     terms: frozenset[str]
+    has_loose_reference: bool
     features: Features
     score: float
     # The question's terms in the sentence or its heading.
     matched_terms: frozenset[str]
     # The IDF share of the question's terms in the sentence, its heading and the item's metadata.
     coverage: float
+
+    @property
+    def is_summary(self) -> bool:
+        """Whether the passage speaks for its whole item, as an article's first sentence does."""
+        return self.sentence.is_key or self.features.earliness == 1
 
 
 def load_passages(
@@ -48,7 +55,7 @@ def load_passages(
     """Return the passages of `sources`, best first. Each source has a score from 0 to 1."""
     idf_by_term = {entry.term: entry.idf for entry in reader.load_postings(terms)}
     sentence_ids = [
-        _select_sentence_ids(reader, hit, divisor=2 if index else 1)
+        _select_sentence_ids(reader, hit, divisor=1 if index < _FULLY_READ_SOURCE_COUNT else 2)
         for index, (hit, _) in enumerate(sources)
     ]
     sentences = load_sentences(reader, [id_ for ids in sentence_ids for id_ in ids])
@@ -86,10 +93,14 @@ def _build_passages(
     item_score: float,
     sentences: Mapping[int, Sentence],
 ) -> Iterator[Passage]:
-    for scored in score_sentences(question, idf_by_term, hit, item_score, sentences):
+    for scored in ItemScorer(question, idf_by_term, hit, item_score, sentences).score_statements():
         quotation = build_quotation(scored.id, sentences)
         if quotation is None:
             continue
+        is_loose = has_loose_reference(quotation[0], hit.title_terms.union(idf_by_term))
+        # The question itself explains "it" in "Zeno founded it", and the fact should come first.
+        if is_loose and question.answer_type not in FACT_TYPES:
+            quotation = build_quotation(scored.id, sentences, len(quotation)) or quotation
         text = " ".join(quotation)
         yield Passage(
             id=scored.id,
@@ -99,6 +110,7 @@ def _build_passages(
             item_type=hit.item_type,
             item_title=hit.title,
             terms=scored.terms if len(quotation) == 1 else frozenset(extract_terms(text)),
+            has_loose_reference=is_loose,
             features=scored.features,
             score=scored.score,
             matched_terms=scored.matched_terms,

@@ -1,11 +1,12 @@
 """Analysis of a question: its search words and the kind of answer that it expects."""
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 from enum import StrEnum
 from itertools import pairwise
 
-from tangent.text.terms import convert_word_to_term, split_words
+from tangent.text.terms import GENERIC_TERMS, convert_word_to_term, split_words
 
 
 class AnswerType(StrEnum):
@@ -48,6 +49,7 @@ _INSTRUCTION_PATTERN = re.compile(
     r"|(?:learn|know|say|teach)(?: us| me)?(?: more)? about|difference between"
     r"|(?:best|good|easiest) ways? to|(?:tips?|advice) (?:for|on|to|about)"
     r"|(?:kinds?|sorts?|types?) of|actually|exactly|basically"
+    r"|(?:books?|podcasts?|episodes?|videos?|articles?) (?:about|on)"
     r"|(?<=this )(?:podcast|episode|book|video|article|item))\b"
     r"|(?<=\w) (?:mean|matter|important|famous|known for|go on)$"
 )
@@ -83,6 +85,11 @@ def parse_question(text: str) -> Question:
         answer_type=next(answer_types, AnswerType.DESCRIPTION),
         has_reference=_REFERENCE_PATTERN.search(normalized) is not None,
     )
+
+
+def select_specific_terms(terms: Collection[str]) -> set[str]:
+    """Return `terms` without the generic ones, unless nothing else is left."""
+    return set(terms) - GENERIC_TERMS or set(terms)
 
 
 def extract_word_pairs(text: str) -> frozenset[tuple[str, str]]:

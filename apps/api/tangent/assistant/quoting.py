@@ -1,12 +1,13 @@
 """Conversion of a source sentence to text that a reader can understand out of context."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Mapping, Set
 
 from tangent.catalog.types import SegmentKind
 from tangent.generation.boilerplate import is_boilerplate
 from tangent.search.documents import Sentence
 from tangent.text.sentences import count_words, is_self_contained
+from tangent.text.terms import extract_terms
 
 MAX_CONTEXT_SENTENCES = 2
 _MAX_WORD_COUNT = 110
@@ -18,6 +19,23 @@ _CONNECTIVE_PATTERN = re.compile(
     r"|Therefore|Consequently|Similarly|Likewise|Finally|Well|Yeah|Yes|Okay|Now|In addition|In fact"
     r"|In short|In particular|For example|For instance|As a result|On the other hand),) ?"
 )
+# "The effect is tiny", "The exact intervals matter", "Gibbon says that the idea came".
+_DEFINITE_SUBJECT_PATTERN = re.compile(
+    r"(?:^The|^(?:\S+ ){1,3}that the) ((?:[a-z-]+ ){1,2}?)"
+    r"(?:is|was|are|were|has|have|had|can|may|will|came|matter|\w{3,}(?:s|ed))\b"
+    r"(?! (?:of|that|for|between|[A-Z]))"
+)
+_EARLY_PRONOUN_PATTERN = re.compile(
+    r"(?:[\w’'-]+ ){1,5}?\w+(?:s|ed) (?:it|them)\b|(?:[\w-]+ ){0,3}[\w-]+, (?:it|they)\b|\w+ they\b"
+)
+
+
+def has_loose_reference(text: str, known_terms: Set[str]) -> bool:
+    """Return whether `text` opens with a pronoun or a definite phrase that nothing explains."""
+    if _EARLY_PRONOUN_PATTERN.match(text):
+        return True
+    subject = _DEFINITE_SUBJECT_PATTERN.search(text)
+    return subject is not None and known_terms.isdisjoint(extract_terms(subject[0]))
 
 
 def is_statement(sentence: Sentence) -> bool:
@@ -25,7 +43,9 @@ def is_statement(sentence: Sentence) -> bool:
     return not sentence.is_heading and _STATEMENT_END_PATTERN.search(sentence.text) is not None
 
 
-def build_quotation(sentence_id: int, sentences: Mapping[int, Sentence]) -> list[str] | None:
+def build_quotation(
+    sentence_id: int, sentences: Mapping[int, Sentence], min_context_count: int = 0
+) -> list[str] | None:
     """Return the sentence, preceded by those that it depends on, or None if it cannot stand alone.
 
     An opening connective ("However, ...") is removed from the first sentence returned.
@@ -34,16 +54,21 @@ def build_quotation(sentence_id: int, sentences: Mapping[int, Sentence]) -> list
     texts: list[str] = []
     for offset in range(MAX_CONTEXT_SENTENCES + 1):
         current = sentences.get(sentence_id - offset)
-        if current is None or not is_statement(current) or is_boilerplate(current.text):
+        if current is None or not is_statement(current) or _is_promotion(current):
             return None
         if offset and not _is_continuous(current, sentence):
             return None
         opening = _remove_connective(current.text)
-        if is_self_contained(opening):
+        if offset >= min_context_count and is_self_contained(opening):
             quotation = [opening, *texts]
             return quotation if sum(map(count_words, quotation)) <= _MAX_WORD_COUNT else None
         texts.insert(0, current.text)
     return None
+
+
+def _is_promotion(sentence: Sentence) -> bool:
+    is_prose = sentence.segment_kind in (SegmentKind.SECTION, SegmentKind.CHAPTER)
+    return not is_prose and is_boilerplate(sentence.text)
 
 
 def _is_continuous(first: Sentence, second: Sentence) -> bool:

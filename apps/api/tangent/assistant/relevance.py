@@ -2,40 +2,60 @@
 
 from collections.abc import Sequence
 
+from tangent.assistant.passages import Passage
+from tangent.assistant.questions import select_specific_terms
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import Hit
+from tangent.text.terms import WORD_PATTERN, convert_word_to_term
 
 MAX_SOURCE_COUNT = 7
 
-# A logistic regression on WikiQA and XQuAD, which docs/assistant.md describes.
+# Rounded from a logistic regression, which docs/assistant.md describes.
 _RELATIVE_BM25_WEIGHT = 1.7
-_ABSOLUTE_BM25_WEIGHT = 1.7
-_TITLE_COVERAGE_WEIGHT = 1.6
-_MIN_CONFIDENCE = 4.5
+_ABSOLUTE_BM25_WEIGHT = 1.5
+_TITLE_COVERAGE_WEIGHT = 1.7
+_DEFINITION_WEIGHT = 1.8
+_REPETITION_WEIGHT = 0.8
+_NAME_WEIGHT = 1.7
+_MIN_CONFIDENCE = 4.35
 
-_FULL_COVERAGE = 0.99
-_MIN_RELATED_COVERAGE = 0.45
-_MIN_RELATED_SIMILARITY = 0.06
 _MIN_RELATED_BM25_RATIO = 0.3
+_MIN_RELATED_COVERAGE = 0.45
+_MIN_RELATED_SIMILARITY = 0.07
+_FULL_COVERAGE = 0.85
+_MIN_MENTION_COUNT = 2
 _LEADING_SOURCE_COUNT = 4
 
 
-def is_answerable(reader: IndexReader, terms: Sequence[str], hit: Hit) -> bool:
-    """Return whether `hit` matches `terms` well enough to answer from it."""
-    if len(terms) == 1:
-        return True
+def compute_confidence(
+    reader: IndexReader, terms: Sequence[str], hit: Hit, passages: Sequence[Passage]
+) -> float:
+    """Return at least 1 when the best `hit` and the ranked `passages` justify an answer."""
     total_idf = sum(entry.idf for entry in reader.load_postings(terms))
-    confidence = (
+    specific_terms = select_specific_terms(terms)
+    lead = passages[0]
+    is_complete = specific_terms <= lead.matched_terms
+    mention_count = sum(
+        p.item_id == lead.item_id and specific_terms <= p.matched_terms for p in passages
+    )
+    return (
         _RELATIVE_BM25_WEIGHT * hit.bm25_score / total_idf
         + _ABSOLUTE_BM25_WEIGHT * hit.bm25_score / reader.compute_idf(0)
         + _TITLE_COVERAGE_WEIGHT * hit.title_coverage
-    )
-    return confidence >= _MIN_CONFIDENCE
+        + _DEFINITION_WEIGHT * is_complete * lead.features.defines_subject
+        + _REPETITION_WEIGHT * (mention_count >= _MIN_MENTION_COUNT)
+        + _NAME_WEIGHT * (specific_terms <= _extract_name_terms(lead.sentence.text))
+    ) / _MIN_CONFIDENCE
 
 
 def filter_related_hits(hits: Sequence[Hit], terms: Sequence[str]) -> list[Hit]:
-    """Return the best hit, and the others that match the question in the same sense."""
-    return [hit for hit in hits if hit is hits[0] or _is_related(hit, hits[0], terms)]
+    """Return the best hit, and the others that match `terms` in the same sense."""
+    specific_terms = select_specific_terms(terms)
+    return [
+        hit
+        for hit in hits
+        if hit is hits[0] or specific_terms <= hit.metadata_terms or _is_related(hit, hits[0])
+    ]
 
 
 def select_sources(hits: Sequence[Hit]) -> list[Hit]:
@@ -47,13 +67,16 @@ def select_sources(hits: Sequence[Hit]) -> list[Hit]:
     return [hit for hit in hits if hit.item_id in selected_ids]
 
 
-def _is_related(hit: Hit, best: Hit, terms: Sequence[str]) -> bool:
+def _is_related(hit: Hit, best: Hit) -> bool:
     if hit.bm25_score < _MIN_RELATED_BM25_RATIO * best.bm25_score:
         return False
-    if hit.metadata_terms >= set(terms):
+    if (hit.sentence_coverage >= _FULL_COVERAGE).sum() >= _MIN_MENTION_COUNT:
         return True
-    coverage = float(hit.sentence_coverage.max(initial=0))
-    return coverage >= _FULL_COVERAGE or (
-        (coverage >= _MIN_RELATED_COVERAGE or hit.title_coverage > 0)
-        and hit.similarity_to_best >= _MIN_RELATED_SIMILARITY
-    )
+    has_match = hit.sentence_coverage.max(initial=0) >= _MIN_RELATED_COVERAGE or hit.title_coverage
+    return bool(has_match) and hit.similarity_to_best >= _MIN_RELATED_SIMILARITY
+
+
+def _extract_name_terms(text: str) -> set[str]:
+    """Return the terms of the capitalized words after the first word."""
+    words = WORD_PATTERN.findall(text)[1:]
+    return {convert_word_to_term(word.lower()) for word in words if word[0].isupper()}

@@ -1,9 +1,9 @@
 """Planning of roadmaps: relevant items, ordered from overview to depth."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
-from tangent.assistant.evidence import MAX_SUBJECT_WORD_COUNT, find_evidence, name_subject
+from tangent.assistant.evidence import MAX_SUBJECT_WORD_COUNT, Evidence, find_evidence, name_subject
 from tangent.assistant.relevance import select_sources
 from tangent.assistant.schemas import StoredRoadmapStep
 from tangent.catalog.cards import load_cards
@@ -12,12 +12,23 @@ from tangent.catalog.service import get_item, list_related_cards
 from tangent.catalog.types import ItemType
 from tangent.http.context import UserContext
 from tangent.search.postings import IndexReader
+from tangent.search.ranking import Hit, rank_items
 from tangent.text.sentences import count_words
 
 MIN_STEP_COUNT = 3
 
+_MIN_BM25_RATIO = 0.6
+_MIN_MENTION_COVERAGE = 0.85
 _DEPTH_BY_TYPE = {ItemType.WIKI: 0, ItemType.VIDEO: 1, ItemType.PODCAST: 2, ItemType.BOOK: 3}
-_MIDDLE_STAGES = ("Build the basics", "See another angle", "Connect the ideas", "Branch out")
+_STAGES = (
+    "Start here",
+    "The basics",
+    "Another angle",
+    "Go deeper",
+    "Branch out",
+    "Make connections",
+    "Go further",
+)
 
 
 class RoadmapPlan(NamedTuple):
@@ -28,17 +39,16 @@ class RoadmapPlan(NamedTuple):
 def plan_roadmap(context: UserContext, reader: IndexReader, topic: str) -> RoadmapPlan | None:
     """Return a roadmap for `topic`, or None when the catalog has too few items about it."""
     evidence = find_evidence(reader, topic)
-    if not evidence.is_confident:
+    if not evidence.has_answer:
         return None
-    item_ids = [hit.item_id for hit in select_sources(evidence.hits)]
-    cards_by_id = load_cards(context, item_ids)
-    cards = _order_by_depth([cards_by_id[item_id] for item_id in item_ids])
+    hits = select_sources(_select_substantial_hits(reader, evidence))
+    cards = _order_by_depth(hits, load_cards(context, [hit.item_id for hit in hits]))
     if len(cards) < MIN_STEP_COUNT:
-        related = list_related_cards(context, get_item(context.session, item_ids[0]))
-        cards = [*cards, *(card for card in related if card.id not in item_ids)][:MIN_STEP_COUNT]
+        connected = list_related_cards(context, get_item(context.session, hits[0].item_id))
+        cards = [*cards, *(card for card in connected if card not in cards)][:MIN_STEP_COUNT]
     if len(cards) < MIN_STEP_COUNT:
         return None
-    stages = ["Start here", *_MIDDLE_STAGES[: len(cards) - 2], "Go deeper", "Go further"]
+    stages = [stage for stage in _STAGES if len(cards) > MIN_STEP_COUNT or stage != _STAGES[1]]
     steps = [
         StoredRoadmapStep(step=number, title=f"{stage}: {card.title}", item_ids=[card.id])
         for number, (stage, card) in enumerate(zip(stages, cards, strict=False), start=1)
@@ -53,12 +63,42 @@ def get_duration_sec(card: Card) -> int:
     return (read_sec if is_text else card.duration_sec) or card.duration_sec or read_sec
 
 
-def _order_by_depth(cards: Sequence[Card]) -> list[Card]:
-    """Order `cards`, which arrive best first: the lighter half of them opens the roadmap."""
-    overview = min(cards[:2], key=lambda card: _DEPTH_BY_TYPE[card.type])
-    others = [card for card in cards if card is not overview]
-    core, periphery = others[:MIN_STEP_COUNT], others[MIN_STEP_COUNT:]
-    return [overview, *sorted(core, key=_get_depth), *sorted(periphery, key=_get_depth)]
+def _select_substantial_hits(reader: IndexReader, evidence: Evidence) -> list[Hit]:
+    """Return the hits worth a step. Lesser mentions only fill a roadmap up to its minimum."""
+    best = evidence.hits[0]
+    substantial = [
+        hit
+        for hit in evidence.hits
+        if not evidence.terms or hit.bm25_score >= _MIN_BM25_RATIO * best.bm25_score
+    ]
+    if len(substantial) >= MIN_STEP_COUNT:
+        return substantial
+    mentions = [
+        hit
+        for hit in rank_items(reader, evidence.terms)
+        if hit.sentence_coverage.max(initial=0) >= _MIN_MENTION_COVERAGE
+    ]
+    hits_by_id = {hit.item_id: hit for hit in (*substantial, *mentions)}
+    return list(hits_by_id.values())[:MIN_STEP_COUNT]
+
+
+def _order_by_depth(hits: Sequence[Hit], cards_by_id: Mapping[str, Card]) -> list[Card]:
+    """Open with an overview, then order the closest items and the rest from light to heavy."""
+    overview = min(
+        hits[:MIN_STEP_COUNT],
+        key=lambda hit: (
+            hit.item_type is ItemType.BOOK,
+            -hit.title_coverage,
+            -hit.similarity_to_best,
+        ),
+    )
+    others = [cards_by_id[hit.item_id] for hit in hits if hit is not overview]
+    closest, rest = others[:MIN_STEP_COUNT], others[MIN_STEP_COUNT:]
+    return [
+        cards_by_id[overview.item_id],
+        *sorted(closest, key=_get_depth),
+        *sorted(rest, key=_get_depth),
+    ]
 
 
 def _get_depth(card: Card) -> tuple[int, int]:

@@ -1,44 +1,32 @@
 """Linear model that scores how well a sentence answers a question."""
 
-import re
+import math
 from collections import Counter
-from collections.abc import Collection, Iterator, Mapping
+from collections.abc import Collection, Iterator, Mapping, Set
+from operator import mul
 from typing import NamedTuple
 
-from tangent.assistant.questions import AnswerType, Question, extract_word_pairs
+from tangent.assistant import cues
+from tangent.assistant.questions import (
+    FACT_TYPES,
+    AnswerType,
+    Question,
+    extract_word_pairs,
+    select_specific_terms,
+)
 from tangent.assistant.quoting import is_statement
+from tangent.catalog.types import ItemType
 from tangent.search.documents import Sentence
 from tangent.search.models import SENTENCE_ID_STRIDE
 from tangent.search.ranking import Hit
-from tangent.text.sentences import count_words
-from tangent.text.terms import extract_terms
+from tangent.text.terms import GENERIC_TERMS, extract_terms
 
 # Every sentence of an item is about its title, so a title term says little about one sentence.
-_TITLE_TERM_WEIGHT = 0.3
-_PREFIX_LENGTH = 4
-_FULL_LENGTH_WORD_COUNT = 25
-
-_YEAR = r"(?:1\d{3}|20\d\d)"
-_ANSWER_PATTERNS = {
-    AnswerType.DATE: re.compile(
-        rf"\b{_YEAR}s?\b|\b\d+ (?:BCE?|AD|CE)\b|\b(?:in|AD) \d{{3}}\b|centur|years ago|\b(?:January"
-        r"|February|March|April|May|June|July|August|September|October|November|December)\b"
-    ),
-    AnswerType.QUANTITY: re.compile(
-        rf"\b(?!{_YEAR}\b)\d+|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve"
-        r"|twenty|thirty|forty|fifty|hundred|thousand|million|billion|half|dozen|twice)",
-        re.IGNORECASE,
-    ),
-    AnswerType.PERSON: re.compile(r"(?<=\s)[A-Z][a-z]+"),
-    AnswerType.PLACE: re.compile(r"\b(?:in|at|near|from|of) (?:the )?[A-Z]\w+|located"),
-    AnswerType.REASON: re.compile(
-        r"\b(?:because|due to|since|caused?|results?|reasons?|so that|in order to|therefore)\b"
-    ),
-    AnswerType.ADVICE: re.compile(r"\b(?:[Yy]our?|should|helps?|[Tt]ry|[Ss]tart)\b"),
-}
-_DEFINITION_PATTERN = re.compile(
-    r"\b(?:(?:is|are|was|were) (?:an?|the|one of|any)|refers? to|means|defined as)\b"
-)
+_WEAK_TERM_WEIGHT = 0.3
+# Only an article opens with its summary; a recording or a book may open with anything.
+_NARRATIVE_OPENING_WEIGHT = 0.4
+_SUBJECT_TERM_COUNT = 4
+_FULL_LENGTH_TERM_COUNT = 14
 
 
 class Features(NamedTuple):
@@ -49,119 +37,155 @@ class Features(NamedTuple):
     # Weighted shares of the question's terms, by where they are found.
     term_coverage: float
     rare_term_coverage: float
-    prefix_coverage: float
-    context_coverage: float
+    variant_coverage: float
+    previous_sentence_coverage: float
     heading_coverage: float
     word_pair_coverage: float
     has_expected_answer: float
+    gives_advice: float
     defines_subject: float
+    subject_position: float
     earliness: float
-    title_earliness: float
+    opens_matching_section: float
+    # The share of the question in the item's metadata, times `earliness` or for a key sentence.
+    subject_earliness: float
+    subject_summary: float
     length: float
 
 
 WEIGHTS = Features(
-    item_score=6.0,
-    title_coverage=2.8,
-    term_coverage=1.2,
-    rare_term_coverage=4.3,
-    prefix_coverage=2.0,
-    context_coverage=2.3,
-    heading_coverage=3.0,
-    word_pair_coverage=1.7,
-    has_expected_answer=2.1,
-    defines_subject=2.8,
-    earliness=0.8,
-    title_earliness=1.1,
+    item_score=5.5,
+    title_coverage=2.5,
+    term_coverage=1.4,
+    rare_term_coverage=3.8,
+    variant_coverage=3.0,
+    previous_sentence_coverage=2.4,
+    heading_coverage=3.5,
+    word_pair_coverage=1.9,
+    has_expected_answer=2.2,
+    gives_advice=2.0,
+    defines_subject=2.0,
+    subject_position=0.3,
+    earliness=0.7,
+    opens_matching_section=1.5,
+    subject_earliness=1.2,
+    subject_summary=1.2,
     length=0.3,
 )
 
 
 class ScoredSentence(NamedTuple):
     id: int
-    features: Features
     terms: frozenset[str]
     # The question's terms that the sentence or its heading contains.
     matched_terms: frozenset[str]
+    features: Features
 
     @property
     def score(self) -> float:
-        return sum(value * weight for value, weight in zip(self.features, WEIGHTS, strict=True))
+        return math.fsum(map(mul, self.features, WEIGHTS))
 
 
-def score_sentences(
-    question: Question,
-    idf_by_term: Mapping[str, float],
-    hit: Hit,
-    item_score: float,
-    sentences: Mapping[int, Sentence],
-) -> Iterator[ScoredSentence]:
-    """Score the statements among `sentences`, which belong to `hit` and are in id order."""
-    weights = _normalize_weights(
-        {
-            term: idf * (_TITLE_TERM_WEIGHT if term in hit.metadata_terms else 1)
+class ItemScorer:
+    """Scores `sentences`, which belong to `hit` and are in id order."""
+
+    def __init__(
+        self,
+        question: Question,
+        idf_by_term: Mapping[str, float],
+        hit: Hit,
+        item_score: float,
+        sentences: Mapping[int, Sentence],
+    ) -> None:
+        self._question = question
+        self._hit = hit
+        self._item_score = item_score
+        self._sentences = sentences
+        self._term_lists = {id_: extract_terms(s.text) for id_, s in sentences.items()}
+        self._subject_share = compute_coverage(idf_by_term, hit.metadata_terms)
+        weights = {
+            term: idf * (_WEAK_TERM_WEIGHT if term in hit.metadata_terms | GENERIC_TERMS else 1)
             for term, idf in idf_by_term.items()
         }
-    )
-    title_share = compute_coverage(idf_by_term, hit.metadata_terms)
-    terms_by_id = {id_: frozenset(extract_terms(s.text)) for id_, s in sentences.items()}
-    counts = Counter(term for terms in terms_by_id.values() for term in weights.keys() & terms)
-    expects_value = question.answer_type in (AnswerType.DATE, AnswerType.QUANTITY)
-    skipped_count = 0
-    for sentence_id, sentence in sentences.items():
-        if not is_statement(sentence):
-            skipped_count += 1
-            continue
-        terms = terms_by_id[sentence_id]
-        found = weights.keys() & terms
-        missing = weights.keys() - terms
-        in_heading = missing.intersection(extract_terms(sentence.section_title or ""))
-        in_context = (missing - in_heading) & terms_by_id.get(sentence_id - 1, frozenset())
-        prefixes = {term[:_PREFIX_LENGTH] for term in terms}
-        shared_pairs = question.word_pairs & extract_word_pairs(sentence.text)
-        definition = None if expects_value else _DEFINITION_PATTERN.search(sentence.text)
-        earliness = 1 / (1 + sentence_id % SENTENCE_ID_STRIDE - skipped_count)
-        features = Features(
-            item_score=item_score,
-            title_coverage=hit.title_coverage,
-            term_coverage=sum(weights[term] for term in found),
-            rare_term_coverage=sum(weights[term] / counts[term] ** 0.5 for term in found),
-            prefix_coverage=sum(weights[t] for t in missing if t[:_PREFIX_LENGTH] in prefixes),
-            context_coverage=sum(weights[term] for term in in_context),
-            heading_coverage=sum(weights[term] for term in in_heading),
-            word_pair_coverage=len(shared_pairs) / max(len(question.word_pairs), 1),
-            has_expected_answer=_contains_expected_answer(question, weights, sentence.text),
-            defines_subject=_compute_subject_overlap(definition, weights),
-            earliness=earliness,
-            title_earliness=earliness * title_share,
-            length=min(count_words(sentence.text) / _FULL_LENGTH_WORD_COUNT, 1),
+        self._weights = {term: weight / sum(weights.values()) for term, weight in weights.items()}
+        self._specific_terms = select_specific_terms(weights)
+        counts = Counter(
+            term
+            for terms in self._term_lists.values()
+            for term in self._specific_terms.intersection(terms)
         )
-        yield ScoredSentence(sentence_id, features, terms, frozenset(found | in_heading))
+        # A term that many sentences of the item contain does little to choose between them.
+        self._rare_weights = {
+            t: self._weights[t] / math.sqrt(counts[t] or 1) for t in self._specific_terms
+        }
+
+    def score_statements(self) -> Iterator[ScoredSentence]:
+        is_article = self._hit.item_type is ItemType.WIKI
+        opening_weight = 1 if is_article else _NARRATIVE_OPENING_WEIGHT
+        skipped_count = 0
+        for sentence_id, sentence in self._sentences.items():
+            if is_statement(sentence):
+                statement_index = sentence_id % SENTENCE_ID_STRIDE - skipped_count
+                yield self._score_sentence(sentence_id, opening_weight / (1 + statement_index))
+            else:
+                skipped_count += 1
+
+    def _score_sentence(self, sentence_id: int, earliness: float) -> ScoredSentence:
+        sentence, previous = self._sentences[sentence_id], self._sentences.get(sentence_id - 1)
+        answer_type, question_terms = self._question.answer_type, self._weights.keys()
+        terms = frozenset(self._term_lists[sentence_id])
+        found, missing = question_terms & terms, question_terms - terms
+        in_heading = missing.intersection(extract_terms(sentence.section_title or ""))
+        in_previous = (missing - in_heading).intersection(self._term_lists.get(sentence_id - 1, ()))
+        # A name or a number can answer on its own; "because" or "try" needs the subject beside it.
+        has_answer = (answer_type in FACT_TYPES or bool(found & self._specific_terms)) and (
+            cues.contains_expected_answer(sentence.text, answer_type, question_terms)
+        )
+        may_define = bool(found) and (has_answer or answer_type is AnswerType.DESCRIPTION)
+        features = Features(
+            item_score=self._item_score,
+            title_coverage=self._hit.title_coverage,
+            term_coverage=sum(self._weights[term] for term in found),
+            rare_term_coverage=self._sum_rare_weights(found),
+            variant_coverage=self._sum_rare_weights(cues.find_variants(missing, terms)),
+            previous_sentence_coverage=self._sum_rare_weights(in_previous),
+            heading_coverage=self._sum_rare_weights(in_heading),
+            word_pair_coverage=self._compute_word_pair_coverage(sentence.text) if found else 0,
+            has_expected_answer=has_answer,
+            gives_advice=has_answer and answer_type is AnswerType.ADVICE,
+            defines_subject=may_define
+            and cues.compute_definition_overlap(sentence.text, question_terms),
+            subject_position=self._compute_subject_position(sentence_id),
+            earliness=earliness,
+            opens_matching_section=bool(in_heading and previous and previous.is_heading),
+            subject_earliness=self._subject_share * earliness,
+            subject_summary=self._subject_share * self._rate_as_summary(sentence, previous),
+            length=min(len(terms) / _FULL_LENGTH_TERM_COUNT, 1),
+        )
+        return ScoredSentence(sentence_id, terms, frozenset(found | in_heading), features)
+
+    def _rate_as_summary(self, sentence: Sentence, previous: Sentence | None) -> float:
+        if not sentence.is_key or self._question.answer_type is not AnswerType.DESCRIPTION:
+            return 0
+        opens_summary = sentence.segment_id is None and (not previous or bool(previous.segment_id))
+        return 1 if opens_summary and self._hit.item_type is not ItemType.WIKI else 0.5
+
+    def _sum_rare_weights(self, terms: Set[str]) -> float:
+        return sum(self._rare_weights.get(term, 0) for term in terms)
+
+    def _compute_word_pair_coverage(self, text: str) -> float:
+        pairs = self._question.word_pairs
+        return len(pairs & extract_word_pairs(text)) / max(len(pairs), 1)
+
+    def _compute_subject_position(self, sentence_id: int) -> float:
+        """Return 1 for a sentence that starts with a question term, and less the later it comes."""
+        for index, term in enumerate(self._term_lists[sentence_id]):
+            if term in self._specific_terms:
+                return _SUBJECT_TERM_COUNT / (_SUBJECT_TERM_COUNT + index)
+        return 0
 
 
 def compute_coverage(idf_by_term: Mapping[str, float], terms: Collection[str]) -> float:
-    """Return the IDF share of the question's terms that are among `terms`."""
+    """Return the IDF share of the question's terms that are among `terms`; 1 if it has none."""
     total = sum(idf_by_term.values())
     return sum(idf for term, idf in idf_by_term.items() if term in terms) / total if total else 1
-
-
-def _normalize_weights(weights: Mapping[str, float]) -> dict[str, float]:
-    total = sum(weights.values())
-    return {term: weight / total for term, weight in weights.items()}
-
-
-def _contains_expected_answer(question: Question, terms: Collection[str], text: str) -> bool:
-    """Return whether `text` has a date, name or the like that is not from the question itself."""
-    pattern = _ANSWER_PATTERNS.get(question.answer_type)
-    if pattern is None:
-        return False
-    candidates = (extract_terms(match) for match in pattern.findall(text))
-    return any(not found or found[-1] not in terms for found in candidates)
-
-
-def _compute_subject_overlap(definition: re.Match[str] | None, terms: Collection[str]) -> float:
-    """Return the Jaccard similarity of the defined phrase and the question's terms."""
-    if definition is None or not terms:
-        return 0
-    subject = set(extract_terms(definition.string[: definition.start()]))
-    return len(subject.intersection(terms)) / len(subject.union(terms))

@@ -1,111 +1,143 @@
 """Orders passages into an answer: the lead, then points that vary in source and content."""
 
+import math
 from collections import Counter
 from collections.abc import Collection, Sequence
 
 from tangent.assistant.evidence import Evidence
 from tangent.assistant.models import Claim
 from tangent.assistant.passages import Passage
-from tangent.assistant.questions import FACT_TYPES
+from tangent.assistant.questions import FACT_TYPES, select_specific_terms
+from tangent.assistant.quoting import MAX_CONTEXT_SENTENCES
+from tangent.catalog.types import SegmentKind
 from tangent.text.sentences import count_words
 from tangent.text.terms import extract_terms
 
 MAX_ASPECT_COUNT = 6
 
-_MIN_POINT_COVERAGE = 0.55
-_MIN_POINT_TERM_COUNT = 4
-_MAX_OVERLAP = 0.55
 _MAX_ASPECT_LENGTH = 60
-
-_SAME_ITEM_PENALTY = 3.5
-_SAME_TYPE_PENALTY = 1.0
-_SAME_SECTION_PENALTY = 0.5
-_OVERLAP_PENALTY = 3.0
-_KEY_SENTENCE_BONUS = 0.8
-_NO_POSITION_PENALTY = 1.5
-_EXTRA_WORD_PENALTY = 0.08
+_MIN_POINT_COVERAGE = 0.55
+_MIN_POINT_TERM_COUNT = 5
+_MIN_SUBJECT_POSITION = 0.45
+_MIN_DEFINITION_OVERLAP = 0.6
+_MAX_OVERLAP = 0.5
 _PREFERRED_WORD_COUNT = 26
 
 
 def select_passages(evidence: Evidence, earlier: Sequence[Claim], limit: int) -> list[Passage]:
     """Return up to `limit` passages that repeat neither each other nor the `earlier` claims."""
+    selected = [] if earlier else evidence.passages[:1]
+    said_terms = [frozenset(extract_terms(said.text)) for said in (*earlier, *selected)]
     used_ids = {source.sentence_id for claim in earlier for source in claim.sources}
-    candidates = [passage for passage in evidence.passages if passage.id not in used_ids]
-    said_terms = [frozenset(extract_terms(claim.text)) for claim in earlier]
-    selected = [] if earlier else [candidates.pop(0)]
-    said_terms += [passage.terms for passage in selected]
-    overlaps = {p.id: 0.0 for p in candidates if _is_point(evidence, p, is_deeper=bool(earlier))}
+    used_ids.update(passage.id for passage in selected)
+    is_point = _is_deeper_point if earlier else _is_first_point
+    candidates = [p for p in evidence.passages if p.id not in used_ids and is_point(evidence, p)]
     while len(selected) < limit:
-        candidates = [passage for passage in candidates if passage.id in overlaps]
-        for passage in candidates:
-            for terms in said_terms:
-                overlap = _compute_overlap(passage.terms, terms, evidence.terms)
-                overlaps[passage.id] = max(overlaps[passage.id], overlap)
-        candidates = [passage for passage in candidates if overlaps[passage.id] < _MAX_OVERLAP]
-        best = max(
-            candidates, key=lambda p: _score_point(p, selected, overlaps[p.id]), default=None
-        )
-        if best is None:
+        scores = {
+            index: _score_point(passage, selected, overlap)
+            for index, passage in enumerate(candidates)
+            if (overlap := _compute_overlap(passage, said_terms, evidence.terms)) < _MAX_OVERLAP
+        }
+        if not scores:
             break
-        del overlaps[best.id]
-        selected.append(best)
-        said_terms = [best.terms]
+        selected.append(candidates.pop(max(scores, key=scores.__getitem__)))
+        said_terms.append(selected[-1].terms)
     return selected
 
 
 def select_aspects(
-    evidence: Evidence, item_ids: Collection[str], seen_titles: set[str | None]
+    evidence: Evidence, item_ids: Collection[str], excluded_titles: Collection[str | None]
 ) -> list[str]:
-    """Return the titles of relevant, unlocked sections of `item_ids`, except `seen_titles`."""
-    seen_titles = set(seen_titles)
+    """Return the titles of relevant, unlocked sections of `item_ids`, alternating the items."""
     item_counts: Counter[str] = Counter()
-    ranked_titles = []
+    ranks: dict[str, int] = {}
     for passage in evidence.passages:
         title = passage.sentence.section_title or ""
-        is_relevant = passage.item_id in item_ids and passage.coverage >= _MIN_POINT_COVERAGE
-        is_topic = len(title) <= _MAX_ASPECT_LENGTH and set(extract_terms(title)) - {
-            *evidence.terms
-        }
-        if is_relevant and is_topic and not passage.sentence.is_locked and title not in seen_titles:
-            seen_titles.add(title)
-            ranked_titles.append((item_counts[passage.item_id], title))
+        if (
+            passage.item_id in item_ids
+            and passage.coverage >= _MIN_POINT_COVERAGE
+            and not passage.sentence.is_locked
+            and title not in (*excluded_titles, *ranks)
+            and len(title) <= _MAX_ASPECT_LENGTH
+            and set(extract_terms(title)).difference(evidence.terms)
+        ):
+            ranks[title] = item_counts[passage.item_id]
             item_counts[passage.item_id] += 1
-    ranked_titles.sort(key=lambda entry: entry[0])
-    return [title for _, title in ranked_titles[:MAX_ASPECT_COUNT]]
+    return sorted(ranks, key=ranks.__getitem__)[:MAX_ASPECT_COUNT]
 
 
-def _is_point(evidence: Evidence, passage: Passage, *, is_deeper: bool) -> bool:
-    if passage.coverage < _MIN_POINT_COVERAGE or len(passage.terms) < _MIN_POINT_TERM_COUNT:
-        return False
-    if evidence.question.answer_type in FACT_TYPES and not is_deeper:
-        return passage.matched_terms >= evidence.passages[0].matched_terms
-    return True
+def _is_deeper_point(evidence: Evidence, passage: Passage) -> bool:
+    lead = evidence.passages[0]
+    repeats_definition = (
+        passage is not lead
+        and min(passage.features.defines_subject, lead.features.defines_subject)
+        >= _MIN_DEFINITION_OVERLAP
+    )
+    # An item on another subject contributes only sentences that start with this one.
+    is_on_subject = (
+        passage.item_id == lead.item_id
+        or passage.features.subject_earliness > 0
+        or passage.features.subject_position >= _MIN_SUBJECT_POSITION
+        or not evidence.terms
+    )
+    return (
+        is_on_subject
+        and passage.coverage >= _MIN_POINT_COVERAGE
+        and len(passage.terms) >= _MIN_POINT_TERM_COUNT
+        and not passage.has_loose_reference
+        and not (repeats_definition and passage.item_id == lead.item_id)
+    )
+
+
+def _is_first_point(evidence: Evidence, passage: Passage) -> bool:
+    """A first answer is stricter than a deeper one: each point must address the question."""
+    specific_terms = select_specific_terms(evidence.terms)
+    if evidence.question.answer_type in FACT_TYPES:
+        if not passage.features.has_expected_answer:
+            return False
+        follows_lead = 0 < passage.id - evidence.passages[0].id <= MAX_CONTEXT_SENTENCES
+        is_same_section = passage.sentence.segment_id == evidence.passages[0].sentence.segment_id
+        is_complete = specific_terms <= passage.terms and not passage.has_loose_reference
+        return is_complete or (follows_lead and is_same_section)
+    is_addressed = passage.is_summary or not specific_terms.isdisjoint(passage.matched_terms)
+    return is_addressed and _is_deeper_point(evidence, passage)
 
 
 def _compute_overlap(
-    first: frozenset[str], second: frozenset[str], query_terms: Sequence[str]
+    passage: Passage, said_terms: Sequence[frozenset[str]], query_terms: Sequence[str]
 ) -> float:
-    """Return the share of the smaller set, without the query's terms, that both contain."""
-    first, second = first.difference(query_terms), second.difference(query_terms)
-    return len(first & second) / max(min(len(first), len(second)), 1)
+    """Return the highest overlap coefficient with any of `said_terms`, ignoring the query."""
+    terms = passage.terms.difference(query_terms)
+    return max(len(terms & said) / max(min(len(terms), len(said)), 1) for said in said_terms)
 
 
 def _score_point(passage: Passage, selected: Sequence[Passage], overlap: float) -> float:
+    features, sentence = passage.features, passage.sentence
     same_item = [other for other in selected if other.item_id == passage.item_id]
-    sentence = passage.sentence
-    has_position = sentence.start_sec is not None or sentence.section_title is not None
-    return (
-        3.0 * passage.features.item_score
-        + 3.0 * passage.features.term_coverage
-        + 1.5 * passage.features.heading_coverage
-        + 1.0 * passage.features.has_expected_answer
-        + 1.0 * passage.features.defines_subject
-        + _KEY_SENTENCE_BONUS * sentence.is_key
-        - _NO_POSITION_PENALTY * (not has_position)
-        - _EXTRA_WORD_PENALTY * max(count_words(passage.text) - _PREFERRED_WORD_COUNT, 0)
-        - _OVERLAP_PENALTY * overlap
-        - _SAME_ITEM_PENALTY * len(same_item) ** 0.5
-        - _SAME_TYPE_PENALTY * any(other.item_type is passage.item_type for other in selected)
-        - _SAME_SECTION_PENALTY
-        * any(o.sentence.section_title == sentence.section_title for o in same_item)
+    has_position = sentence.start_sec is not None or sentence.segment_kind in (
+        SegmentKind.SECTION,
+        SegmentKind.CHAPTER,
     )
+    relevance = (
+        3.0 * features.item_score
+        + 2.5 * features.term_coverage
+        + 1.5 * features.heading_coverage
+        + 1.5 * features.subject_position
+        + 1.5 * features.has_expected_answer
+        + 0.5 * features.defines_subject
+    )
+    quality = (
+        1.0 * passage.is_summary
+        + 1.0 * features.subject_summary
+        + 1.2 * has_position
+        # The text of a key moment is a caption for its title.
+        - 1.5 * (sentence.segment_kind == SegmentKind.KEY_MOMENT)
+        - 0.08 * max(count_words(passage.text) - _PREFERRED_WORD_COUNT, 0)
+    )
+    repetition = (
+        3.0 * overlap
+        + 3.0 * math.sqrt(len(same_item))
+        + 1.0 * any(other.item_type is passage.item_type for other in selected)
+        + 0.5 * any(other.sentence.section_title == sentence.section_title for other in same_item)
+    )
+    return relevance + quality - repetition

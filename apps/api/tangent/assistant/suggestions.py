@@ -1,6 +1,7 @@
 """Suggested prompts, built from the titles of items and checked against the index."""
 
 import random
+import re
 from collections import Counter
 from collections.abc import Iterator
 from itertools import islice
@@ -27,7 +28,8 @@ _PROMPT_COUNT = 4
 _ROADMAP_TOPIC_COUNT = 3
 _CANDIDATE_COUNT = 40
 _MAX_ATTEMPT_COUNT = 12
-_PREFERRED_PROMPT_LENGTH = 48
+_PREFERRED_TITLE_LENGTH = 40
+_QUESTION_TITLE_PATTERN = re.compile(r"(?:How|Why|What|Where|When|Who) ")
 
 
 def list_suggestions(context: UserContext, item_id: str | None) -> SuggestionList:
@@ -45,9 +47,14 @@ def list_suggestions(context: UserContext, item_id: str | None) -> SuggestionLis
 
 def suggest_prompts(context: UserContext, reader: IndexReader, count: int) -> list[Suggestion]:
     """Return up to `count` prompts that have an answer, from the user's interests if possible."""
-    candidates = islice(_generate_candidates(context), _MAX_ATTEMPT_COUNT)
-    answerable = (entry for entry in candidates if find_evidence(reader, entry.text).has_answer)
-    return list(islice(answerable, count))
+    suggestions: dict[str, Suggestion] = {}
+    for card in islice(_generate_candidates(context), _MAX_ATTEMPT_COUNT):
+        text = _build_prompt(reader, card)
+        if text not in suggestions and find_evidence(reader, text).has_answer:
+            suggestions[text] = Suggestion(text=text, card=card)
+        if len(suggestions) == count:
+            break
+    return list(suggestions.values())
 
 
 def _suggest_item_prompts(
@@ -58,14 +65,14 @@ def _suggest_item_prompts(
     evidence = find_focused_evidence(reader, ITEM_OVERVIEW_PROMPT, focus)
     if not evidence.has_answer:
         return []
-    aspects = select_aspects(evidence, {item.id}, seen_titles=set())
+    aspects = select_aspects(evidence, {item.id}, excluded_titles=())
     prompts = [ITEM_OVERVIEW_PROMPT, *(f"Explain “{aspect}”" for aspect in aspects)]
     card = build_card(context, item)
     return [Suggestion(text=text, card=card) for text in prompts[:_PROMPT_COUNT]]
 
 
-def _generate_candidates(context: UserContext) -> Iterator[Suggestion]:
-    """Yield prompts about the user's interests, then about anything."""
+def _generate_candidates(context: UserContext) -> Iterator[Card]:
+    """Yield recent items in the user's interests, then the others."""
     recent = (
         CARD_QUERY.where(ContentItem.revision > 0, ContentItem.withdrawn_at.is_(None))
         .order_by(ContentItem.revision.desc())
@@ -77,32 +84,44 @@ def _generate_candidates(context: UserContext) -> Iterator[Suggestion]:
         cards = [build_card(context, row) for row in context.session.execute(query)]
         # The selection is stable for a day, and differs between users.
         random.Random(f"{context.user.id}{context.now.date()}").shuffle(cards)
-        prompts = {_build_prompt(card): card for card in cards}
-        yield from _alternate_topics([Suggestion(text=t, card=c) for t, c in prompts.items()])
+        yield from _alternate_types(cards)
 
 
-def _alternate_topics(suggestions: list[Suggestion]) -> list[Suggestion]:
-    """Put short prompts first, and among them one of each topic before a second of any."""
-    topic_counts: Counter[str] = Counter()
+def _alternate_types(cards: list[Card]) -> list[Card]:
+    """Put short titles first, and among them one of each type before a second of any."""
+    type_counts: Counter[ItemType] = Counter()
     ranks = {}
-    for suggestion in suggestions:
-        topic = next(iter(suggestion.card.topics), "")
-        ranks[suggestion.text] = (
-            len(suggestion.text) > _PREFERRED_PROMPT_LENGTH,
-            topic_counts[topic],
-        )
-        topic_counts[topic] += 1
-    return sorted(suggestions, key=lambda suggestion: ranks[suggestion.text])
+    for card in sorted(cards, key=lambda card: not _QUESTION_TITLE_PATTERN.match(card.title)):
+        ranks[card.id] = (len(card.title) > _PREFERRED_TITLE_LENGTH, type_counts[card.type])
+        type_counts[card.type] += 1
+    return sorted(cards, key=lambda card: ranks[card.id])
 
 
-def _build_prompt(card: Card) -> str:
+def _build_prompt(reader: IndexReader, card: Card) -> str:
     title = card.title
+    if card.type is ItemType.BOOK:
+        return f"What are the key ideas of {title}?"
     if title.endswith("?"):
         return title
     if title.startswith("How to "):
-        return f"{title}?"
-    if card.type is ItemType.BOOK:
-        return f"What are the key ideas of {title}?"
-    if card.type is ItemType.WIKI:
-        return f"Tell me about {title}"
+        return f"Teach me {title[0].lower()}{title[1:]}"
+    if _QUESTION_TITLE_PATTERN.match(title):
+        return f"Explain {title[0].lower()}{title[1:]}"
+    if card.type is ItemType.WIKI and (question := _build_definition_question(reader, title)):
+        return question
     return f"Explain “{title}”"
+
+
+def _build_definition_question(reader: IndexReader, title: str) -> str | None:
+    """Turn an article's opening, "A black hole is ...", into "What is a black hole?"."""
+    passages = find_evidence(reader, title).passages
+    pattern = rf"((?:an? |the )?{re.escape(title)})(?: \(.*?\)|,[^,]*,)? (is|are|was|were) "
+    match = re.match(pattern, passages[0].text, re.IGNORECASE) if passages else None
+    if match is None:
+        return None
+    subject, verb = match.groups()
+    first_word = subject.split()[0].lower()
+    # Only a use in the middle of a sentence tells "spaced repetition" from "Roman concrete".
+    if any(f" {first_word} " in passage.text for passage in passages):
+        return f"What {verb} {subject[0].lower()}{subject[1:]}?"
+    return f"Tell me about {subject}"

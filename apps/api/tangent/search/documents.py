@@ -1,5 +1,6 @@
 """Conversion of a catalog item to the sentences that the index stores."""
 
+import re
 from bisect import bisect_right
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
@@ -25,6 +26,10 @@ _KIND_ORDER = (
 )
 _KEY_KINDS = {SegmentKind.CHAPTER_HIGHLIGHT, SegmentKind.INSIGHT, SegmentKind.TAKEAWAY}
 _OUTLINE_KINDS = {SegmentKind.KEY_MOMENT, SegmentKind.BREAKDOWN}
+_LIST_MARKER = r"(?:[-*+]|\d+\.) +"
+_SHORT_LIST_PATTERN = re.compile(
+    rf":\n+((?:{_LIST_MARKER}[^.\n]{{1,100}}\.?(?:\n|\Z)){{2,6}})(?!{_LIST_MARKER})"
+)
 
 
 class Sentence(NamedTuple):
@@ -96,9 +101,21 @@ def _split_segments(segments: Sequence[Segment]) -> Iterator[Sentence]:
         if segment.title:
             yield Sentence(segment.title, is_locked, True, False, *location)
         is_markdown = segment.kind == SegmentKind.SECTION
-        body = convert_markdown_to_text(segment.body) if is_markdown else segment.body
+        body = (
+            convert_markdown_to_text(_inline_lists(segment.body)) if is_markdown else segment.body
+        )
         for text in split_sentences(body):
             yield Sentence(text, is_locked, False, segment.kind in _KEY_KINDS, *location)
+
+
+def _inline_lists(markdown: str) -> str:
+    """Join a short list to the sentence that introduces it: neither is complete alone."""
+
+    def join_entries(match: re.Match[str]) -> str:
+        entries = [line.split(maxsplit=1)[-1].rstrip(".") for line in match[1].splitlines()]
+        return f": {'; '.join(entries)}.\n"
+
+    return _SHORT_LIST_PATTERN.sub(join_entries, markdown)
 
 
 def _find_section(segment: Segment, chapters: list[Segment], outline: list[Segment]) -> Segment:

@@ -16,15 +16,12 @@ from tangent.search.models import (
     SearchPostingList,
     SearchTerm,
 )
-from tangent.text.terms import extract_terms
-from tangent.text.word_lists import GENERIC_WORD_TEXT
+from tangent.text.terms import GENERIC_TERMS
 
 _BM25_K1 = 1.4
 _BM25_B = 0.75
 # In a small catalog, document frequency alone makes everyday words look distinctive.
-_GENERIC_TERM_WEIGHT = 0.5
-
-GENERIC_TERMS = frozenset(extract_terms(GENERIC_WORD_TEXT))
+_GENERIC_TERM_WEIGHT = 0.25
 
 _SELECT_STATISTICS = select(
     func.coalesce(func.sum(SearchBlock.item_count), 0),

@@ -6,7 +6,7 @@ from functools import lru_cache
 
 import Stemmer
 
-from tangent.text.word_lists import IRREGULAR_FORMS, STOP_WORDS
+from tangent.text.word_lists import GENERIC_WORD_TEXT, IRREGULAR_FORMS, STOP_WORDS, TERMS_BY_WORD
 
 # Letters and digits, with inner apostrophes so that "don't" and "Zeno's" are single words.
 WORD_PATTERN = re.compile(r"[^\W_]+(?:['’][^\W_]+)*")
@@ -34,7 +34,12 @@ def convert_word_to_term(word: str) -> str:
         return ""
     # Decomposition separates diacritics, which are not alphanumeric, from their letters.
     word = "".join(filter(str.isalnum, unicodedata.normalize("NFKD", word))).lower()
+    if word in TERMS_BY_WORD:
+        return TERMS_BY_WORD[word]
     # A Stemmer instance is not thread-safe, and constructing one costs about a microsecond.
     stem: str = Stemmer.Stemmer("english", 0).stemWord(IRREGULAR_FORMS.get(word, word))
     # Snowball keeps "-ism" and "-ist" on short stems, which separates "stoicism" from "stoic".
     return _DOCTRINE_SUFFIX_PATTERN.sub("", stem)
+
+
+GENERIC_TERMS = frozenset(extract_terms(GENERIC_WORD_TEXT))

@@ -18,12 +18,13 @@ STOP_WORDS = frozenset(_STOP_WORD_TEXT.split())
 
 # Everyday words that are indexed, but rarely name the subject of a query.
 GENERIC_WORD_TEXT = """
-able away back bad become best better call come deal easy feel find get give go good happen help
-keep kind know less like look lot make mean name need new one part people put say see seem start
-stay stop take tell thing think try turn use want way well
+able away back bad become best better build call come deal easy feel find get give go good happen
+help improve keep kind know less like look lot make mean name need new one part people put say see
+seem start stay stop take tell thing think try turn use want way well
 """
 
-# Each entry is a base form followed by the inflections that a suffix stemmer cannot reduce to it.
+# Each entry is a base form followed by forms that a suffix stemmer cannot reduce to it: irregular
+# inflections, adjectives of places and British spellings.
 # Forms that are also other words ("found", "left", "rose", "saw") are omitted.
 _INFLECTION_TEXT = """
 arise arose arisen, become became, begin began begun, break broke broken, bring brought,
@@ -36,7 +37,16 @@ meet met, mouse mice, pay paid, ride rode ridden, run ran, say said, see seen, s
 sell sold, send sent, sing sang sung, sink sank sunk, sleep slept, speak spoke spoken,
 spend spent, stand stood, steal stole stolen, strike struck, take took taken, teach taught,
 tell told, throw threw thrown, tooth teeth, understand understood, wear wore worn, win won,
-woman women, write wrote written
+woman women, write wrote written,
+africa african africans, america american americans, anxiety anxious, asia asian asians,
+athens athenian athenians, australia australian australians, britain british, canada canadian,
+china chinese, egypt egyptian egyptians, europe european europeans, france french,
+germany german germans, greece greek greeks, india indian indians, ireland irish,
+italy italian italians, japan japanese, mexico mexican, rome roman romans, russia russian russians,
+scotland scottish, spain spanish,
+behavior behaviour behaviours behavioural, center centre centres, color colour colours coloured,
+defense defence, honor honour, labor labour, meter metre metres, neighbor neighbour neighbours,
+practice practise practised practises practising, program programme programmes, theater theatre
 """
 
 IRREGULAR_FORMS = {
@@ -44,3 +54,42 @@ IRREGULAR_FORMS = {
     for base, *forms in (entry.split() for entry in _INFLECTION_TEXT.split(","))
     for form in forms
 }
+
+# Snowball splits some of these families and merges others with unrelated words
+# ("relativity" with "relative"). Each maps to its first word, which is not stemmed.
+_FAMILY_TEXT = """
+economy economies economic economics economist economists,
+evolution evolutionary evolve evolves evolved evolving, gravity gravitation gravitational,
+history histories historical historian historians,
+philosophy philosophies philosopher philosophers philosophical,
+science sciences scientific scientist scientists,
+productivity productive, relativity, university universities
+"""
+
+TERMS_BY_WORD = {
+    word: entry.split()[0] for entry in _FAMILY_TEXT.split(",") for word in entry.split()
+}
+
+# Each line holds words that a question and its answer often use for the same thing.
+SYNONYM_TEXT = """
+invent create develop devise design introduce build produce make
+found establish create form build start begin originate launch
+discover find identify detect observe
+write author publish compose
+die death dead kill
+born birth
+end finish collapse fall conclude
+expensive cost price costly pay
+big large size area huge
+call name term known refer
+use purpose employ apply
+live inhabit reside home
+locate situate lie
+win victory defeat beat champion
+play portray star actor role
+sing perform record singer
+cause lead result due
+happen occur
+old age
+rise increase grow
+"""

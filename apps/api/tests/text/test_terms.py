@@ -9,6 +9,9 @@ from tangent.text.terms import extract_terms
         "stoicism Stoic Stoics",
         "Buddhism Buddhist",
         "café cafe",
+        "Rome Romans",
+        "colour color",
+        "evolution evolved",
         "Zeno Zeno's Zeno’s",
         "write wrote written writing",
     ],
@@ -22,7 +25,7 @@ def test_omits_stop_words_and_contractions():
 
 
 def test_omits_punctuation_and_emoji():
-    assert extract_terms('"time" * (space) 🚀 -gravity_') == ["time", "space", "graviti"]
+    assert extract_terms('"time" * (space) 🚀 -gravity_') == ["time", "space", "gravity"]
 
 
 def test_keeps_other_scripts_and_numbers():

@@ -1,0 +1,75 @@
+"""Surface cues that a sentence holds the kind of answer that a question expects."""
+
+import re
+from collections.abc import Set
+
+from tangent.assistant.questions import AnswerType
+from tangent.text.terms import extract_terms
+from tangent.text.word_lists import SYNONYM_TEXT
+
+_PREFIX_LENGTH = 4
+
+_YEAR = r"(?:1\d{3}|20\d\d)"
+_ANSWER_PATTERNS = {
+    AnswerType.DATE: re.compile(
+        rf"\b{_YEAR}s?\b|\b\d+ (?:BCE?|AD|CE)\b|\b(?:in|is|AD|year) \d{{3}}\b|centur|years ago"
+        r"|\b(?:January|February|March|April|May|June|July|August|September|October|November"
+        r"|December)\b"
+    ),
+    AnswerType.QUANTITY: re.compile(
+        rf"\b(?!{_YEAR}\b)\d+|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve"
+        r"|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety|hundred|thousand|million|billion"
+        r"|half|dozen|twice)",
+        re.IGNORECASE,
+    ),
+    AnswerType.PERSON: re.compile(
+        r"(?<=\s)(?<! in )(?<! at )(?<! from )(?<! across )(?<! the )[A-Z][a-z]+|^[A-Z]\w+ [A-Z]\w+"
+    ),
+    AnswerType.PLACE: re.compile(r"\b(?:in|at|near|from|of) (?:the )?[A-Z]\w+|located"),
+    AnswerType.REASON: re.compile(
+        r"\b(?:because|due to|since|caused?|results?|reasons?|so that|in order to|therefore"
+        r"|tends? to)\b|, so "
+    ),
+    AnswerType.ADVICE: re.compile(
+        r"^(?:To|Try|Start|Keep|Make|Choose|Pick|Write|Put|Ask|Set|Avoid|Use|Give|If you)\b"
+        r"|\b(?:you (?:can|should)|helps?|ways? to|start by|works? (?:best|better)|is to)\b"
+    ),
+}
+_ASIDE_PATTERN = re.compile(r"\([^()]*\)")
+_DEFINITION_PATTERN = re.compile(
+    r"\b(?:(?:is|are|was|were) (?:an?|the|one of|any|(?!\w+ed\b)\w+ (?:\w+ed|(?:\w+ )?that))"
+    r"|refers? to|means|defined as)\b"
+)
+_SYNONYM_GROUPS = [set(extract_terms(line)) for line in SYNONYM_TEXT.splitlines()]
+_SYNONYMS = {
+    term: set().union(*(group for group in _SYNONYM_GROUPS if term in group))
+    for term in extract_terms(SYNONYM_TEXT)
+}
+
+
+def contains_expected_answer(text: str, answer_type: AnswerType, question_terms: Set[str]) -> bool:
+    """Return whether `text` has a date, name or the like that is not from the question itself."""
+    pattern = _ANSWER_PATTERNS.get(answer_type)
+    if pattern is None:
+        return False
+    candidates = (extract_terms(match) for match in pattern.findall(text))
+    return any(not terms or terms[-1] not in question_terms for terms in candidates)
+
+
+def compute_definition_overlap(text: str, question_terms: Set[str]) -> float:
+    """Return the Jaccard similarity of the question and the phrase that `text` defines, if any."""
+    definition = _DEFINITION_PATTERN.search(text) if question_terms else None
+    if definition is None:
+        return 0
+    subject = set(extract_terms(_ASIDE_PATTERN.sub("", text[: definition.start()])))
+    return len(subject & question_terms) / len(subject | question_terms)
+
+
+def find_variants(missing_terms: Set[str], terms: Set[str]) -> set[str]:
+    """Return the `missing_terms` for which `terms` has a synonym or a term of the same root."""
+    prefixes = {term[:_PREFIX_LENGTH] for term in terms} if missing_terms else set()
+    return {
+        term
+        for term in missing_terms
+        if term[:_PREFIX_LENGTH] in prefixes or not terms.isdisjoint(_SYNONYMS.get(term, ()))
+    }
