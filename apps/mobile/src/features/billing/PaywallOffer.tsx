@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import type { Plan } from '@/services/billingService';
@@ -8,6 +8,9 @@ import { BillingTimeline } from './BillingTimeline';
 import { PlanOption } from './PlanOption';
 import { getSavingPercent } from './planText';
 
+/** Below this height, in points at the default text size, the plans come before the timeline. */
+const MIN_HEIGHT_WITHOUT_SCROLLING = 800;
+
 interface PaywallOfferProps {
   plans: readonly Plan[];
   selectedPlan: Plan;
@@ -15,9 +18,11 @@ interface PaywallOfferProps {
 }
 
 export function PaywallOffer({ plans, selectedPlan, onSelect }: PaywallOfferProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_HEIGHT_WITHOUT_SCROLLING;
   return (
     <View style={styles.offer}>
-      <BillingTimeline plan={selectedPlan} />
+      {!isShort && <BillingTimeline plan={selectedPlan} />}
       <View role="radiogroup" aria-label="Plans" style={styles.plans}>
         {plans.map((plan) => (
           <PlanOption
@@ -29,6 +34,7 @@ export function PaywallOffer({ plans, selectedPlan, onSelect }: PaywallOfferProp
           />
         ))}
       </View>
+      {isShort && <BillingTimeline plan={selectedPlan} />}
     </View>
   );
 }
@@ -56,13 +62,12 @@ export function PaywallOfferSkeleton() {
 const styles = StyleSheet.create({
   offer: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    justifyContent: 'space-around',
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap, marginTop: spacing.md },
   skeletonSteps: { gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.xs },
   skeletonStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   skeletonPlan: { flex: 1 },

@@ -11,7 +11,7 @@ export const STORE_FAILURE: ApiFailure = {
   message: "We couldn't reach the store. Try again in a moment.",
 };
 
-const billingApi = baseApi.injectEndpoints({
+export const billingApi = baseApi.enhanceEndpoints({ addTagTypes: ['Plans'] }).injectEndpoints({
   endpoints: (build) => ({
     getPlans: build.query<Plan[], void>({
       async queryFn(_argument, { dispatch, extra }, _options, baseQuery) {
@@ -25,6 +25,7 @@ const billingApi = baseApi.injectEndpoints({
           return { error: STORE_FAILURE };
         }
       },
+      providesTags: ['Plans'],
       keepUnusedDataFor: 0,
     }),
   }),

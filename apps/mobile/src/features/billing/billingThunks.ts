@@ -5,7 +5,7 @@ import { selectUser, userReceived } from '@/features/session/sessionSlice';
 import type { Plan, StoreEntitlement } from '@/services/billingService';
 import type { AppThunk } from '@/store/types';
 
-import { STORE_FAILURE } from './billingApi';
+import { billingApi, STORE_FAILURE } from './billingApi';
 import { scheduleTrialReminder } from './trialReminder';
 
 /** `unconfirmed`: the store accepted the purchase and the server has not received the receipt. */
@@ -64,7 +64,9 @@ export function buyPlan(plan: Plan): AppThunk<Promise<BillingOutcome>> {
       return { status: 'failed', message: MESSAGES[result.status] };
 
     const outcome = await dispatch(confirmPurchase(result));
-    if (plan.isTrialAvailable && outcome.status !== 'failed') void dispatch(enableTrialReminder());
+    // The store counts the trial as used even when the server refuses its receipt.
+    if (outcome.status === 'failed') dispatch(billingApi.util.invalidateTags(['Plans']));
+    else if (plan.isTrialAvailable) void dispatch(enableTrialReminder());
     return outcome;
   };
 }

@@ -16,7 +16,7 @@ function formatDaysLeft(expiresAt: string): string {
 /** One line for the Settings card: "2 days left · then yearly". */
 export function summarizeEntitlement(entitlement: EntitlementStatus): string {
   const { tier, expiresAt, billingPeriod, willRenew } = entitlement;
-  if (!expiresAt) return 'Every idea, in full, with Premium';
+  if (!expiresAt) return 'Unlock every idea';
   if (tier === 'trial') {
     const nextPlan = willRenew && billingPeriod ? PERIODS[billingPeriod].adjective : 'free';
     return joinDetails(formatDaysLeft(expiresAt), `then ${nextPlan}`);

@@ -14,12 +14,11 @@ import { useHasTimePassed } from './useHasTimePassed';
  * Syncs at launch, on return to the foreground, on reconnection, when the store reports a change,
  * and when the tier changes, because the store may have renewed a period that just ended.
  */
-function useStoreSync(): void {
+function useStoreSync(isPremium: boolean): void {
   const dispatch = useAppDispatch();
   const { billing } = useServices();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
-  const isPremium = useIsPremium();
   useEffect(() => {
     if (!isForeground || !isOnline) return;
     const syncEntitlement = () => void dispatch(syncStoreEntitlement());
@@ -28,9 +27,8 @@ function useStoreSync(): void {
   }, [billing, dispatch, isForeground, isOnline, isPremium]);
 }
 
-function useExpiry(): void {
+function useExpiry(hasExpired: boolean): void {
   const dispatch = useAppDispatch();
-  const hasExpired = useHasTimePassed(useAppSelector(selectExpiryTime));
   // A layout effect, so that a launch after the expiry never draws the Premium state.
   useLayoutEffect(() => {
     if (hasExpired) dispatch(expireEntitlement());
@@ -50,7 +48,9 @@ function useTrialNotification(): void {
 
 /** Keeps the tier and the trial's notification current while a user is signed in. */
 export function useEntitlementEffects(): void {
-  useStoreSync();
-  useExpiry();
+  const hasExpired = useHasTimePassed(useAppSelector(selectExpiryTime));
+  // A server whose clock is behind still reports the ended period, which is not a tier change.
+  useStoreSync(useIsPremium() && !hasExpired);
+  useExpiry(hasExpired);
   useTrialNotification();
 }

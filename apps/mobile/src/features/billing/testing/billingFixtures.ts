@@ -1,0 +1,32 @@
+import { buildUser } from '@/testing/factories';
+import { createTestStore } from '@/testing/testStore';
+
+import { FakeBilling } from '../../../../dev/fakeBilling';
+
+export const HOUR_MS = 3_600_000;
+
+export function buildTrialUser(remainingMs = 72 * HOUR_MS, overrides = {}) {
+  return buildUser({
+    earlyAccessFeatures: ['daily_review'],
+    entitlement: {
+      tier: 'trial',
+      expiresAt: new Date(Date.now() + remainingMs).toISOString(),
+      source: 'store',
+      billingPeriod: 'year',
+      willRenew: true,
+      ...overrides,
+    },
+  });
+}
+
+/** A test store over the fake billing service. */
+export function createBillingApp(options = {}) {
+  const billing = new FakeBilling();
+  return { ...createTestStore({ ...options, services: { billing } }), billing };
+}
+
+export function listSubmittedReceipts(app) {
+  return app.server.history.post
+    .filter(({ url }) => url === '/billing/receipts')
+    .map(({ data }) => JSON.parse(JSON.parse(data).receipt));
+}
