@@ -1,3 +1,4 @@
+import type { FeedCard } from '../../apps/mobile/src/api/generated/schema';
 import { getCardAction, getFirstTitle, scrollFeed, scrollToFeedEnd } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 
@@ -77,4 +78,21 @@ test('loading and failed feed', async ({ page, apiServer, signIn, capture }) => 
   await page.reload();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture('feed-error');
+});
+
+test('long titles', async ({ page, apiServer, signIn, capture }) => {
+  await signIn();
+  await page.route(new RegExp(`^${apiServer.url}/feed`), async (route) => {
+    const response = await route.fetch();
+    const list: { items: FeedCard[] } = await response.json();
+    const items = list.items.map((card) => ({
+      ...card,
+      title: `${card.title}: what four decades of research can and cannot tell us about it`,
+      reason: 'Because you saved The History of the Decline and Fall of the Roman Empire',
+    }));
+    await route.fulfill({ response, json: { ...list, items } });
+  });
+  await page.goto('/');
+  await getFirstTitle(page);
+  await capture('feed-long-titles');
 });
