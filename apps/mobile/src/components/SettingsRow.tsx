@@ -44,7 +44,7 @@ export function SettingsRow({
               variant="bodySmall"
               color="foregroundSubtle"
               numberOfLines={1}
-              style={styles.value}
+              style={[styles.value, hasChevron && styles.valueBeforeChevron]}
             >
               {value}
             </AppText>
@@ -59,5 +59,6 @@ export function SettingsRow({
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '40%', marginRight: -6 },
+  value: { maxWidth: '40%' },
+  valueBeforeChevron: { marginRight: -6 },
 });

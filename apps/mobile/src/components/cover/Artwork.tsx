@@ -19,6 +19,7 @@ export function Artwork({ coverStyle, layout }: ArtworkProps) {
     <Image
       source={{ uri }}
       accessibilityLabel=""
+      recyclingKey={String(coverStyle.seed)}
       cachePolicy="memory"
       contentFit="cover"
       contentPosition="top right"

@@ -20,8 +20,9 @@ import { radii, spacing } from '@/theme';
 import { getCardLabel } from './cardLabel';
 
 export const FEATURED_CARD_HEIGHT = 212;
-/** Longer titles use a smaller size to fit beside the artwork. */
+/** Longer titles and narrower cards use a smaller size to fit beside the artwork. */
 const MAX_LARGE_TITLE_LENGTH = 32;
+const MIN_LARGE_TITLE_CARD_WIDTH = 300;
 
 const ACTIONS = {
   podcast: { label: 'Play episode', isPlayable: true },
@@ -39,7 +40,8 @@ export const FeaturedCard = memo(function FeaturedCard({
 }) {
   const { label: typeLabel, icon } = CONTENT_TYPES[card.type];
   const { label, isPlayable } = ACTIONS[card.type];
-  const isLongTitle = card.title.length > MAX_LARGE_TITLE_LENGTH;
+  const isTitleSmall =
+    card.title.length > MAX_LARGE_TITLE_LENGTH || width < MIN_LARGE_TITLE_CARD_WIDTH;
 
   return (
     <View testID="featured-card" style={[styles.card, { width }]}>
@@ -56,9 +58,9 @@ export const FeaturedCard = memo(function FeaturedCard({
           </AppText>
         </View>
         <AppText
-          variant={isLongTitle ? 'titleMedium' : 'titleLarge'}
+          variant={isTitleSmall ? 'titleMedium' : 'titleLarge'}
           color="inverseForeground"
-          numberOfLines={isLongTitle ? 4 : 3}
+          numberOfLines={isTitleSmall ? 4 : 3}
           style={styles.title}
         >
           {card.title}
@@ -98,7 +100,7 @@ export function FeaturedUpgradeCard({
       <RaisedButton
         variant="inverse"
         label="See Premium"
-        onPress={() => openPaywall('content_locked')}
+        onPress={() => openPaywall('featured_locked')}
       />
     </PromotionCard>
   );
