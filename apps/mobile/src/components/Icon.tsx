@@ -9,9 +9,23 @@ interface IconProps {
   size?: number;
   color?: ColorName;
   isFilled?: boolean;
+  strokeWidth?: number;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'foregroundStrong', isFilled }: IconProps) {
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'foregroundStrong',
+  isFilled,
+  strokeWidth = 2,
+}: IconProps) {
   const { colors } = useTheme();
-  return <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />;
+  return (
+    <Glyph
+      size={size}
+      strokeWidth={strokeWidth}
+      color={colors[color]}
+      fill={isFilled ? colors[color] : 'none'}
+    />
+  );
 }

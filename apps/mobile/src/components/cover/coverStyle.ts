@@ -8,7 +8,7 @@ interface TopicStyle {
   motifs: NonEmptyList<MotifName>;
 }
 
-/** The first palette and motif of a topic form its own artwork. */
+/** The first palette and motif form a topic's own artwork. A repeated entry has more weight. */
 const TOPIC_STYLES: NonEmptyList<TopicStyle> = [
   {
     topic: 'philosophy',
@@ -18,7 +18,7 @@ const TOPIC_STYLES: NonEmptyList<TopicStyle> = [
   {
     topic: 'science',
     palettes: ['navy', 'blue', 'green', 'purple', 'violet'],
-    motifs: ['orbits', 'rays', 'leaves', 'waves', 'rings'],
+    motifs: ['orbits', 'peaks', 'rays', 'orbits', 'leaves', 'waves', 'sunrise', 'rings'],
   },
   {
     topic: 'history',
