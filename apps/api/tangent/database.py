@@ -3,8 +3,11 @@
 import enum
 import secrets
 import sqlite3
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from pathlib import Path
+from threading import Lock
 from typing import Any, cast
 
 from sqlalchemy import (
@@ -20,9 +23,12 @@ from sqlalchemy import (
     event,
     make_url,
 )
-from sqlalchemy.orm import DeclarativeBase, Session
+from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, sessionmaker
+
+from tangent.errors import UnavailableError
 
 BUSY_TIMEOUT_SEC = 20
+BUSY_MESSAGE = "Tangent is busy right now. Try again in a moment."
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -96,19 +102,50 @@ def _configure_connection(connection: sqlite3.Connection, _record: Any) -> None:
     connection.execute("PRAGMA secure_delete = ON")
 
 
-def lock_connection(connection: Connection) -> bool:
-    """Take the write lock. Return False when `connection` already holds it."""
-    if cast(sqlite3.Connection, connection.connection.driver_connection).in_transaction:
-        return False
-    connection.exec_driver_sql("BEGIN IMMEDIATE")
-    return True
+def create_session_factory(engine: Engine) -> sessionmaker[Session]:
+    factory = sessionmaker(engine, expire_on_commit=False, info={"writer_lock": Lock()})
+    event.listen(factory, "after_transaction_end", _release_writer_lock)
+    return factory
+
+
+@contextmanager
+def open_migration_connection(engine: Engine) -> Iterator[Connection]:
+    """Yield a connection whose schema changes commit together or not at all."""
+    with engine.connect() as connection:
+        # SQLite alters a table by dropping and copying it, which would cascade to its children.
+        connection.exec_driver_sql("PRAGMA foreign_keys = OFF")
+        try:
+            connection.exec_driver_sql("BEGIN IMMEDIATE")
+            yield connection
+            connection.commit()
+        finally:
+            connection.rollback()
+            connection.exec_driver_sql("PRAGMA foreign_keys = ON")
 
 
 def begin_write(session: Session) -> None:
     """Hold the write lock until the next commit, which makes read-then-write atomic."""
     session.flush()
-    if lock_connection(session.connection()):
-        session.expire_all()
+    connection = session.connection()
+    if _is_in_transaction(connection):
+        return
+    # SQLite's waiting writers poll, so among many of them some never get a turn. A process's
+    # threads queue here instead, and only the first competes with the other processes.
+    writer_lock: Lock = session.info["writer_lock"]
+    if not writer_lock.acquire(timeout=BUSY_TIMEOUT_SEC):
+        raise UnavailableError("database_unavailable", BUSY_MESSAGE)
+    session.info["holds_writer_lock"] = True
+    connection.exec_driver_sql("BEGIN IMMEDIATE")
+    session.expire_all()
+
+
+def _is_in_transaction(connection: Connection) -> bool:
+    return cast(sqlite3.Connection, connection.connection.driver_connection).in_transaction
+
+
+def _release_writer_lock(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None and session.info.pop("holds_writer_lock", False):
+        session.info["writer_lock"].release()
 
 
 def is_storage_full(error: BaseException | None) -> bool:

@@ -9,7 +9,7 @@ from alembic import command
 from alembic.config import Config
 from sqlalchemy import Engine, MetaData
 
-from tangent.database import Base, lock_connection
+from tangent.database import Base, open_migration_connection
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 
@@ -24,18 +24,10 @@ def load_metadata() -> MetaData:
 @contextmanager
 def open_alembic_config(engine: Engine) -> Iterator[Config]:
     """Yield a configuration whose commands run in one transaction."""
-    with engine.connect() as connection:
-        # SQLite alters a table by dropping and copying it, which would cascade to its children.
-        connection.exec_driver_sql("PRAGMA foreign_keys = OFF")
-        try:
-            lock_connection(connection)
-            config = Config(attributes={"connection": connection})
-            config.set_main_option("script_location", str(PACKAGE_DIRECTORY.parent / "migrations"))
-            yield config
-            connection.commit()
-        finally:
-            connection.rollback()
-            connection.exec_driver_sql("PRAGMA foreign_keys = ON")
+    with open_migration_connection(engine) as connection:
+        config = Config(attributes={"connection": connection})
+        config.set_main_option("script_location", str(PACKAGE_DIRECTORY.parent / "migrations"))
+        yield config
 
 
 def upgrade_database(engine: Engine) -> None:

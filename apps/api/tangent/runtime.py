@@ -9,7 +9,7 @@ from typing import TYPE_CHECKING, TypeVar, cast
 
 from sqlalchemy.orm import Session
 
-from tangent.database import begin_write, create_database_engine
+from tangent.database import begin_write, create_database_engine, create_session_factory
 from tangent.settings import Settings
 
 if TYPE_CHECKING:
@@ -40,11 +40,12 @@ class Runtime:
         self.settings = settings
         self.services = services
         self.engine = create_database_engine(settings.database_url)
+        self._session_factory = create_session_factory(self.engine)
         self._instances: dict[Callable[[], object], object] = {}
 
     def open_session(self) -> Session:
         """Return a session that the caller closes, and commits if it writes."""
-        return Session(self.engine, expire_on_commit=False)
+        return self._session_factory()
 
     @contextmanager
     def open_transaction(self) -> Iterator[Session]:

@@ -13,6 +13,7 @@ from itsdangerous import BadData, URLSafeSerializer
 from sqlalchemy import delete
 
 from tangent.clock import get_current_time
+from tangent.database import begin_write
 from tangent.errors import InvalidRequestError
 from tangent.feed.models import FeedScroll
 from tangent.http.context import UserContext
@@ -37,6 +38,7 @@ class InvalidCursorError(InvalidRequestError):
 def create_cursor(context: UserContext, position: ScrollPosition, page_numbers: list[int]) -> str:
     scroll_id = None
     if position.served_numbers:
+        begin_write(context.session)
         scroll = FeedScroll(
             user_id=context.user.id,
             served_numbers=np.array(position.served_numbers, NUMBER_DTYPE).tobytes(),
