@@ -3,9 +3,10 @@
 import errno
 
 import structlog
+from flask import request
 from sqlalchemy.exc import OperationalError
 from werkzeug import Response
-from werkzeug.exceptions import HTTPException
+from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from tangent.database import is_storage_full
 from tangent.errors import ApiError
@@ -20,6 +21,10 @@ def handle_error(error: Exception) -> Response:
         if error.retry_after_sec is not None:
             response.headers["Retry-After"] = str(error.retry_after_sec)
         return response
+    if isinstance(error, RequestEntityTooLarge) and request.mimetype == "multipart/form-data":
+        limit_mb = (request.max_content_length or 0) / 2**20
+        message = f"This upload is larger than the limit of {limit_mb:,g} MB."
+        return _build_error_response(413, "request_entity_too_large", message)
     if isinstance(error, HTTPException):
         code = error.name.lower().replace(" ", "_")
         response = _build_error_response(error.code or 500, code, error.description or error.name)

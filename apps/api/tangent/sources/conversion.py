@@ -51,11 +51,7 @@ def prepare_recording(
     draft.cover_url = files.save_cover(recording.cover_image)
     companions.markers = companions.markers or recording.markers
     content = _build_timed_content(draft, companions, recording.description)
-    notes = [
-        f"Some phones can't play {codec}. Use MP3, or MP4 with H.264 and AAC."
-        for codec in recording.unsupported_codecs
-    ]
-    return PreparedSource(draft, content, [key], notes)
+    return PreparedSource(draft, content, [key], recording.notes)
 
 
 def prepare_transcript(

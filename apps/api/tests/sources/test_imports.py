@@ -83,6 +83,14 @@ def test_uploaded_audio_is_measured_and_playable(console, editor):
     assert editor.get(editor.get(f"/media/{item.id}").json["url"]).data == content
 
 
+def test_truncated_video_imports_with_a_note(console):
+    content = FIXTURE_PATHS["the-waggle-dance.mp4"].read_bytes()
+
+    job = console.upload("bees.mp4", content[: len(content) // 2])
+
+    assert job["notes"] == ["The file ends before its stated length. It may be incomplete."]
+
+
 def test_damaged_recording_fails_with_a_reason(console):
     job = console.upload("talk.mp3", b"ID3\x03" + bytes(200))
 
@@ -130,6 +138,17 @@ def test_upload_past_the_limit_is_refused_and_not_kept(console, editor, monkeypa
 
     assert response.status_code == 413
     assert console.list_jobs() == console.list_files() == []
+
+
+def test_declared_upload_size_past_the_limit_is_refused_unread(editor):
+    response = editor.post(
+        "/admin/imports/upload",
+        content_type="multipart/form-data; boundary=a",
+        environ_overrides={"CONTENT_LENGTH": str(2**31)},
+    )
+
+    assert response.status_code == 413
+    assert "limit of 1,050 MB" in response.json["error"]["message"]
 
 
 def test_upload_without_a_file_is_refused(editor):

@@ -137,8 +137,8 @@ class Recording:
     markers: list[ChapterMarker]
     waveform_peaks: list[float] | None
     cover_image: bytes | None
-    # Codecs of the file that iOS or Android cannot play.
-    unsupported_codecs: list[str]
+    # What may keep the file from playing, in an editor's words.
+    notes: list[str]
 
 
 Document = Feed | Transcript | ChapterList | Book | Article | Recording

@@ -8,7 +8,7 @@ from pathlib import Path
 import av
 import numpy as np
 from av.container import InputContainer
-from av.stream import Disposition
+from av.stream import Disposition, Stream
 from PIL import Image, ImageStat
 
 from tangent.catalog.types import ItemType
@@ -26,7 +26,8 @@ _OPEN_OPTIONS = {"format_whitelist": ",".join(_SUFFIXES_BY_DEMUXER), "protocol_w
 _PHONE_CODECS = ("h264", "hevc", "aac", "mp3", "flac", "pcm_")
 _PEAK_COUNT = 96
 _FRAMES_PER_PEAK = 12
-_POSTER_POSITIONS = (0.1, 0.25, 0.5)
+_POSTER_POSITIONS = (0.1, 0.25, 0.5, 0)
+_END_POSITION = 0.95
 _MIN_POSTER_CONTRAST = 12
 
 
@@ -61,12 +62,20 @@ def _read_recording(container: InputContainer, default_title: str) -> Recording:
         markers=_list_markers(container),
         waveform_peaks=None if videos else _measure_peaks(container),
         cover_image=cover_image,
-        unsupported_codecs=[
-            name
-            for stream in (*videos[:1], *container.streams.audio[:1])
-            if not (name := stream.codec_context.codec.canonical_name).startswith(_PHONE_CODECS)
-        ],
+        notes=_list_playback_notes(container, [*videos[:1], *container.streams.audio[:1]]),
     )
+
+
+def _list_playback_notes(container: InputContainer, streams: list[Stream]) -> list[str]:
+    notes = [
+        f"Some phones can't play {name}. Use MP3, or MP4 with H.264 and AAC."
+        for stream in streams
+        if not (name := stream.codec_context.codec.canonical_name).startswith(_PHONE_CODECS)
+    ]
+    _seek(container, _END_POSITION)
+    if not any(packet.size for packet in islice(container.demux(streams), _FRAMES_PER_PEAK)):
+        notes.append("The file ends before its stated length. It may be incomplete.")
+    return notes
 
 
 def _list_markers(container: InputContainer) -> list[ChapterMarker]:
