@@ -19,7 +19,7 @@ export function getViewport(): { width: number; height: number } {
 }
 
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
