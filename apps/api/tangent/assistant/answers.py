@@ -12,6 +12,7 @@ from tangent.assistant.generator import AnswerGenerator, AnswerRequest, Generate
 from tangent.assistant.models import Answer, Claim, ClaimSource
 from tangent.assistant.passages import Passage
 from tangent.assistant.selection import select_aspects, select_passages
+from tangent.catalog.types import ItemType
 from tangent.errors import ConflictError, UnavailableError
 from tangent.search.postings import IndexReader
 
@@ -34,7 +35,7 @@ def compose_answer(
     request = AnswerRequest(question, focus.subject, passages, join_claims(earlier))
     claims = _validate_claims(generator.generate_answer(request), passages)
     cited_titles = {s.section_title for claim in (*earlier, *claims) for s in claim.sources}
-    deeper_passages = select_passages(evidence, [*earlier, *claims], _MAX_PASSAGE_COUNT)
+    deeper_passages = select_passages(evidence, [*earlier, *claims], len(ItemType))
     return Answer(
         question=question,
         question_focus=evidence.focus,

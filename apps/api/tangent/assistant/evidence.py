@@ -1,7 +1,7 @@
 """Retrieval of the items and passages that answer a question, alone or in a conversation."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 
 from tangent.assistant.models import Focus
 from tangent.assistant.passages import Passage, load_passages
@@ -46,6 +46,11 @@ class Evidence:
 
 def find_evidence(reader: IndexReader, text: str) -> Evidence:
     """Search the whole catalog."""
+    return _add_supporting_passages(reader, find_lead_evidence(reader, text))
+
+
+def find_lead_evidence(reader: IndexReader, text: str) -> Evidence:
+    """Like `find_evidence`, but read only as much as the lead and `has_answer` depend on."""
     question = parse_question(text)
     return _search_catalog(reader, question, _build_terms(reader, question))
 
@@ -58,7 +63,7 @@ def find_focused_evidence(reader: IndexReader, text: str, focus: Focus) -> Evide
     if focused.has_answer:
         return focused
     general = _search_catalog(reader, question, terms)
-    return general if _stands_alone(general) else focused
+    return _add_supporting_passages(reader, general) if _stands_alone(general) else focused
 
 
 def find_follow_up_evidence(reader: IndexReader, text: str, focus: Focus) -> Evidence:
@@ -67,11 +72,13 @@ def find_follow_up_evidence(reader: IndexReader, text: str, focus: Focus) -> Evi
     terms = _build_terms(reader, question)
     general = _search_catalog(reader, question, terms)
     if _names_item(general) and not question.has_reference:
-        return general
+        return _add_supporting_passages(reader, general)
     is_implicit = general.has_answer and not question.has_reference
     min_coverage = _MIN_IMPLICIT_COVERAGE if is_implicit else _MIN_REFERENCE_COVERAGE
     focused = _search_focus(reader, question, terms, focus, min_coverage)
-    return general if not focused.has_answer and _stands_alone(general) else focused
+    if focused.has_answer or not _stands_alone(general):
+        return focused
+    return _add_supporting_passages(reader, general)
 
 
 def build_focus(evidence: Evidence, text: str, item_ids: Sequence[str]) -> Focus:
@@ -130,17 +137,16 @@ def _is_subject(reader: IndexReader, word: str, term: str) -> bool:
 
 
 def _search_catalog(reader: IndexReader, question: Question, terms: list[str]) -> Evidence:
+    """Return evidence whose passages come from the first few hits, which hold the lead."""
     ranked = rank_items(reader, terms)
     if topic_evidence := _browse_topic(reader, question, terms, ranked):
         return topic_evidence
-    related = filter_related_hits(ranked, terms)
-    # The answer can be in a close runner-up that resembles the best hit too little to be related.
-    sources = {hit.item_id: hit for hit in (*ranked[:_LEAD_SOURCE_COUNT], *select_sources(related))}
-    scores = [(hit, hit.score / ranked[0].score) for hit in sources.values()]
-    passages = load_passages(reader, question, terms, scores)
+    sources = [(hit, hit.score / ranked[0].score) for hit in ranked[:_LEAD_SOURCE_COUNT]]
+    passages = load_passages(reader, question, terms, sources)
     if not passages:
         return Evidence(question, terms)
-    item_ids = {passages[0].item_id, *(hit.item_id for hit in related)}
+    # The lead can be in a close runner-up that resembles the best hit too little to be related.
+    item_ids = {passages[0].item_id, *(hit.item_id for hit in filter_related_hits(ranked, terms))}
     return Evidence(
         question,
         terms,
@@ -148,6 +154,19 @@ def _search_catalog(reader: IndexReader, question: Question, terms: list[str]) -
         passages=[passage for passage in passages if passage.item_id in item_ids],
         has_answer=compute_confidence(reader, terms, ranked[0], passages) >= 1,
     )
+
+
+def _add_supporting_passages(reader: IndexReader, evidence: Evidence) -> Evidence:
+    if not evidence.has_answer or not evidence.terms:
+        return evidence
+    read_ids = {passage.item_id for passage in evidence.passages}
+    sources = [
+        (hit, hit.score / evidence.hits[0].score)
+        for hit in select_sources(evidence.hits)
+        if hit.item_id not in read_ids
+    ]
+    passages = load_passages(reader, evidence.question, evidence.terms, sources, is_brief=True)
+    return replace(evidence, passages=[*evidence.passages, *passages])
 
 
 def _browse_topic(
@@ -158,9 +177,10 @@ def _browse_topic(
     if topic_terms not in _TOPIC_TERM_SETS or any(hit.title_coverage == 1 for hit in ranked):
         return None
     hits = [hit for hit in ranked if topic_terms <= hit.metadata_terms]
+    sources = [(hit, 1) for hit in select_sources(hits)]
     passages = [
         passage
-        for passage in load_passages(reader, question, [], [(h, 1) for h in select_sources(hits)])
+        for passage in load_passages(reader, question, [], sources, is_brief=True)
         if passage.is_summary and not passage.has_loose_reference
     ]
     return Evidence(question, [], hits, passages, has_answer=bool(passages))

@@ -4,7 +4,6 @@ import re
 from collections.abc import Mapping, Set
 
 from tangent.catalog.types import SegmentKind
-from tangent.generation.boilerplate import is_boilerplate
 from tangent.search.documents import Sentence
 from tangent.text.sentences import count_words, is_self_contained
 from tangent.text.terms import extract_terms
@@ -54,7 +53,7 @@ def build_quotation(
     texts: list[str] = []
     for offset in range(MAX_CONTEXT_SENTENCES + 1):
         current = sentences.get(sentence_id - offset)
-        if current is None or not is_statement(current) or _is_promotion(current):
+        if current is None or not is_statement(current):
             return None
         if offset and not _is_continuous(current, sentence):
             return None
@@ -64,11 +63,6 @@ def build_quotation(
             return quotation if sum(map(count_words, quotation)) <= _MAX_WORD_COUNT else None
         texts.insert(0, current.text)
     return None
-
-
-def _is_promotion(sentence: Sentence) -> bool:
-    is_prose = sentence.segment_kind in (SegmentKind.SECTION, SegmentKind.CHAPTER)
-    return not is_prose and is_boilerplate(sentence.text)
 
 
 def _is_continuous(first: Sentence, second: Sentence) -> bool:

@@ -17,6 +17,7 @@ _TITLE_COVERAGE_WEIGHT = 1.7
 _DEFINITION_WEIGHT = 1.8
 _REPETITION_WEIGHT = 0.8
 _NAME_WEIGHT = 1.7
+_SENTENCE_SCORE_FACTOR = 1.15
 _MIN_CONFIDENCE = 4.35
 
 _MIN_RELATED_BM25_RATIO = 0.3
@@ -32,6 +33,9 @@ def compute_confidence(
 ) -> float:
     """Return at least 1 when the best `hit` and the ranked `passages` justify an answer."""
     total_idf = sum(entry.idf for entry in reader.load_postings(terms))
+    # BM25 discounts a long item, however well one of its sentences matches.
+    sentence_score = _SENTENCE_SCORE_FACTOR * total_idf * hit.sentence_coverage.max(initial=0)
+    match_score = max(hit.bm25_score, float(sentence_score))
     specific_terms = select_specific_terms(terms)
     lead = passages[0]
     is_complete = specific_terms <= lead.matched_terms
@@ -39,8 +43,8 @@ def compute_confidence(
         p.item_id == lead.item_id and specific_terms <= p.matched_terms for p in passages
     )
     return (
-        _RELATIVE_BM25_WEIGHT * hit.bm25_score / total_idf
-        + _ABSOLUTE_BM25_WEIGHT * hit.bm25_score / reader.compute_idf(0)
+        _RELATIVE_BM25_WEIGHT * match_score / total_idf
+        + _ABSOLUTE_BM25_WEIGHT * match_score / reader.compute_idf(0)
         + _TITLE_COVERAGE_WEIGHT * hit.title_coverage
         + _DEFINITION_WEIGHT * is_complete * lead.features.defines_subject
         + _REPETITION_WEIGHT * (mention_count >= _MIN_MENTION_COUNT)

@@ -3,7 +3,12 @@
 from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 
-from tangent.assistant.evidence import MAX_SUBJECT_WORD_COUNT, Evidence, find_evidence, name_subject
+from tangent.assistant.evidence import (
+    MAX_SUBJECT_WORD_COUNT,
+    Evidence,
+    find_lead_evidence,
+    name_subject,
+)
 from tangent.assistant.relevance import select_sources
 from tangent.assistant.schemas import StoredRoadmapStep
 from tangent.catalog.cards import load_cards
@@ -38,7 +43,7 @@ class RoadmapPlan(NamedTuple):
 
 def plan_roadmap(context: UserContext, reader: IndexReader, topic: str) -> RoadmapPlan | None:
     """Return a roadmap for `topic`, or None when the catalog has too few items about it."""
-    evidence = find_evidence(reader, topic)
+    evidence = find_lead_evidence(reader, topic)
     if not evidence.has_answer:
         return None
     hits = select_sources(_select_substantial_hits(reader, evidence))

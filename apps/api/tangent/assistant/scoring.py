@@ -119,16 +119,16 @@ class ItemScorer:
             t: self._weights[t] / math.sqrt(counts[t] or 1) for t in self._specific_terms
         }
 
-    def score_statements(self) -> Iterator[ScoredSentence]:
+    def score_statements(self, candidate_ids: Set[int]) -> Iterator[ScoredSentence]:
         is_article = self._hit.item_type is ItemType.WIKI
         opening_weight = 1 if is_article else _NARRATIVE_OPENING_WEIGHT
         skipped_count = 0
         for sentence_id, sentence in self._sentences.items():
-            if is_statement(sentence):
+            if not is_statement(sentence):
+                skipped_count += 1
+            elif sentence_id in candidate_ids:
                 statement_index = sentence_id % SENTENCE_ID_STRIDE - skipped_count
                 yield self._score_sentence(sentence_id, opening_weight / (1 + statement_index))
-            else:
-                skipped_count += 1
 
     def _score_sentence(self, sentence_id: int, earliness: float) -> ScoredSentence:
         sentence, previous = self._sentences[sentence_id], self._sentences.get(sentence_id - 1)

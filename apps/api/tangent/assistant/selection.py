@@ -32,16 +32,23 @@ def select_passages(evidence: Evidence, earlier: Sequence[Claim], limit: int) ->
     used_ids.update(passage.id for passage in selected)
     is_point = _is_deeper_point if earlier else _is_first_point
     candidates = [p for p in evidence.passages if p.id not in used_ids and is_point(evidence, p)]
+    overlaps = [_compute_overlap(passage, said_terms, evidence.terms) for passage in candidates]
     while len(selected) < limit:
         scores = {
-            index: _score_point(passage, selected, overlap)
+            index: _score_point(passage, selected, overlaps[index])
             for index, passage in enumerate(candidates)
-            if (overlap := _compute_overlap(passage, said_terms, evidence.terms)) < _MAX_OVERLAP
+            if overlaps[index] < _MAX_OVERLAP
         }
         if not scores:
             break
-        selected.append(candidates.pop(max(scores, key=scores.__getitem__)))
-        said_terms.append(selected[-1].terms)
+        best_index = max(scores, key=scores.__getitem__)
+        best = candidates[best_index]
+        overlaps[best_index] = 1
+        if not best.is_promotion:
+            selected.append(best)
+            for index in scores:
+                overlap = _compute_overlap(candidates[index], [best.terms], evidence.terms)
+                overlaps[index] = max(overlaps[index], overlap)
     return selected
 
 

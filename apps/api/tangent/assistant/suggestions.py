@@ -5,28 +5,31 @@ import re
 from collections import Counter
 from collections.abc import Iterator
 from itertools import islice
+from typing import Any
 
-from sqlalchemy import String, cast, false, or_
+from sqlalchemy import Row, String, cast, false, or_
 
-from tangent.assistant.evidence import find_evidence, find_focused_evidence
+from tangent.assistant.evidence import find_focused_evidence, find_lead_evidence
 from tangent.assistant.models import Focus
 from tangent.assistant.roadmaps import plan_roadmap
 from tangent.assistant.schemas import Suggestion, SuggestionList
 from tangent.assistant.selection import select_aspects
 from tangent.catalog.cards import CARD_QUERY, build_card
 from tangent.catalog.models import ContentItem
-from tangent.catalog.schemas import Card
 from tangent.catalog.service import get_published_item
 from tangent.catalog.topics import TOPIC_NAMES
 from tangent.catalog.types import ItemType
 from tangent.http.context import UserContext
+from tangent.search.models import SENTENCE_ID_STRIDE
 from tangent.search.postings import IndexReader
+from tangent.search.ranking import load_sentences
 
 ITEM_OVERVIEW_PROMPT = "What are the main ideas?"
 
 _PROMPT_COUNT = 4
 _ROADMAP_TOPIC_COUNT = 3
 _CANDIDATE_COUNT = 40
+_OPENING_SENTENCE_COUNT = 20
 _MAX_ATTEMPT_COUNT = 12
 _PREFERRED_TITLE_LENGTH = 40
 _QUESTION_TITLE_PATTERN = re.compile(r"(?:How|Why|What|Where|When|Who) ")
@@ -48,10 +51,10 @@ def list_suggestions(context: UserContext, item_id: str | None) -> SuggestionLis
 def suggest_prompts(context: UserContext, reader: IndexReader, count: int) -> list[Suggestion]:
     """Return up to `count` prompts that have an answer, from the user's interests if possible."""
     suggestions: dict[str, Suggestion] = {}
-    for card in islice(_generate_candidates(context), _MAX_ATTEMPT_COUNT):
-        text = _build_prompt(reader, card)
-        if text not in suggestions and find_evidence(reader, text).has_answer:
-            suggestions[text] = Suggestion(text=text, card=card)
+    for item in islice(_generate_candidates(context), _MAX_ATTEMPT_COUNT):
+        text = _build_prompt(reader, item)
+        if text not in suggestions and find_lead_evidence(reader, text).has_answer:
+            suggestions[text] = Suggestion(text=text, card=build_card(context, item))
         if len(suggestions) == count:
             break
     return list(suggestions.values())
@@ -71,7 +74,7 @@ def _suggest_item_prompts(
     return [Suggestion(text=text, card=card) for text in prompts[:_PROMPT_COUNT]]
 
 
-def _generate_candidates(context: UserContext) -> Iterator[Card]:
+def _generate_candidates(context: UserContext) -> Iterator[Row[Any]]:
     """Yield recent items in the user's interests, then the others."""
     recent = (
         CARD_QUERY.where(ContentItem.revision > 0, ContentItem.withdrawn_at.is_(None))
@@ -81,25 +84,25 @@ def _generate_candidates(context: UserContext) -> Iterator[Card]:
     topics = cast(ContentItem.topics, String)
     has_interest = or_(false(), *(topics.contains(f'"{t}"') for t in context.user.interests))
     for query in (recent.where(has_interest), recent.where(~has_interest)):
-        cards = [build_card(context, row) for row in context.session.execute(query)]
+        items = list(context.session.execute(query))
         # The selection is stable for a day, and differs between users.
-        random.Random(f"{context.user.id}{context.now.date()}").shuffle(cards)
-        yield from _alternate_types(cards)
+        random.Random(f"{context.user.id}{context.now.date()}").shuffle(items)
+        yield from _alternate_types(items)
 
 
-def _alternate_types(cards: list[Card]) -> list[Card]:
+def _alternate_types(items: list[Row[Any]]) -> list[Row[Any]]:
     """Put short titles first, and among them one of each type before a second of any."""
     type_counts: Counter[ItemType] = Counter()
     ranks = {}
-    for card in sorted(cards, key=lambda card: not _QUESTION_TITLE_PATTERN.match(card.title)):
-        ranks[card.id] = (len(card.title) > _PREFERRED_TITLE_LENGTH, type_counts[card.type])
-        type_counts[card.type] += 1
-    return sorted(cards, key=lambda card: ranks[card.id])
+    for item in sorted(items, key=lambda item: not _QUESTION_TITLE_PATTERN.match(item.title)):
+        ranks[item.id] = (len(item.title) > _PREFERRED_TITLE_LENGTH, type_counts[item.type])
+        type_counts[item.type] += 1
+    return sorted(items, key=lambda item: ranks[item.id])
 
 
-def _build_prompt(reader: IndexReader, card: Card) -> str:
-    title = card.title
-    if card.type is ItemType.BOOK:
+def _build_prompt(reader: IndexReader, item: Row[Any]) -> str:
+    title = item.title
+    if item.type is ItemType.BOOK:
         return f"What are the key ideas of {title}?"
     if title.endswith("?"):
         return title
@@ -107,21 +110,23 @@ def _build_prompt(reader: IndexReader, card: Card) -> str:
         return f"Teach me {title[0].lower()}{title[1:]}"
     if _QUESTION_TITLE_PATTERN.match(title):
         return f"Explain {title[0].lower()}{title[1:]}"
-    if card.type is ItemType.WIKI and (question := _build_definition_question(reader, title)):
+    if item.type is ItemType.WIKI and (question := _build_definition_question(reader, item)):
         return question
     return f"Explain “{title}”"
 
 
-def _build_definition_question(reader: IndexReader, title: str) -> str | None:
+def _build_definition_question(reader: IndexReader, item: Row[Any]) -> str | None:
     """Turn an article's opening, "A black hole is ...", into "What is a black hole?"."""
-    passages = find_evidence(reader, title).passages
-    pattern = rf"((?:an? |the )?{re.escape(title)})(?: \(.*?\)|,[^,]*,)? (is|are|was|were) "
-    match = re.match(pattern, passages[0].text, re.IGNORECASE) if passages else None
+    first_id = item.number * SENTENCE_ID_STRIDE
+    sentences = load_sentences(reader, range(first_id, first_id + _OPENING_SENTENCE_COUNT))
+    text = " ".join(sentence.text for _, sentence in sorted(sentences.items()))
+    pattern = rf"((?:an? |the )?{re.escape(item.title)})(?: \(.*?\)|,[^,]*,)? (is|are|was|were) "
+    match = re.match(pattern, text, re.IGNORECASE)
     if match is None:
         return None
     subject, verb = match.groups()
     first_word = subject.split()[0].lower()
     # Only a use in the middle of a sentence tells "spaced repetition" from "Roman concrete".
-    if any(f" {first_word} " in passage.text for passage in passages):
+    if f" {first_word} " in text:
         return f"What {verb} {subject[0].lower()}{subject[1:]}?"
     return f"Tell me about {subject}"

@@ -37,9 +37,16 @@ _SENTENCE_WEIGHT = 0.7
 _TITLE_WEIGHT = 0.15
 _EPSILON = 1e-9
 
-_SELECT_DOCUMENTS = select(SearchDocument).where(
-    SearchDocument.item_number.in_(bindparam("item_numbers", expanding=True))
-)
+_SELECT_DOCUMENTS = select(
+    SearchDocument.item_number,
+    SearchDocument.item_id,
+    SearchDocument.item_type,
+    SearchDocument.title,
+    SearchDocument.metadata_term_ids,
+    SearchDocument.signature,
+    SearchDocument.layout,
+    SearchDocument.sentence_term_ids,
+).where(SearchDocument.item_number.in_(bindparam("item_numbers", expanding=True)))
 _SELECT_SENTENCES = select(SearchSentence).where(
     SearchSentence.id.in_(bindparam("sentence_ids", expanding=True))
 )
@@ -84,7 +91,7 @@ def rank_items(
     rows = reader.connection.execute(_SELECT_DOCUMENTS, {"item_numbers": numbers}).all()
     if not rows:
         return []
-    hits = [_build_hit(reader, row, entries, bm25_scores) for row in rows]
+    hits = _build_hits(reader, rows, entries, bm25_scores)
     similarities = _compute_similarities([row.signature for row in rows])
     scores = _compute_scores(hits, similarities)
     for hit, score, similarity in zip(hits, scores, similarities[scores.argmax()], strict=True):
@@ -113,37 +120,54 @@ def _select_window(scores: NDArray[np.float64], window_index: int) -> list[int]:
     return window
 
 
-def _build_hit(
+def _build_hits(
     reader: IndexReader,
-    row: Row[Any],
+    rows: Sequence[Row[Any]],
     entries: Sequence[TermPostings],
     bm25_scores: NDArray[np.float64],
-) -> Hit:
-    layout = np.frombuffer(row.layout, LAYOUT_DTYPE)
-    term_ids = np.frombuffer(row.sentence_term_ids, TERM_ID_DTYPE)
-    sentence_ends = layout["term_count"].cumsum()
+) -> list[Hit]:
+    numbers, item_ids, item_types, titles, metadata, _, layouts, term_ids = zip(*rows, strict=True)
+    layout = np.frombuffer(b"".join(layouts), LAYOUT_DTYPE)
+    coverage = _compute_sentence_coverage(layout, b"".join(term_ids), entries)
+    if not reader.include_locked:
+        coverage[layout["is_locked"]] = 0
+    terms_by_id = {entry.term_id: entry.term for entry in entries}
+    hits = []
+    end = 0
+    for index, number in enumerate(numbers):
+        start, end = end, end + len(layouts[index]) // LAYOUT_DTYPE.itemsize
+        metadata_ids = terms_by_id.keys() & np.frombuffer(metadata[index], TERM_ID_DTYPE).tolist()
+        metadata_terms = frozenset(terms_by_id[term_id] for term_id in metadata_ids)
+        title_terms = frozenset(extract_title_terms(titles[index]))
+        hits.append(
+            Hit(
+                item_number=number,
+                item_id=item_ids[index],
+                item_type=item_types[index],
+                title=titles[index],
+                title_terms=title_terms,
+                metadata_terms=metadata_terms,
+                bm25_score=float(bm25_scores[number]) if number < len(bm25_scores) else 0,
+                layout=layout[start:end],
+                sentence_coverage=coverage[start:end],
+                title_coverage=len(title_terms & metadata_terms) / max(len(title_terms), 1),
+            )
+        )
+    return hits
+
+
+def _compute_sentence_coverage(
+    layout: NDArray[np.void], term_id_data: bytes, entries: Sequence[TermPostings]
+) -> NDArray[np.float64]:
+    term_ids = np.frombuffer(term_id_data, TERM_ID_DTYPE)
+    sentence_ends = layout["term_count"].cumsum(dtype=np.int64)
     coverage = np.zeros(len(layout))
     total_idf = sum(entry.idf for entry in entries)
     for entry in entries:
-        positions = (term_ids == entry.term_id).nonzero()[0]
+        positions = np.flatnonzero(term_ids == entry.term_id)
         # Buffered indexing adds once to a sentence, however often the term repeats in it.
         coverage[sentence_ends.searchsorted(positions, side="right")] += entry.idf / total_idf
-    if not reader.include_locked:
-        coverage[layout["is_locked"]] = 0
-    title_terms = frozenset(extract_title_terms(row.title))
-    metadata_ids = np.frombuffer(row.metadata_term_ids, TERM_ID_DTYPE).tolist()
-    return Hit(
-        item_number=row.item_number,
-        item_id=row.item_id,
-        item_type=row.item_type,
-        title=row.title,
-        title_terms=title_terms,
-        metadata_terms=frozenset(e.term for e in entries if e.term_id in metadata_ids),
-        bm25_score=float(bm25_scores[row.item_number]) if row.item_number < len(bm25_scores) else 0,
-        layout=layout,
-        sentence_coverage=coverage,
-        title_coverage=sum(e.term in title_terms for e in entries) / max(len(title_terms), 1),
-    )
+    return coverage
 
 
 def _compute_similarities(signature_blobs: list[bytes]) -> NDArray[np.float64]:
