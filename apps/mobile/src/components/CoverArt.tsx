@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import Play from 'lucide-react-native/icons/play';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { lightColors, radii } from '@/theme';
@@ -11,6 +11,7 @@ import { selectCoverStyle, type CoverStyle } from './cover/coverStyle';
 import { CoverTitle } from './cover/CoverTitle';
 import { COVER_FORMATS } from './cover/formats';
 import { PALETTES } from './cover/palettes';
+import { LocalCoverUrisContext } from './localCoverUris';
 
 export const THUMBNAIL_SIZE = 48;
 const MIN_SUBTITLE_WIDTH = 80;
@@ -85,7 +86,7 @@ export function CoverImage({ item }: { item: CoverItem }) {
   if (!item.coverUrl) return null;
   return (
     <Image
-      source={{ uri: item.coverUrl }}
+      source={{ uri: use(LocalCoverUrisContext)[item.id] ?? item.coverUrl }}
       recyclingKey={item.id}
       accessibilityLabel=""
       transition={150}

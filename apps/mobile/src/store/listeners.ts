@@ -1,5 +1,7 @@
 import { addOfflineCacheListeners } from '@/api/offlineCache';
+import { addCollectionListeners } from '@/features/collections/collectionListeners';
 import { addConnectivityListeners } from '@/features/connectivity/connectivityListeners';
+import { addDownloadListeners } from '@/features/downloads/downloadListeners';
 import { addNotificationListeners } from '@/features/notifications/notificationListeners';
 import { addPlayerListeners } from '@/features/player/playerListeners';
 import { addSessionListeners } from '@/features/session/sessionListeners';
@@ -8,7 +10,9 @@ import { addSyncListeners } from '@/features/sync/syncListeners';
 import type { AppStartListening } from './types';
 
 export function addListeners(startListening: AppStartListening): void {
+  addCollectionListeners(startListening);
   addConnectivityListeners(startListening);
+  addDownloadListeners(startListening);
   addNotificationListeners(startListening);
   addOfflineCacheListeners(startListening);
   addPlayerListeners(startListening);

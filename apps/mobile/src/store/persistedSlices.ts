@@ -1,5 +1,6 @@
 import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { billingSchema, billingSlice } from '@/features/billing/billingSlice';
+import { downloadsSchema, downloadsSlice } from '@/features/downloads/downloadsSlice';
 import {
   highlightSheetSchema,
   highlightSheetSlice,
@@ -20,6 +21,7 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: clockSlice, schema: clockSchema, version: 1, scope: 'device' },
   { slice: settingsSlice, schema: settingsSchema, version: 1, scope: 'user' },
   { slice: billingSlice, schema: billingSchema, version: 1, scope: 'user' },
+  { slice: downloadsSlice, schema: downloadsSchema, version: 1, scope: 'user' },
   { slice: playerSlice, schema: playerSchema, version: 1, scope: 'user' },
   { slice: highlightSheetSlice, schema: highlightSheetSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },

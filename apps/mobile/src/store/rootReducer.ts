@@ -4,6 +4,7 @@ import { baseApi } from '@/api/baseApi';
 import { offlineCacheSlice } from '@/api/offlineCacheSlice';
 import { billingSlice } from '@/features/billing/billingSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
+import { downloadsSlice } from '@/features/downloads/downloadsSlice';
 import { feedSlice } from '@/features/feed/feedSlice';
 import { highlightSheetSlice } from '@/features/highlights/highlightSheetSlice';
 import { playerSlice } from '@/features/player/playerSlice';
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   billingSlice,
   clockSlice,
   connectivitySlice,
+  downloadsSlice,
   feedSlice,
   highlightSheetSlice,
   offlineCacheSlice,

@@ -10,6 +10,7 @@ import { CoverBackdrop } from '@/components/CoverBackdrop';
 import { Icon } from '@/components/Icon';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { Touchable } from '@/components/Touchable';
+import { DownloadedMark } from '@/features/downloads/DownloadedMark';
 import { openItem } from '@/features/navigation/openItem';
 import { formatItemLength } from '@/formatting';
 import { spacing } from '@/theme';
@@ -75,6 +76,7 @@ export const FeedCard = memo(function FeedCard({
         <AppText variant="caption" numberOfLines={2} style={styles.reason}>
           {card.reason}
         </AppText>
+        <DownloadedMark itemId={card.id} />
         <FeedCardActions card={card} onLayoutChange={onLayoutChange} />
       </View>
     </SurfaceCard>

@@ -2,6 +2,9 @@ import { Stack } from 'expo-router';
 
 import { TrialReminderSheet } from '@/features/billing/TrialReminderSheet';
 import { useEntitlementEffects } from '@/features/billing/useEntitlementEffects';
+import { useCollectionsRefresh } from '@/features/collections/hooks';
+import { DownloadedCoversProvider } from '@/features/downloads/DownloadedCoversProvider';
+import { useDownloadMaintenance } from '@/features/downloads/useDownloadMaintenance';
 import { useServerEvents } from '@/features/events/useServerEvents';
 import { HighlightSheet } from '@/features/highlights/HighlightSheet';
 import { useNotificationTaps } from '@/features/notifications/useNotificationTaps';
@@ -15,13 +18,15 @@ function BackgroundEffects() {
   useServerEvents();
   useEntitlementEffects();
   useNotificationTaps();
+  useCollectionsRefresh();
+  useDownloadMaintenance();
   return null;
 }
 
 /** The signed-in screens, followed by the effects and sheets that outlive any one of them. */
 export function SignedInLayout() {
   return (
-    <>
+    <DownloadedCoversProvider>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {/* The screen below a transparent modal stays laid out, so it keeps its positions. */}
@@ -33,6 +38,6 @@ export function SignedInLayout() {
       <BackgroundEffects />
       <HighlightSheet />
       <TrialReminderSheet />
-    </>
+    </DownloadedCoversProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 export interface OpenItemOptions {
   segmentId?: string | null;
@@ -6,11 +6,11 @@ export interface OpenItemOptions {
   autoplay?: boolean;
 }
 
-export function openItem(
+export function buildItemHref(
   id: string,
   { segmentId, startSec, autoplay }: OpenItemOptions = {},
-): void {
-  router.push({
+): Href {
+  return {
     pathname: '/item/[id]',
     params: {
       id,
@@ -18,5 +18,9 @@ export function openItem(
       ...(typeof startSec === 'number' ? { startSec } : {}),
       ...(autoplay ? { autoplay: '1' } : {}),
     },
-  });
+  };
+}
+
+export function openItem(id: string, options?: OpenItemOptions): void {
+  router.push(buildItemHref(id, options));
 }

@@ -1,5 +1,6 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 
+import { DownloadAlertRow, DownloadStorageRow } from '@/features/downloads/DownloadSettingsRows';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { OptionRow } from './OptionRow';
@@ -25,6 +26,8 @@ export function PlaybackSection() {
         value={useAppSelector(selectDefaultPlaybackRate)}
         onChange={(defaultPlaybackRate) => dispatch(settingsChanged({ defaultPlaybackRate }))}
       />
+      <DownloadStorageRow />
+      <DownloadAlertRow />
     </SettingsSection>
   );
 }
