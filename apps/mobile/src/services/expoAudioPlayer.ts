@@ -10,6 +10,8 @@ import type { AudioPlayer, AudioSource, AudioStatus } from './audioPlayer';
 
 /** iOS reports no error for a stream that stops delivering data. */
 export const STALL_TIMEOUT_MS = 30_000;
+/** A seek can land this far before its target, which is in the previous transcript line. */
+const SEEK_PRECISION_SEC = 0.1;
 
 interface Session {
   source: AudioSource;
@@ -50,6 +52,7 @@ export class ExpoAudioPlayer implements AudioPlayer {
   play(): void {
     if (!this.session) return;
     this.session.shouldPlay = true;
+    this.setStallTimer(this.session, true);
     this.playWhenPositioned(this.session);
   }
 
@@ -138,7 +141,11 @@ export class ExpoAudioPlayer implements AudioPlayer {
 
   private handleStatus(status: NativeStatus): void {
     const { session } = this;
-    if (!session || session.phase === 'preparing') return;
+    if (!session || session.phase === 'preparing') {
+      // A headset button can restart the previous source, which the native player still holds.
+      if (status.playing) this.getPlayer().pause();
+      return;
+    }
     if (status.error) return this.reportFailure(session);
 
     if (session.phase === 'loading') {
@@ -148,7 +155,13 @@ export class ExpoAudioPlayer implements AudioPlayer {
       this.setRate(session.source.rate);
       void this.applyPosition(session);
     } else if (session.pendingSeekCount === 0) {
-      session.positionSec = status.currentTime;
+      // iOS resumes at normal speed after a call.
+      if (status.playing && status.playbackRate !== session.source.rate) {
+        this.setRate(session.source.rate);
+      }
+      const offsetSec = status.currentTime - session.positionSec;
+      if (offsetSec > 0 || offsetSec < -SEEK_PRECISION_SEC)
+        session.positionSec = status.currentTime;
       this.reportState(session, this.deriveState(session, status), status.duration);
     }
   }

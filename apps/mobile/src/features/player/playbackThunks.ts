@@ -1,7 +1,7 @@
 import type { ApiFailure } from '@/api/failure';
 import type { Card } from '@/api/generated/schema';
 import { openPaywall } from '@/features/navigation/openPaywall';
-import type { AppThunk } from '@/store/types';
+import type { AppThunk, RootState } from '@/store/types';
 
 import { loadItem } from './loadItem';
 import {
@@ -31,26 +31,28 @@ export interface PlaybackTarget {
   startSec?: number;
 }
 
+/** Whether the AudioPlayer already holds a usable source for this request. */
+function selectIsTargetLoaded(state: RootState, card: Card, target: PlaybackTarget): boolean {
+  if (!selectIsCurrentItem(state, card.id) || !selectHasSource(state)) return false;
+  if (selectIsSourceExpired(state)) return false;
+  const { track, status } = state.player;
+  const savedChapterId = status === 'paused' ? selectSavedPosition(state, card.id).segmentId : null;
+  const chapterId = target.chapterId ?? savedChapterId;
+  return !track?.chapter || !chapterId || chapterId === track.chapter.id;
+}
+
 /** Plays an episode or a book's narration in response to a tap, so a 402 opens the Paywall. */
 export function playItem(card: Card, target: PlaybackTarget = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState, { audioPlayer }) => {
     const state = getState();
-    const { track, status, positionSec, replay } = state.player;
+    const { status, positionSec, replay } = state.player;
     const { chapterId, startSec } = target;
-    const savedChapterId =
-      status === 'paused' ? selectSavedPosition(state, card.id).segmentId : track?.chapter?.id;
-    const isLoaded =
-      selectIsCurrentItem(state, card.id) &&
-      selectHasSource(state) &&
-      !selectIsSourceExpired(state) &&
-      (!track?.chapter || track.chapter.id === (chapterId ?? savedChapterId ?? track.chapter.id));
 
-    if (isLoaded) {
+    if (selectIsTargetLoaded(state, card, target)) {
       const targetSec = startSec ?? selectItemPositionSec(state, card);
+      if (targetSec !== positionSec) dispatch(seekTo(targetSec));
       if (status === 'paused') dispatch(statusChanged('playing'));
-      if (startSec !== undefined || targetSec !== positionSec) dispatch(seekTo(targetSec));
-      audioPlayer.play();
-      return;
+      return audioPlayer.play();
     }
     const resumesReplay = replay && selectIsCurrentItem(state, card.id) && startSec === undefined;
     const options = resumesReplay
@@ -84,7 +86,8 @@ export function togglePlayback(card: Card): AppThunk {
 export function seekTo(positionSec: number): AppThunk {
   return (dispatch, getState, { audioPlayer }) => {
     const { track, status } = getState().player;
-    if (!track) return;
+    // A book's position means nothing until its chapter is known.
+    if (!track || (track.card.type === 'book' && (!track.chapter || status === 'loading'))) return;
     const startSec = clampPosition(positionSec, track.durationSec);
     if (
       status === 'loading' ||

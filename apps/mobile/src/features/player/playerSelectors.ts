@@ -64,10 +64,12 @@ export function selectItemTrack(state: RootState, card: Card) {
  * another device shows in a paused player.
  */
 export function selectItemPositionSec(state: RootState, card: Card): number {
+  const { status, positionSec, replay } = state.player;
+  const saved = selectSavedPosition(state, card.id);
   const isLive =
-    selectIsCurrentItem(state, card.id) && (selectIsPlaying(state) || state.player.replay);
-  if (isLive) return state.player.positionSec;
-  return getResumeSec(selectItemTrack(state, card), selectSavedPosition(state, card.id));
+    isActiveStatus(status) || replay || (status === 'paused' && saved.positionSec === positionSec);
+  if (isLive && selectIsCurrentItem(state, card.id)) return positionSec;
+  return getResumeSec(selectItemTrack(state, card), saved);
 }
 
 /** "The Slow Question · 35 min left", or the reason why the player's track does not play. */

@@ -86,7 +86,8 @@ function TranscriptList(props: TranscriptProps) {
         testID="transcript"
         data={lines}
         keyExtractor={(line) => line.id}
-        initialScrollIndex={initialIndex}
+        // Starts one line early, to show what led up to the spoken line.
+        initialScrollIndex={Math.max(0, initialIndex - 1)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         renderItem={({ item: line, index }) => (
