@@ -11,6 +11,7 @@ from tqdm import tqdm
 
 from tangent.catalog.types import ItemStatus, ItemType
 from tangent.cli import pass_runtime
+from tangent.generation.types import ProgressCallback
 from tangent.runtime import Runtime
 from tangent.sources import following, service
 from tangent.sources.commands import EXISTING_FILE, item_type_option
@@ -23,6 +24,7 @@ from tangent.sources.schemas import normalize_link
 from tangent.sources.selection import select_episodes
 from tangent.sources.storage import InputRole
 
+_BAR_FORMAT = "{percentage:3.0f}%|{bar:30}| {elapsed} {desc}"
 _POLL_INTERVAL_SEC = 0.1
 _UNKNOWN_DATE = datetime.min.replace(tzinfo=UTC)
 
@@ -134,19 +136,23 @@ def _choose_episode_indexes(job: ImportJob, match: str, latest: int | None) -> l
 
 def _run_jobs(runtime: Runtime, jobs: Sequence[ImportJob]) -> list[ImportJob]:
     """Return the finished jobs, without those that were dismissed meanwhile."""
-    results = []
-    with tqdm(total=len(jobs), unit="source", leave=False) as progress_bar:
+    results: list[ImportJob | None] = []
+    with tqdm(total=len(jobs), bar_format=_BAR_FORMAT, miniters=0, leave=False) as progress_bar:
+
+        def show_progress(label: str, fraction: float) -> None:
+            progress_bar.set_description_str(label, refresh=False)
+            progress_bar.update(len(results) + fraction - progress_bar.n)
+
         for job in jobs:
-            progress_bar.set_description(job.title[:40], refresh=False)
-            results.append(_finish_job(runtime, job.id))
-            progress_bar.update()
+            show_progress("Reading the source", 0)
+            results.append(_finish_job(runtime, job.id, show_progress))
     return [job for job in results if job]
 
 
-def _finish_job(runtime: Runtime, job_id: str) -> ImportJob | None:
+def _finish_job(runtime: Runtime, job_id: str, on_progress: ProgressCallback) -> ImportJob | None:
     """Run the job, or wait for the job process if that has claimed it first."""
     while True:
-        if lease := claim_job(runtime, job_id):
+        if lease := claim_job(runtime, job_id, on_progress):
             ImportPipeline(runtime, lease).run()
         with runtime.open_session() as session:
             job = service.find_job(session, job_id)
