@@ -8,7 +8,7 @@ from sqlalchemy.exc import OperationalError
 from werkzeug import Response
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
-from tangent.database import is_storage_full
+from tangent.database import BUSY_MESSAGE, is_storage_full
 from tangent.errors import ApiError
 from tangent.http.schemas import ErrorDetail, ErrorResponse
 
@@ -36,8 +36,7 @@ def handle_error(error: Exception) -> Response:
         message = "The server is out of storage, so nothing was saved. Try again later."
         return _build_error_response(507, "storage_full", message)
     if isinstance(error, OperationalError):
-        message = "Tangent is busy right now. Try again in a moment."
-        return _build_error_response(503, "database_unavailable", message)
+        return _build_error_response(503, "database_unavailable", BUSY_MESSAGE)
     return _build_error_response(500, "internal_error", "Something went wrong on our side.")
 
 
