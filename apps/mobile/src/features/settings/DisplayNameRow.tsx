@@ -18,9 +18,9 @@ export function DisplayNameRow({ displayName }: { displayName: string }) {
   const [updateUser, { isLoading }] = useUpdateUserMutation();
   const text = draft ?? displayName;
 
-  async function saveName(): Promise<void> {
-    if (!text.trim()) return setErrorMessage('Enter a name.');
-    const { error } = await updateUser({ displayName: text.trim() });
+  async function saveName(name: string): Promise<void> {
+    if (!name.trim()) return setErrorMessage('Enter a name.');
+    const { error } = await updateUser({ displayName: name.trim() });
     if (error) return setErrorMessage(mapFailure(error).message);
     setDraft(null);
     closeSheet();
@@ -54,9 +54,9 @@ export function DisplayNameRow({ displayName }: { displayName: string }) {
             setDraft(value);
             setErrorMessage(null);
           }}
-          onSubmitEditing={saveName}
+          onSubmitEditing={({ nativeEvent }) => saveName(nativeEvent.text)}
         />
-        <RaisedButton label="Save" isLoading={isLoading} onPress={saveName} />
+        <RaisedButton label="Save" isLoading={isLoading} onPress={() => saveName(text)} />
       </Sheet>
     </>
   );
