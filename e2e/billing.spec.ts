@@ -70,7 +70,7 @@ test('cancelling in the store keeps access until the trial ends', async ({ page 
   const { expiresAt } = await getEntitlement();
 
   await getButton(page, 'Manage').click();
-  await getButton(page, 'Change or cancel in the store').click();
+  await getButton(page, 'Change or cancel').click();
   await getButton(page, 'Cancel subscription').click();
   await getButton(page, 'Done').click();
 

@@ -13,8 +13,8 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextButton } from '@/components/TextButton';
 import { gradients, radii, spacing } from '@/theme';
 
-/** Below this width, in points at the default text size, the headline takes the covers' space. */
-const MIN_WIDTH_WITH_COVERS = 360;
+/** Below this width, in points at the default text size, the hero has smaller text and no covers. */
+const MIN_REGULAR_WIDTH = 360;
 
 const BENEFITS = [
   { icon: Sparkles, text: 'Unlimited AI questions and roadmaps' },
@@ -36,6 +36,7 @@ interface PaywallHeroProps {
 
 export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
   const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   return (
     <LinearGradient colors={gradients.promotion} style={styles.hero}>
       <View style={[styles.circle, styles.largeCircle]} />
@@ -59,17 +60,17 @@ export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
           <AppText variant="overline" color="premiumBackground">
             Tangent Premium
           </AppText>
-          <AppText role="heading" variant="display" color="inverseForeground">
+          <AppText role="heading" variant={isCompact ? 'titleLarge' : 'display'} color="inverseForeground">
             {headline}
           </AppText>
         </View>
-        {width / fontScale >= MIN_WIDTH_WITH_COVERS && <Covers />}
+        {!isCompact && <Covers />}
       </View>
       <View style={styles.benefits}>
         {BENEFITS.map(({ icon, text }) => (
           <View key={text} style={styles.benefit}>
             <Icon icon={icon} size={18} color="premiumBackground" />
-            <AppText weight="semiBold" color="inverseForeground" style={styles.benefitText}>
+            <AppText variant={isCompact ? 'bodySmall' : 'bodyMedium'} weight="semiBold" color="inverseForeground" style={styles.benefitText}>
               {text}
             </AppText>
           </View>

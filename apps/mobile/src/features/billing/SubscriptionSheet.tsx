@@ -62,7 +62,7 @@ export function SubscriptionSheet({ user, isOpen, onClose }: SubscriptionSheetPr
       {source === 'store' && (
         <RaisedButton
           variant="secondary"
-          label={willRenew ? 'Change or cancel in the store' : 'Manage in the store'}
+          label={willRenew ? 'Change or cancel' : 'Manage in the store'}
           trailingIcon={ExternalLink}
           onPress={() => {
             onClose();

@@ -1,4 +1,5 @@
-const DEFAULT_HEADLINE = 'Every idea,\nin full.';
+// The no-break space keeps "in full" on one line.
+const DEFAULT_HEADLINE = 'Every idea, in\u00a0full.';
 
 /** By the server's 402 code, or by the reason that a lock in the app passes to `openPaywall`. */
 const HEADLINES = new Map([
