@@ -60,7 +60,11 @@ export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
           <AppText variant="overline" color="premiumBackground">
             Tangent Premium
           </AppText>
-          <AppText role="heading" variant={isCompact ? 'titleLarge' : 'display'} color="inverseForeground">
+          <AppText
+            role="heading"
+            variant={isCompact ? 'titleLarge' : 'display'}
+            color="inverseForeground"
+          >
             {headline}
           </AppText>
         </View>
@@ -70,7 +74,12 @@ export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
         {BENEFITS.map(({ icon, text }) => (
           <View key={text} style={styles.benefit}>
             <Icon icon={icon} size={18} color="premiumBackground" />
-            <AppText variant={isCompact ? 'bodySmall' : 'bodyMedium'} weight="semiBold" color="inverseForeground" style={styles.benefitText}>
+            <AppText
+              variant={isCompact ? 'bodySmall' : 'bodyMedium'}
+              weight="semiBold"
+              color="inverseForeground"
+              style={styles.benefitText}
+            >
               {text}
             </AppText>
           </View>
