@@ -3,12 +3,12 @@ import * as Linking from 'expo-linking';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { selectIsPremium } from '@/features/session/sessionSlice';
+import { buildTrialUser, createBillingApp, listSubmittedReceipts } from '@/testing/billingFixtures';
 import { buildErrorBody, buildUser } from '@/testing/factories';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 import { createTestStore } from '@/testing/testStore';
 
 import { PaywallScreen } from './PaywallScreen';
-import { buildTrialUser, createBillingApp, listSubmittedReceipts } from './testing/billingFixtures';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-router', () => ({

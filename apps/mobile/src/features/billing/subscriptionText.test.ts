@@ -1,6 +1,7 @@
+import { buildTrialUser, HOUR_MS } from '@/testing/billingFixtures';
+
 import { getSavingPercent } from './planText';
 import { summarizeEntitlement } from './subscriptionText';
-import { buildTrialUser, HOUR_MS } from './testing/billingFixtures';
 
 const PAID_PERIOD = { tier: 'premium', expiresAt: new Date(2099, 4, 6).toISOString() };
 

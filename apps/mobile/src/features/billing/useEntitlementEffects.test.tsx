@@ -4,15 +4,15 @@ import { AppState } from 'react-native';
 import { connectionChanged } from '@/features/connectivity/connectivitySlice';
 import { selectUser, userReceived } from '@/features/session/sessionSlice';
 import { clearUserData } from '@/features/session/sessionThunks';
-import { buildPremiumUser, buildUser } from '@/testing/factories';
-import { renderHookWithProviders, renderWithProviders } from '@/testing/renderWithProviders';
-
 import {
   buildTrialUser,
   createBillingApp,
   HOUR_MS,
   listSubmittedReceipts,
-} from './testing/billingFixtures';
+} from '@/testing/billingFixtures';
+import { buildPremiumUser, buildUser } from '@/testing/factories';
+import { renderHookWithProviders, renderWithProviders } from '@/testing/renderWithProviders';
+
 import { TrialReminderSheet } from './TrialReminderSheet';
 import { useEntitlementEffects } from './useEntitlementEffects';
 

@@ -1,7 +1,6 @@
-import { buildUser } from '@/testing/factories';
-import { createTestStore } from '@/testing/testStore';
-
-import { FakeBilling } from '../../../../dev/fakeBilling';
+import { FakeBilling } from '../../dev/fakeBilling';
+import { buildUser } from './factories';
+import { createTestStore } from './testStore';
 
 export const HOUR_MS = 3_600_000;
 
