@@ -65,6 +65,14 @@ def pass_runtime(
 
     @wraps(callback)
     def run_command(*args: Parameters.args, **kwargs: Parameters.kwargs) -> None:
-        callback(click.get_current_context().obj(), *args, **kwargs)
+        from sqlalchemy.exc import OperationalError
+
+        try:
+            callback(click.get_current_context().obj(), *args, **kwargs)
+        except OperationalError as error:
+            raise click.ClickException(
+                f"Database error: {error.orig}. "
+                "A new or outdated database needs `python -m tangent database upgrade`."
+            ) from None
 
     return run_command
