@@ -146,7 +146,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: MARKER_SIZE,
     marginLeft: -MARKER_SIZE / 2,
     borderRadius: radii.full,
-    backgroundColor: colors.bookForeground,
+    backgroundColor: colors.markerForeground,
   },
   thumb: {
     position: 'absolute',

@@ -30,7 +30,7 @@ export function SkipButton({ direction, iconSize = 36, color, onSkip }: SkipButt
       onPress={() => onSkip(sign * SKIP_INTERVAL_SEC)}
       style={styles.button}
     >
-      <Icon icon={icon} size={iconSize} color={color} />
+      <Icon icon={icon} size={iconSize} color={color} strokeWidth={1.6} />
       <AppText
         variant="caption"
         weight="extraBold"
