@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Highlighter from 'lucide-react-native/icons/highlighter';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +15,7 @@ import { PillButton } from '@/components/PillButton';
 import { RaisedButton } from '@/components/RaisedButton';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Sheet } from '@/components/Sheet';
+import { useShare } from '@/features/sharing/useShare';
 import { selectCardsById } from '@/features/sync/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
@@ -84,8 +86,25 @@ export function HighlightSheet() {
           style={styles.action}
         />
       </View>
-      <RaisedButton label="Save note" onPress={close} />
+      <View style={styles.footer}>
+        {card.available && <ShareHighlightButton card={card} highlight={highlight} />}
+        <RaisedButton label="Save note" onPress={close} style={styles.footerButton} />
+      </View>
     </Sheet>
+  );
+}
+
+function ShareHighlightButton({ card, highlight }: { card: Card; highlight: SavedHighlight }) {
+  const { isSharing, startSharing } = useShare(card, highlight);
+  return (
+    <RaisedButton
+      variant="secondary"
+      icon={Share}
+      label="Share"
+      isLoading={isSharing}
+      onPress={startSharing}
+      style={styles.footerButton}
+    />
   );
 }
 
@@ -99,4 +118,6 @@ const styles = StyleSheet.create({
   note: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minHeight: 40 },
+  footer: { flexDirection: 'row', gap: spacing.gap },
+  footerButton: { flex: 1 },
 });

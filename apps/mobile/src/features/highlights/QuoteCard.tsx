@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Card, SavedHighlight } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
@@ -11,6 +11,8 @@ import { formatHighlightLocation, formatHighlightQuote } from './highlightText';
 
 const ASPECT_RATIO = 1.6;
 const MAX_LINE_COUNT = 8;
+/** A longer quote runs over the artwork's motif, which is then dimmed. */
+const MAX_SHORT_QUOTE_LENGTH = 70;
 
 function getQuoteVariant(characterCount: number): TextVariant {
   if (characterCount <= 110) return 'titleMedium';
@@ -24,6 +26,9 @@ export function QuoteCard({ card, highlight }: { card: Card; highlight: SavedHig
   return (
     <View style={styles.card}>
       <CoverBackdrop hasText item={card} aspectRatio={ASPECT_RATIO} />
+      {quote.length > MAX_SHORT_QUOTE_LENGTH && (
+        <View style={[StyleSheet.absoluteFill, styles.overlay]} />
+      )}
       <AppText
         variant={getQuoteVariant(quote.length)}
         color="inverseForeground"
@@ -57,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.inverseBackground,
     overflow: 'hidden',
   },
-  source: { maxWidth: '66%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  overlay: { backgroundColor: colors.inverseBackground, opacity: 0.55 },
+  source: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   sourceText: { flexShrink: 1 },
 }));

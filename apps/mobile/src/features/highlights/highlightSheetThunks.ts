@@ -1,7 +1,12 @@
 import { toast } from 'sonner-native';
 
 import type { SavedHighlight } from '@/api/generated/schema';
-import { deleteHighlight, restoreHighlight } from '@/features/sync/highlightThunks';
+import {
+  deleteHighlight,
+  restoreHighlight,
+  updateHighlightNote,
+} from '@/features/sync/highlightThunks';
+import { selectHighlight } from '@/features/sync/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 
 import { sheetClosed, sheetOpened } from './highlightSheetSlice';
@@ -16,8 +21,10 @@ export function closeHighlightSheet(): AppThunk {
   return (dispatch, getState) => {
     const editedHighlight = selectEditedHighlight(getState());
     if (!editedHighlight) return;
-    if (editedHighlight.note !== getState().highlightSheet.highlight?.note) {
-      dispatch(restoreHighlight(editedHighlight));
+    const { id, note } = editedHighlight;
+    if (note !== getState().highlightSheet.highlight?.note) {
+      const isDeleted = !selectHighlight(getState(), id);
+      dispatch(isDeleted ? restoreHighlight(editedHighlight) : updateHighlightNote(id, note));
       toast.success('Note saved');
     }
     dispatch(sheetClosed());

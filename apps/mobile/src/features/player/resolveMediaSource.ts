@@ -1,3 +1,4 @@
+import { findDownloadedAudioUri } from '@/features/downloads/downloadedContent';
 import type { AppThunk } from '@/store/types';
 
 import { mediaApi } from './mediaApi';
@@ -11,14 +12,18 @@ export interface MediaSource {
   expiresAt: string | null;
 }
 
-/** The one function that decides where a track's audio comes from. Rejects with an ApiFailure. */
+/** Returns the track's downloaded file, or else a signed link. Rejects with an ApiFailure. */
 export function resolveMediaSource(
   track: Track,
   { isRenewal = false } = {},
 ): AppThunk<Promise<MediaSource>> {
   return async (dispatch) => {
+    const mediaId = getMediaId(track);
+    const fileUri = await dispatch(findDownloadedAudioUri(track.card.id, mediaId));
+    if (fileUri) return { uri: fileUri, expiresAt: null };
+
     const { url, expiresAt } = await dispatch(
-      mediaApi.endpoints.getMediaLink.initiate(getMediaId(track), {
+      mediaApi.endpoints.getMediaLink.initiate(mediaId, {
         subscribe: false,
         forceRefetch: isRenewal || MAX_LINK_AGE_SEC,
       }),

@@ -10,6 +10,7 @@ import { getCoverTint } from '@/components/CoverBackdrop';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { DownloadButton } from '@/features/downloads/DownloadButton';
 import { ItemActions } from '@/features/item/ItemActions';
 import { SummaryCard } from '@/features/item/SummaryCard';
 import { PlaybackControls } from '@/features/player/PlaybackControls';
@@ -24,11 +25,14 @@ import type { EpisodeLayoutProps } from './episodeLayout';
 /** The cover's share of the window height, which keeps the controls visible on small phones. */
 const COVER_HEIGHT_RATIO = 0.235;
 const LONG_TITLE_LENGTH = 48;
+/** Below this window width, the three tool buttons fit on one row only without an icon. */
+const NARROW_WINDOW_WIDTH = 360;
 
 export function EpisodeOverview(props: EpisodeLayoutProps & { children: ReactNode }) {
   const { content, playback, tabBar, markerSeconds, onSavePassage, children } = props;
   const { item } = content;
   const theme = useTheme();
+  const { width } = useWindowDimensions();
 
   return (
     <Screen
@@ -46,12 +50,12 @@ export function EpisodeOverview(props: EpisodeLayoutProps & { children: ReactNod
           markerSeconds={markerSeconds}
           onSeek={playback.seekTo}
         />
-        <PlaybackControls playback={playback} />
+        <PlaybackControls playback={playback} trailing={<DownloadButton card={item} />} />
       </View>
       <View style={styles.tools}>
         <SleepTimerButton itemType={item.type} />
         <PillButton
-          icon={Highlighter}
+          icon={width < NARROW_WINDOW_WIDTH ? undefined : Highlighter}
           iconColor="bookForeground"
           label="Save passage"
           accessibilityLabel="Save passage just heard"
@@ -101,5 +105,5 @@ const styles = StyleSheet.create({
   cover: { marginBottom: spacing.md, borderRadius: radii.card, boxShadow: shadows.floating },
   player: { paddingHorizontal: spacing.xs },
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
-  savePassage: { flexGrow: 1 },
+  savePassage: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
