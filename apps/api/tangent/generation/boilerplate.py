@@ -18,13 +18,14 @@ _PROMOTION = re.compile(
     r"https?://|www\.|\w\.(?:com|org|net|fm|io|co|tv|dev|ly|me)\b|\bdot com\b|(?<!\w)@\w|\w@\w"
     r"|^\W*\d{1,2}:\d\d|\b(?:podcast (?:player|app) of|your (?:favorite )?podcast (?:player|app))"
     r"|\b(?:patreon|(?:our|my) patrons|show ?notes|privacy (?:policy|information)"
-    r"|all rights reserved|(?:please|to|and|hit) subscribe|subscribe (?:to|on|for|now)|follow (?:us|me)"
+    r"|all rights reserved|(?:leave|put) a link|follow (?:us|me)"
+    r"|(?:please|to|and|hit) subscribe|subscribe (?:to|on|for|now)"
     r"|(?:leave|give) us a|rate and review|sign up (?:for|at|to|now|today)|our newsletter"
     r"|links? (?:is |are )?(?:in the description|below)|support (?:the|this|our) (?:show|podcast)"
     r"|learn more (?:at|about (?:our|your))|(?:email|contact|send|text|join|find) us"
     r"|(?:hosted on|(?:produced|edited|music|mixed|fact-checked) by) (?-i:[A-Z])\w*"
     r"|become a \w+ member|originally aired|click here|check out|find me (?:on|at)"
-    r"|(?:connect|us) on social media|part of the show)\b",
+    r"|(?:connect|us) on social media|part of the show|(?:a|our|my) (?:\w+ )?website (?:you|at))\b",
     re.IGNORECASE,
 )
 _GREETING = re.compile(

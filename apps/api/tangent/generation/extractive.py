@@ -65,10 +65,11 @@ class ExtractiveGenerator:
 def _generate_article(source: SourceContent) -> GeneratedContent:
     texts = [convert_markdown_to_text(section.body) for section in source.sections]
     introduction = split_sentences(remove_parentheticals(next(filter(None, texts), "")))
+    summary = join_opening_sentences(introduction)
     return GeneratedContent(
         teaser_text=choose_teaser(source.title, introduction),
-        summary=join_opening_sentences(introduction),
-        topics=classify_topics(source.title, "\n\n".join(texts), source.categories),
+        summary=summary,
+        topics=classify_topics(source.title, summary, source.categories, " ".join(texts)),
         segments=[],
     )
 
@@ -115,6 +116,6 @@ def _assemble_content(
     overview: _Overview,
     segments: list[SegmentDraft],
 ) -> GeneratedContent:
-    texts = [source.description, *(s.text for s in sentences if not s.is_boilerplate)]
-    topics = classify_topics(source.title, "\n\n".join(texts), source.categories)
+    full_text = " ".join(s.text for s in sentences if not s.is_boilerplate)
+    topics = classify_topics(source.title, source.description, source.categories, full_text)
     return GeneratedContent(overview.teaser_text, overview.summary, topics, segments)

@@ -76,12 +76,11 @@ def select_claims(
     """Return up to `count` general statements, best first, spread over `groups`."""
     group_indexes = {s: index for index, group in enumerate(groups) for s in group}
     candidates = [
-        _create_candidate([sentence], score_generality(sentence))
+        _create_claim_candidate(sentence)
         for sentence in group_indexes
         if sentence not in excluded and _is_claim(sentence)
     ]
-    # Squaring favours the central terms over a long list of minor ones.
-    selector = _GreedySelector({term: weight**2 for term, weight in weights.items()})
+    selector = _create_claim_selector(weights)
     claims: list[Sentence] = []
     while len(claims) < count:
         used_groups = {group_indexes[claim] for claim in claims}
@@ -91,6 +90,12 @@ def select_claims(
             break
         claims.extend(passage)
     return claims
+
+
+def rank_claims(sentences: Iterable[Sentence], weights: TermWeights) -> list[Sentence]:
+    """Sort `sentences` by centrality and generality, best first, ignoring redundancy."""
+    selector = _create_claim_selector(weights)
+    return sorted(sentences, key=lambda s: -selector.score_candidate(_create_claim_candidate(s)))
 
 
 def _is_claim(sentence: Sentence) -> bool:
@@ -117,7 +122,7 @@ class _GreedySelector:
             if self.word_count + candidate.word_count <= max_words
             and not any(sentence.text in self._texts for sentence in candidate.passage)
         )
-        best = max(eligible_candidates, key=self._score_candidate, default=None)
+        best = max(eligible_candidates, key=self.score_candidate, default=None)
         if best is None:
             return []
         for term in best.terms:
@@ -127,8 +132,17 @@ class _GreedySelector:
         self.word_count += best.word_count
         return best.passage
 
-    def _score_candidate(self, candidate: _Candidate) -> float:
+    def score_candidate(self, candidate: _Candidate) -> float:
         return candidate.quality * sum(self._weights.get(term, 0) for term in candidate.terms)
+
+
+def _create_claim_selector(weights: TermWeights) -> _GreedySelector:
+    # Squaring favours the central terms over a long list of minor ones.
+    return _GreedySelector({term: weight**2 for term, weight in weights.items()})
+
+
+def _create_claim_candidate(sentence: Sentence) -> _Candidate:
+    return _create_candidate([sentence], score_generality(sentence))
 
 
 def _create_passage_candidate(passage: Passage, passage_words: int) -> _Candidate:

@@ -1,23 +1,24 @@
 """The summary of an item: the publisher's description, or sentences from the source.
 
 A written summary tends to use each word at about the source's own rate. The count of a word in
-such a summary is modelled as a Poisson variable, and passages are selected greedily by the
-expected number of their words that it would contain.
+such a summary is modelled as a Poisson variable, and passages are selected greedily, from a
+shortlist of central statements, by the expected number of their words that it would contain.
 """
 
+from bisect import bisect_right
 from collections import Counter
-from collections.abc import Iterator, Sequence
-from itertools import chain, zip_longest
+from collections.abc import Collection, Iterator, Sequence
+from itertools import accumulate, chain, zip_longest
 from statistics import fmean
 
 import numpy as np
 from numpy.typing import NDArray
 from scipy.special import pdtrc
 
-from tangent.generation.analysis import Sentence, count_terms, has_terminal_punctuation
+from tangent.generation.analysis import Sentence, compute_term_weights, count_terms, has_terminal_punctuation
 from tangent.generation.boilerplate import is_non_content_title
 from tangent.generation.quality import is_quotable, score_readability
-from tangent.generation.selection import Passage, merge_adjacent_sentences
+from tangent.generation.selection import Passage, merge_adjacent_sentences, rank_claims
 from tangent.text.sentences import count_words
 from tangent.text.terms import convert_word_to_term, split_words
 
@@ -27,15 +28,17 @@ _SUBJECT_TERM_BOOST = 1.3
 _KEY_TERM_COUNT = 10
 _MIN_KEY_TERM_RATE = 0.5
 _READABILITY_EXPONENT = 0.15
+# The length of the shortlist, as a multiple of the summary's.
+_SHORTLIST_RATIO = 30
 _LENGTH_EXPONENT = 0.9
 _MAX_LISTED_TITLES = 6
 _MIN_OPENING_TERMS = 3
 _MIN_CONTINUATION_WORDS = 8
-# Frequent in speech and dialogue, and absent from written summaries.
+# Frequent in speech and narration, and rare in a summary written in the present tense.
 _CONVERSATIONAL_WORDS = frozenset(
     split_words("""
         i me my you your we our us i'm you're we're it's that's don't uh um mm yeah okay oh so just
-        like well s t m re ll ve d
+        like well yes here say am s t m re ll ve d
     """)
 )
 
@@ -60,7 +63,7 @@ def describe_contents(part_titles: Sequence[str]) -> str:
 
 def summarize_sentences(sentences: Sequence[Sentence], max_words: int) -> list[Passage]:
     """Return self-contained passages of at most `max_words` in total, in source order."""
-    passages = list(_find_candidate_passages(sentences))
+    passages = list(_find_candidate_passages(sentences, _shortlist_openings(sentences, max_words)))
     if not passages:
         return []
     model = _OverlapModel(sentences, passages, max_words)
@@ -79,10 +82,22 @@ def summarize_sentences(sentences: Sequence[Sentence], max_words: int) -> list[P
     return merge_adjacent_sentences(sentences, selected)
 
 
-def _find_candidate_passages(sentences: Sequence[Sentence]) -> Iterator[Passage]:
-    """Yield each quotable sentence, alone and with a following sentence that depends on it."""
+def _shortlist_openings(sentences: Sequence[Sentence], summary_words: int) -> set[Sentence]:
+    """Return the most central and general statements."""
+    statements = [
+        s for s in sentences if len(s.terms) >= _MIN_OPENING_TERMS and "?" not in s.text and is_quotable(s)
+    ]
+    ranked = rank_claims(statements, compute_term_weights(sentences))
+    word_totals = list(accumulate(sentence.word_count for sentence in ranked))
+    return set(ranked[: bisect_right(word_totals, _SHORTLIST_RATIO * summary_words)])
+
+
+def _find_candidate_passages(
+    sentences: Sequence[Sentence], openings: Collection[Sentence]
+) -> Iterator[Passage]:
+    """Yield each of `openings`, alone and with a following sentence that depends on it."""
     for sentence, following in zip_longest(sentences, sentences[1:]):
-        if len(sentence.terms) < _MIN_OPENING_TERMS or not is_quotable(sentence):
+        if sentence not in openings:
             continue
         yield [sentence]
         if (

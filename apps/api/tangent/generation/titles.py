@@ -7,6 +7,7 @@ from collections.abc import Iterator, Sequence
 from itertools import groupby
 
 from tangent.generation.analysis import Sentence, TermWeights, extract_subject_terms
+from tangent.text.terms import split_words
 
 _CLAUSE_BREAK = re.compile(r"[,;:!?()\"“”—–]|\.(?!\w)")
 # With no part-of-speech tagger, a phrase counts as a noun phrase when it follows one of these.
@@ -14,6 +15,9 @@ _NOUN_MARKERS = frozenset(
     "a an the my your our their his her its of about with for in on from".split()  # noqa: SIM905
 )
 _NON_NOUN_ENDING = re.compile(r"(?:ly|[^e]ed|['’]\w+)$")
+_VAGUE_NOUNS = frozenset(
+    split_words("people person folks show episode time today day year idea point part future latest")
+)
 _MAX_PHRASE_WORDS = 3
 _MIN_SINGLE_WORD_LENGTH = 3
 # The second phrase of a title needs this share of the first one's score.
@@ -68,7 +72,7 @@ def _is_phrase(words: Sequence[str]) -> bool:
         and len(words[-1]) >= _MIN_SINGLE_WORD_LENGTH
         and not _NON_NOUN_ENDING.search(words[-1])
         and not any(word[0].isdigit() for word in words)
-        and not (len(words) == 1 and words[0].endswith("ing"))
+        and not (len(words) == 1 and (words[0].endswith("ing") or words[0] in _VAGUE_NOUNS))
         and len({word.lower() for word in words}) == len(words)
     )
 

@@ -44,7 +44,7 @@ TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
         """productivity productive procrastination procrastinate deadline prioritize workflow
         distraction multitasking inbox checklist timetable burnout workday pomodoro""",
         """schedule priority efficiency efficient routine habit calendar concentration delegate
-        focus task meeting planning hour""",
+        focus task meeting planning hour daily""",
     ),
     "psychology": (
         """psychology psychologist psychological cognitive cognition bias emotion emotional brain
@@ -57,14 +57,14 @@ TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
         """habit willpower wellbeing parenting friendship dating coaching mentor mentorship
         fulfillment fulfilling""",
         """discipline goal advice coach skill career relationship improvement simplify simplicity
-        apologize negotiate marriage tip self yourself practice lesson learning love parent""",
+        apologize negotiate marriage tip improve effort self yourself practice lesson learning love parent""",
     ),
     "art": (
-        """art artist artistic artwork painting painter sculpture sculptor museum gallery architect
+        """artist artistic artwork painting painter sculpture sculptor museum gallery architect
         designer music musical musician composer orchestra singer songwriter poetry poem novelist
         literature theater theatre dancer choreographer filmmaker cinema photography photographer
         creativity illustrator typography opera bauhaus""",
-        """architecture design song poet dance film creative illustration aesthetic album canvas
+        """art architecture design song poet dance film creative illustration aesthetic album canvas
         novel fiction writer storytelling storyteller drawing beauty actor""",
     ),
     "business": (
@@ -101,7 +101,7 @@ TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
     ),
 }
 
-# Apple Podcasts categories and common library subjects that contain no specific word of a topic.
+# Apple Podcasts categories and common library subjects whose words do not give their topic.
 CATEGORY_TOPICS: dict[str, str] = {
     "self-improvement": "self-improvement",
     "self-help": "self-improvement",
@@ -109,9 +109,14 @@ CATEGORY_TOPICS: dict[str, str] = {
     "how to": "self-improvement",
     "time management": "productivity",
     "management": "business",
+    "arts": "art",
+    "visual arts": "art",
+    "performing arts": "art",
     "design": "art",
     "books": "art",
     "fiction": "art",
     "nature": "science",
+    "natural history": "science",
+    "military art and science": "history",
     "leisure": "culture",
 }

@@ -14,10 +14,9 @@ _COMMON_WORD_WEIGHT = 0.35
 _TITLE_WORD_WEIGHT = 3
 # Counts in a longer text are scaled to this length, so that passing mentions do not add up.
 _REFERENCE_WORD_COUNT = 500
-# The first characters state the subject, so their counts are not scaled.
-_OPENING_LENGTH = 600
 # Shared among the topics that the categories name: a show in many categories says little.
 _CATEGORY_SCORE = 1.0
+_HOW_TO_SCORE = 0.4
 # A further topic needs this score, and this share of the best topic's score.
 _MIN_FURTHER_SCORE = 0.6
 _MIN_FURTHER_RATIO = 0.45
@@ -41,12 +40,19 @@ _KEYWORD_WEIGHTS = {
 }
 
 
-def classify_topics(title: str, text: str, categories: Sequence[str] = ()) -> list[str]:
-    """Return 1 to `MAX_TOPIC_COUNT` topic ids, best first."""
-    scores = _score_text(title, " ".join(extract_content_sentences(text)))
+def classify_topics(
+    title: str, text: str, categories: Sequence[str] = (), full_text: str = ""
+) -> list[str]:
+    """Return 1 to `MAX_TOPIC_COUNT` topic ids, best first.
+
+    `text` is a description, which may contain boilerplate. `full_text` is the content itself.
+    """
+    scores = _score_texts(title, [" ".join(extract_content_sentences(text)), full_text])
     category_topics = _find_category_topics(categories)
     for topic in category_topics:
         scores[topic] += _CATEGORY_SCORE / len(category_topics)
+    if title.lower().startswith("how to "):
+        scores["self-improvement"] += _HOW_TO_SCORE
     best_topic, *further_topics = sorted(scores, key=lambda topic: -scores[topic])[:MAX_TOPIC_COUNT]
     if scores[best_topic] == 0:
         return [DEFAULT_TOPIC]
@@ -54,14 +60,13 @@ def classify_topics(title: str, text: str, categories: Sequence[str] = ()) -> li
     return [best_topic, *(topic for topic in further_topics if scores[topic] >= min_score)]
 
 
-def _score_text(title: str, text: str) -> dict[str, float]:
-    text_counts, title_counts = _count_words(text), _count_words(title)
-    opening_counts = _count_words(text[:_OPENING_LENGTH])
-    scale = min(1, _REFERENCE_WORD_COUNT / max(1, text_counts.total()))
+def _score_texts(title: str, texts: Sequence[str]) -> dict[str, float]:
+    weighted_counts: list[tuple[float, Counter[str]]] = [(_TITLE_WORD_WEIGHT, _count_words(title))]
+    for counts in map(_count_words, texts):
+        weighted_counts.append((min(1, _REFERENCE_WORD_COUNT / max(1, counts.total())), counts))
 
     def score_word(word: str) -> float:
-        text_count = max(scale * text_counts[word], opening_counts[word])
-        count = text_count + _TITLE_WORD_WEIGHT * title_counts[word]
+        count = sum(weight * counts[word] for weight, counts in weighted_counts)
         return 2 * count / (count + 1)
 
     return {
@@ -71,8 +76,9 @@ def _score_text(title: str, text: str) -> dict[str, float]:
 
 
 def _find_category_topics(categories: Sequence[str]) -> set[str]:
-    words = _count_words(" ".join(categories))
-    names = {category.lower() for category in categories}
+    # A library subject lists subdivisions after its heading: "Natural history--Massachusetts".
+    names = {category.partition("--")[0].strip().lower() for category in categories}
+    words = _count_words(" ".join(names - CATEGORY_TOPICS.keys()))
     return {
         topic
         for topic, weights in _KEYWORD_WEIGHTS.items()

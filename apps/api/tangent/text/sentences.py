@@ -23,11 +23,12 @@ _CONNECTIVE_OPENING = re.compile(
     r"|instead|otherwise|nevertheless|nonetheless|meanwhile|likewise|similarly|consequently|again"
     r"|accordingly|conversely|additionally|finally|lastly|secondly|thirdly|still|plus|anyway|nay"
     r"|namely|specifically|interestingly|which|whereas|yes|yeah|okay|ok|well|oh|um|uh|indeed"
+    r"|in (?:that|this) (?:way|case|sense)|to take another|now(?! that)|like(?= (?:I|we|you))"
     r"|afterwards?|earlier|later|thereafter|here"
     r"|for (?:example|instance|neither|if|it|he|they|there)"
     r"|in (?:addition|contrast|other words|fact|short|turn|particular)"
     r"|on the (?:other hand|contrary)|as a result|by contrast|at the same time|after all"
-    r"|(?:no|now|next|second|third|fourth|fifth|sixth|rather|like|right|you see)(?=,))\b(?!-)",
+    r"|(?:no|next|second|third|fourth|fifth|sixth|rather|like|right|you see)(?=,))\b(?!-)",
     re.IGNORECASE,
 )
 _REFERRING_OPENING = re.compile(
@@ -37,10 +38,12 @@ _REFERRING_OPENING = re.compile(
     r"(?:them|these|those|this|that|it))\b",
     re.IGNORECASE,
 )
+# Without a comma there is no main clause: the sentence explains the previous one.
+_REASON_FRAGMENT = re.compile(r"because\b[^,]*$", re.IGNORECASE)
 _IT_OPENING = re.compile(r"it\b", re.IGNORECASE)
 # "It is hard to ..." and "It is clear that ..." refer forward, inside the sentence.
 _ANTICIPATORY_IT = re.compile(
-    r"it(?:['’]s| is| was| would be| seems| takes| turns out)(?: [\w-]+){0,3} (?:to|that) ",
+    r"it(?:(?:['’]s| is| was| would be| takes)(?: [\w-]+){1,3}| seems| turns out) (?:to|that) ",
     re.IGNORECASE,
 )
 _EARLY_REFERENCE = re.compile(
@@ -49,6 +52,7 @@ _EARLY_REFERENCE = re.compile(
 )
 _BACK_REFERENCE = re.compile(
     r"\b(?:the (?:former|latter|above|aforementioned|foregoing)"
+    r"|(?:than|like) (?:that|this)(?=[.,])"
     r"|(?:do|does|did|doing) (?:that|so)(?=[.,])|(?:do|does|did) that is"
     r"|(?:mentioned|said|described|discussed|noted|shown|saw) (?:above|earlier|before|below)"
     r"|these (?:two|three|four|five|six)"
@@ -98,6 +102,7 @@ def is_self_contained(sentence: str) -> bool:
         return False
     return not (
         _CONNECTIVE_OPENING.match(text)
+        or _REASON_FRAGMENT.match(text)
         or _REFERRING_OPENING.match(text)
         or _EARLY_REFERENCE.match(text)
         or _BACK_REFERENCE.search(text)
