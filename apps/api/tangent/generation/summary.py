@@ -15,7 +15,12 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy.special import pdtrc
 
-from tangent.generation.analysis import Sentence, compute_term_weights, count_terms, has_terminal_punctuation
+from tangent.generation.analysis import (
+    Sentence,
+    compute_term_weights,
+    count_terms,
+    has_terminal_punctuation,
+)
 from tangent.generation.boilerplate import is_non_content_title
 from tangent.generation.quality import is_quotable, score_readability
 from tangent.generation.selection import Passage, merge_adjacent_sentences, rank_claims
@@ -38,7 +43,7 @@ _MIN_CONTINUATION_WORDS = 8
 _CONVERSATIONAL_WORDS = frozenset(
     split_words("""
         i me my you your we our us i'm you're we're it's that's don't uh um mm yeah okay oh so just
-        like well yes here say am s t m re ll ve d
+        like well was were had s t m re ll ve d
     """)
 )
 
@@ -85,7 +90,9 @@ def summarize_sentences(sentences: Sequence[Sentence], max_words: int) -> list[P
 def _shortlist_openings(sentences: Sequence[Sentence], summary_words: int) -> set[Sentence]:
     """Return the most central and general statements."""
     statements = [
-        s for s in sentences if len(s.terms) >= _MIN_OPENING_TERMS and "?" not in s.text and is_quotable(s)
+        s
+        for s in sentences
+        if len(s.terms) >= _MIN_OPENING_TERMS and "?" not in s.text and is_quotable(s)
     ]
     ranked = rank_claims(statements, compute_term_weights(sentences))
     word_totals = list(accumulate(sentence.word_count for sentence in ranked))

@@ -16,7 +16,9 @@ _NOUN_MARKERS = frozenset(
 )
 _NON_NOUN_ENDING = re.compile(r"(?:ly|[^e]ed|['’]\w+)$")
 _VAGUE_NOUNS = frozenset(
-    split_words("people person folks show episode time today day year idea point part future latest")
+    split_words(
+        "people person folks show episode time today day year idea point part future latest"
+    )
 )
 _MAX_PHRASE_WORDS = 3
 _MIN_SINGLE_WORD_LENGTH = 3

@@ -10,7 +10,7 @@ TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
         """philosophy philosopher philosophical ethics ethical moral morality virtue stoic stoicism
         metaphysics epistemology existential existentialism socrates plato aristotle kant nietzsche
         seneca epictetus confucius buddhism buddhist taoism utilitarian utilitarianism skepticism
-        theology spirituality transcendentalism wisdom liberty""",
+        theology spirituality transcendentalism transcendentalist wisdom liberty""",
         """soul justice doctrine conscience paradox mankind enlightenment spiritual mortality truth
         meaning wise divine evil rational consciousness fairness merit freedom""",
     ),
@@ -62,10 +62,10 @@ TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
     "art": (
         """artist artistic artwork painting painter sculpture sculptor museum gallery architect
         designer music musical musician composer orchestra singer songwriter poetry poem novelist
-        literature theater theatre dancer choreographer filmmaker cinema photography photographer
+        theater theatre dancer choreographer filmmaker cinema photography photographer
         creativity illustrator typography opera bauhaus""",
         """art architecture design song poet dance film creative illustration aesthetic album canvas
-        novel fiction writer storytelling storyteller drawing beauty actor""",
+        novel fiction writer storytelling storyteller drawing beauty actor literature""",
     ),
     "business": (
         """business entrepreneur entrepreneurship startup marketing customer revenue investor

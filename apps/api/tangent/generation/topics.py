@@ -13,13 +13,13 @@ DEFAULT_TOPIC = "culture"
 _COMMON_WORD_WEIGHT = 0.35
 _TITLE_WORD_WEIGHT = 3
 # Counts in a longer text are scaled to this length, so that passing mentions do not add up.
-_REFERENCE_WORD_COUNT = 500
+_REFERENCE_WORD_COUNT = 2000
 # Shared among the topics that the categories name: a show in many categories says little.
 _CATEGORY_SCORE = 1.0
 _HOW_TO_SCORE = 0.4
 # A further topic needs this score, and this share of the best topic's score.
 _MIN_FURTHER_SCORE = 0.6
-_MIN_FURTHER_RATIO = 0.45
+_MIN_FURTHER_RATIO = 0.55
 
 _WORD = re.compile(r"[a-z]+")
 _PLURAL_ENDING = re.compile(r"(?<=\w\w)(?:ies|s)$")

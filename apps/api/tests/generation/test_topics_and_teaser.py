@@ -47,6 +47,7 @@ def test_sponsor_text_gives_no_topic():
         ADVERTISEMENT,
         "Welcome back to the best baking podcast in the world.",
         "Read the full recipe at https://example.com/bread today.",
+        "[Lesson by a baker, directed by a studio, with narration].",
         "(02:13) - What did the baker do before she baked?",
     ],
 )
