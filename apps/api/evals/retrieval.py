@@ -18,7 +18,7 @@ ANSWER_DATA_SETS = ("wikiqa", "xquad")
 
 
 def evaluate_retrieval(data_directory: Path, query_slice: slice) -> dict[str, float]:
-    metrics = {}
+    metrics: dict[str, float] = {}
     for name in (*SEARCH_DATA_SETS, *ANSWER_DATA_SETS):
         directory = data_directory / name
         queries = read_records(directory / "queries.jsonl")

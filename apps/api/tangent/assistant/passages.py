@@ -9,13 +9,14 @@ import numpy as np
 from tangent.assistant.questions import FACT_TYPES, Question
 from tangent.assistant.quoting import MAX_CONTEXT_SENTENCES, build_quotation, has_loose_reference
 from tangent.assistant.scoring import Features, ItemScorer, ScoredSentence, compute_coverage
-from tangent.catalog.types import ItemType, SegmentKind
+from tangent.catalog.types import ItemType
 from tangent.generation.boilerplate import is_boilerplate
-from tangent.search.documents import Sentence
+from tangent.search.documents import PROSE_KINDS, Sentence
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import Hit, load_sentences
 from tangent.text.terms import extract_terms
 
+_LONG_CONTEXT_PENALTY = 0.7
 _MIN_FULL_READ_SCORE = 0.8
 _MIN_SUBJECT_COVERAGE = 0.5
 # How many sentences of each group are read from a leading source. A minor one gets half.
@@ -46,8 +47,7 @@ class Passage:
     @property
     def is_promotion(self) -> bool:
         """Whether the passage is an advertisement or a greeting. Slow, so it is tested last."""
-        is_prose = self.sentence.segment_kind in (SegmentKind.SECTION, SegmentKind.CHAPTER)
-        return not is_prose and is_boilerplate(self.text)
+        return self.sentence.segment_kind not in PROSE_KINDS and is_boilerplate(self.text)
 
     @property
     def is_summary(self) -> bool:
@@ -75,11 +75,11 @@ def load_passages(
         is_subject = compute_coverage(idf_by_term, hit.metadata_terms) >= _MIN_SUBJECT_COVERAGE
         ids = _select_sentence_ids(reader, hit, 2 if is_minor else 1, is_subject=is_subject)
         context_ids = {id_ - n for id_ in ids for n in range(MAX_CONTEXT_SENTENCES + 1)}
-        selections.append((ids, sorted(context_ids)))
-    sentences = load_sentences(reader, [id_ for _, ids in selections for id_ in ids])
+        selections.append((ids, context_ids))
+    sentences = load_sentences(reader, [id_ for _, group in selections for id_ in group])
     passages = []
     for (hit, item_score), (ids, context_ids) in zip(sources, selections, strict=True):
-        item_sentences = {id_: sentences[id_] for id_ in context_ids if id_ in sentences}
+        item_sentences = {id_: sentences[id_] for id_ in sorted(context_ids) if id_ in sentences}
         scorer = ItemScorer(question, idf_by_term, hit, item_score, item_sentences)
         for scored in scorer.score_statements(ids):
             if passage := _build_passage(question, idf_by_term, hit, scored, item_sentences):
@@ -136,7 +136,7 @@ def _build_passage(
         terms=scored.terms if len(quotation) == 1 else frozenset(extract_terms(text)),
         has_loose_reference=is_loose,
         features=scored.features,
-        score=scored.score,
+        score=scored.score - _LONG_CONTEXT_PENALTY * (len(quotation) > MAX_CONTEXT_SENTENCES),
         matched_terms=scored.matched_terms,
         coverage=compute_coverage(idf_by_term, scored.matched_terms | hit.metadata_terms),
     )

@@ -51,9 +51,10 @@ _INSTRUCTION_PATTERN = re.compile(
     r"|(?:kinds?|sorts?|types?) of|actually|exactly|basically"
     r"|(?:books?|podcasts?|episodes?|videos?|articles?) (?:about|on)"
     r"|(?<=this )(?:podcast|episode|book|video|article|item))\b"
-    r"|(?<=\w) (?:mean|matter|important|famous|known for|go on)$"
+    r"|(?<=\w) (?:important|famous|known for)$"
 )
-_MECHANISM_PATTERN = re.compile(r"^(how (?:do|does|did) .+) work$")
+# "How does X work", "what does X mean" and "why does X matter" are all about X.
+_TRAILING_VERB_PATTERN = re.compile(r"^((?:how|what|why) (?:do|does|did) .+) (?:work|mean|matter)$")
 _REFERENCE_PATTERN = re.compile(
     r"\b(?:it|its|it's|he|him|his|she|her|they|them|their|these|those|this)\b|\b(?:that|there)$"
     r"|\b(?:is|was|does|did|do|about|of) that\b|^(?:and|but|so|what about|how about|what else)\b"
@@ -73,7 +74,7 @@ class Question:
 
 def parse_question(text: str) -> Question:
     normalized = " ".join(split_words(text)).replace("’", "'")
-    subject = _INSTRUCTION_PATTERN.sub(" ", _MECHANISM_PATTERN.sub(r"\1", normalized))
+    subject = _INSTRUCTION_PATTERN.sub(" ", _TRAILING_VERB_PATTERN.sub(r"\1", normalized))
     answer_types = (
         answer_type
         for answer_type, pattern in _ANSWER_TYPE_PATTERNS.items()

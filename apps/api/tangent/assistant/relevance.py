@@ -15,6 +15,7 @@ _RELATIVE_BM25_WEIGHT = 1.7
 _ABSOLUTE_BM25_WEIGHT = 1.5
 _TITLE_COVERAGE_WEIGHT = 1.7
 _DEFINITION_WEIGHT = 1.8
+_COMPLETENESS_WEIGHT = 0.4
 _REPETITION_WEIGHT = 0.8
 _NAME_WEIGHT = 1.7
 _SENTENCE_SCORE_FACTOR = 1.15
@@ -47,6 +48,7 @@ def compute_confidence(
         + _ABSOLUTE_BM25_WEIGHT * match_score / reader.compute_idf(0)
         + _TITLE_COVERAGE_WEIGHT * hit.title_coverage
         + _DEFINITION_WEIGHT * is_complete * lead.features.defines_subject
+        + _COMPLETENESS_WEIGHT * (len(specific_terms) > 1 and lead.coverage >= _FULL_COVERAGE)
         + _REPETITION_WEIGHT * (mention_count >= _MIN_MENTION_COUNT)
         + _NAME_WEIGHT * (specific_terms <= _extract_name_terms(lead.sentence.text))
     ) / _MIN_CONFIDENCE

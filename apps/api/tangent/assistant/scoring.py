@@ -16,7 +16,7 @@ from tangent.assistant.questions import (
 )
 from tangent.assistant.quoting import is_statement
 from tangent.catalog.types import ItemType
-from tangent.search.documents import Sentence
+from tangent.search.documents import PROSE_KINDS, Sentence
 from tangent.search.models import SENTENCE_ID_STRIDE
 from tangent.search.ranking import Hit
 from tangent.text.terms import GENERIC_TERMS, extract_terms
@@ -50,6 +50,7 @@ class Features(NamedTuple):
     # The share of the question in the item's metadata, times `earliness` or for a key sentence.
     subject_earliness: float
     subject_summary: float
+    has_position: float
     length: float
 
 
@@ -69,7 +70,8 @@ WEIGHTS = Features(
     earliness=0.7,
     opens_matching_section=1.5,
     subject_earliness=1.2,
-    subject_summary=1.2,
+    subject_summary=1.5,
+    has_position=0.4,
     length=0.3,
 )
 
@@ -160,6 +162,7 @@ class ItemScorer:
             opens_matching_section=bool(in_heading and previous and previous.is_heading),
             subject_earliness=self._subject_share * earliness,
             subject_summary=self._subject_share * self._rate_as_summary(sentence, previous),
+            has_position=sentence.start_sec is not None or sentence.segment_kind in PROSE_KINDS,
             length=min(len(terms) / _FULL_LENGTH_TERM_COUNT, 1),
         )
         return ScoredSentence(sentence_id, terms, frozenset(found | in_heading), features)
@@ -168,7 +171,8 @@ class ItemScorer:
         if not sentence.is_key or self._question.answer_type is not AnswerType.DESCRIPTION:
             return 0
         opens_summary = sentence.segment_id is None and (not previous or bool(previous.segment_id))
-        return 1 if opens_summary and self._hit.item_type is not ItemType.WIKI else 0.5
+        is_overview = not self._weights and self._hit.item_type is not ItemType.WIKI
+        return 1 if opens_summary and is_overview else 0.4
 
     def _sum_rare_weights(self, terms: Set[str]) -> float:
         return sum(self._rare_weights.get(term, 0) for term in terms)

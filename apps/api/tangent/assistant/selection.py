@@ -17,38 +17,54 @@ MAX_ASPECT_COUNT = 6
 
 _MAX_ASPECT_LENGTH = 60
 _MIN_POINT_COVERAGE = 0.55
-_MIN_POINT_TERM_COUNT = 5
+_MIN_POINT_TERM_COUNT = 4
 _MIN_SUBJECT_POSITION = 0.45
 _MIN_DEFINITION_OVERLAP = 0.6
 _MAX_OVERLAP = 0.5
 _PREFERRED_WORD_COUNT = 26
 
 
+class _Point:
+    """A candidate in a greedy selection by maximal marginal relevance."""
+
+    def __init__(self, passage: Passage, query_terms: Sequence[str]) -> None:
+        self.passage = passage
+        self._merit = _compute_merit(passage)
+        self._terms = passage.terms.difference(query_terms)
+        self._overlap = 0.0
+
+    def update_overlap(self, said_terms: Sequence[frozenset[str]]) -> float:
+        """Return the highest overlap coefficient with anything said so far."""
+        for terms in said_terms:
+            overlap = len(self._terms & terms) / max(min(len(self._terms), len(terms)), 1)
+            self._overlap = max(self._overlap, overlap)
+        return self._overlap
+
+    def compute_score(self, selected: Sequence[Passage]) -> float:
+        same_type = [other for other in selected if other.item_type is self.passage.item_type]
+        same_item_count = sum(other.item_id == self.passage.item_id for other in same_type)
+        return self._merit - 3 * self._overlap - 3 * math.sqrt(same_item_count) - bool(same_type)
+
+
 def select_passages(evidence: Evidence, earlier: Sequence[Claim], limit: int) -> list[Passage]:
     """Return up to `limit` passages that repeat neither each other nor the `earlier` claims."""
     selected = [] if earlier else evidence.passages[:1]
-    said_terms = [frozenset(extract_terms(said.text)) for said in (*earlier, *selected)]
+    said_terms = [frozenset(extract_terms(claim.text)) for claim in earlier]
+    said_terms += [passage.terms for passage in selected]
     used_ids = {source.sentence_id for claim in earlier for source in claim.sources}
     used_ids.update(passage.id for passage in selected)
     is_point = _is_deeper_point if earlier else _is_first_point
     candidates = [p for p in evidence.passages if p.id not in used_ids and is_point(evidence, p)]
-    overlaps = [_compute_overlap(passage, said_terms, evidence.terms) for passage in candidates]
-    while len(selected) < limit:
-        scores = {
-            index: _score_point(passage, selected, overlaps[index])
-            for index, passage in enumerate(candidates)
-            if overlaps[index] < _MAX_OVERLAP
-        }
-        if not scores:
+    points = [_Point(passage, evidence.terms) for passage in candidates]
+    while points and len(selected) < limit:
+        points = [point for point in points if point.update_overlap(said_terms) < _MAX_OVERLAP]
+        best = max(points, key=lambda point: point.compute_score(selected), default=None)
+        if best is None:
             break
-        best_index = max(scores, key=scores.__getitem__)
-        best = candidates[best_index]
-        overlaps[best_index] = 1
-        if not best.is_promotion:
-            selected.append(best)
-            for index in scores:
-                overlap = _compute_overlap(candidates[index], [best.terms], evidence.terms)
-                overlaps[index] = max(overlaps[index], overlap)
+        points.remove(best)
+        if not best.passage.is_promotion:
+            selected.append(best.passage)
+            said_terms = [best.passage.terms]
     return selected
 
 
@@ -110,41 +126,20 @@ def _is_first_point(evidence: Evidence, passage: Passage) -> bool:
     return is_addressed and _is_deeper_point(evidence, passage)
 
 
-def _compute_overlap(
-    passage: Passage, said_terms: Sequence[frozenset[str]], query_terms: Sequence[str]
-) -> float:
-    """Return the highest overlap coefficient with any of `said_terms`, ignoring the query."""
-    terms = passage.terms.difference(query_terms)
-    return max(len(terms & said) / max(min(len(terms), len(said)), 1) for said in said_terms)
-
-
-def _score_point(passage: Passage, selected: Sequence[Passage], overlap: float) -> float:
-    features, sentence = passage.features, passage.sentence
-    same_item = [other for other in selected if other.item_id == passage.item_id]
-    has_position = sentence.start_sec is not None or sentence.segment_kind in (
-        SegmentKind.SECTION,
-        SegmentKind.CHAPTER,
-    )
-    relevance = (
+def _compute_merit(passage: Passage) -> float:
+    """Score a supporting point by itself. Unlike the lead, it need not answer the question."""
+    features = passage.features
+    return (
         3.0 * features.item_score
         + 2.5 * features.term_coverage
         + 1.5 * features.heading_coverage
         + 1.5 * features.subject_position
         + 1.5 * features.has_expected_answer
         + 0.5 * features.defines_subject
-    )
-    quality = (
-        1.0 * passage.is_summary
         + 1.0 * features.subject_summary
-        + 1.2 * has_position
+        + 1.4 * features.has_position
+        + 1.0 * passage.is_summary
         # The text of a key moment is a caption for its title.
-        - 1.5 * (sentence.segment_kind == SegmentKind.KEY_MOMENT)
+        - 1.5 * (passage.sentence.segment_kind == SegmentKind.KEY_MOMENT)
         - 0.08 * max(count_words(passage.text) - _PREFERRED_WORD_COUNT, 0)
     )
-    repetition = (
-        3.0 * overlap
-        + 3.0 * math.sqrt(len(same_item))
-        + 1.0 * any(other.item_type is passage.item_type for other in selected)
-        + 0.5 * any(other.sentence.section_title == sentence.section_title for other in same_item)
-    )
-    return relevance + quality - repetition

@@ -8,6 +8,7 @@ from itertools import islice
 from typing import Any
 
 from sqlalchemy import Row, String, cast, false, or_
+from sqlalchemy.orm import Session
 
 from tangent.assistant.evidence import find_focused_evidence, find_lead_evidence
 from tangent.assistant.models import Focus
@@ -16,13 +17,15 @@ from tangent.assistant.schemas import Suggestion, SuggestionList
 from tangent.assistant.selection import select_aspects
 from tangent.catalog.cards import CARD_QUERY, build_card
 from tangent.catalog.models import ContentItem
-from tangent.catalog.service import get_published_item
+from tangent.catalog.service import get_catalog_revision, get_published_item
 from tangent.catalog.topics import TOPIC_NAMES
 from tangent.catalog.types import ItemType
 from tangent.http.context import UserContext
 from tangent.search.models import SENTENCE_ID_STRIDE
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import load_sentences
+
+CardRow = Row[*tuple[Any, ...]]
 
 ITEM_OVERVIEW_PROMPT = "What are the main ideas?"
 
@@ -33,6 +36,19 @@ _OPENING_SENTENCE_COUNT = 20
 _MAX_ATTEMPT_COUNT = 12
 _PREFERRED_TITLE_LENGTH = 40
 _QUESTION_TITLE_PATTERN = re.compile(r"(?:How|Why|What|Where|When|Who) ")
+
+
+class PromptCache:
+    """The checked prompt of each item and tier, until the catalog changes."""
+
+    def __init__(self) -> None:
+        self._state: tuple[int, dict[tuple[int, bool], str | None]] = (0, {})
+
+    def get_prompts(self, session: Session) -> dict[tuple[int, bool], str | None]:
+        revision, state = get_catalog_revision(session), self._state
+        if state[0] != revision:
+            state = self._state = (revision, {})
+        return state[1]
 
 
 def list_suggestions(context: UserContext, item_id: str | None) -> SuggestionList:
@@ -50,10 +66,13 @@ def list_suggestions(context: UserContext, item_id: str | None) -> SuggestionLis
 
 def suggest_prompts(context: UserContext, reader: IndexReader, count: int) -> list[Suggestion]:
     """Return up to `count` prompts that have an answer, from the user's interests if possible."""
+    prompts = context.runtime.get_instance(PromptCache).get_prompts(context.session)
     suggestions: dict[str, Suggestion] = {}
     for item in islice(_generate_candidates(context), _MAX_ATTEMPT_COUNT):
-        text = _build_prompt(reader, item)
-        if text not in suggestions and find_lead_evidence(reader, text).has_answer:
+        key = (item.number, reader.include_locked)
+        if key not in prompts:
+            prompts[key] = _build_answerable_prompt(reader, item)
+        if (text := prompts[key]) and text not in suggestions:
             suggestions[text] = Suggestion(text=text, card=build_card(context, item))
         if len(suggestions) == count:
             break
@@ -74,7 +93,7 @@ def _suggest_item_prompts(
     return [Suggestion(text=text, card=card) for text in prompts[:_PROMPT_COUNT]]
 
 
-def _generate_candidates(context: UserContext) -> Iterator[Row[Any]]:
+def _generate_candidates(context: UserContext) -> Iterator[CardRow]:
     """Yield recent items in the user's interests, then the others."""
     recent = (
         CARD_QUERY.where(ContentItem.revision > 0, ContentItem.withdrawn_at.is_(None))
@@ -90,7 +109,7 @@ def _generate_candidates(context: UserContext) -> Iterator[Row[Any]]:
         yield from _alternate_types(items)
 
 
-def _alternate_types(items: list[Row[Any]]) -> list[Row[Any]]:
+def _alternate_types(items: list[CardRow]) -> list[CardRow]:
     """Put short titles first, and among them one of each type before a second of any."""
     type_counts: Counter[ItemType] = Counter()
     ranks = {}
@@ -100,8 +119,13 @@ def _alternate_types(items: list[Row[Any]]) -> list[Row[Any]]:
     return sorted(items, key=lambda item: ranks[item.id])
 
 
-def _build_prompt(reader: IndexReader, item: Row[Any]) -> str:
-    title = item.title
+def _build_answerable_prompt(reader: IndexReader, item: CardRow) -> str | None:
+    text = _build_prompt(reader, item)
+    return text if find_lead_evidence(reader, text).has_answer else None
+
+
+def _build_prompt(reader: IndexReader, item: CardRow) -> str:
+    title: str = item.title
     if item.type is ItemType.BOOK:
         return f"What are the key ideas of {title}?"
     if title.endswith("?"):
@@ -115,7 +139,7 @@ def _build_prompt(reader: IndexReader, item: Row[Any]) -> str:
     return f"Explain “{title}”"
 
 
-def _build_definition_question(reader: IndexReader, item: Row[Any]) -> str | None:
+def _build_definition_question(reader: IndexReader, item: CardRow) -> str | None:
     """Turn an article's opening, "A black hole is ...", into "What is a black hole?"."""
     first_id = item.number * SENTENCE_ID_STRIDE
     sentences = load_sentences(reader, range(first_id, first_id + _OPENING_SENTENCE_COUNT))

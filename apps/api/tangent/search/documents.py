@@ -13,6 +13,8 @@ from tangent.text.markdown import convert_markdown_to_text
 from tangent.text.sentences import split_sentences
 from tangent.text.terms import extract_terms, split_words
 
+PROSE_KINDS = {SegmentKind.SECTION, SegmentKind.CHAPTER}
+
 # Body text comes first, so that a low sentence index means the opening of the item.
 _KIND_ORDER = (
     SegmentKind.SECTION,

@@ -20,6 +20,8 @@ from tangent.text.terms import GENERIC_TERMS
 
 _BM25_K1 = 1.4
 _BM25_B = 0.75
+# A term that all of a handful of items contain is their subject, not a stop word.
+_MIN_CORPUS_SIZE = 50
 # In a small catalog, document frequency alone makes everyday words look distinctive.
 _GENERIC_TERM_WEIGHT = 0.25
 
@@ -62,9 +64,10 @@ class IndexReader:
         self._mean_length = max(total_length, 1) / max(self.item_count, 1)
 
     def compute_idf(self, document_frequency: int) -> float:
-        return math.log1p(
-            (max(self.item_count - document_frequency, 0) + 0.5) / (document_frequency + 0.5)
+        other_count = (
+            max(self.item_count, _MIN_CORPUS_SIZE, document_frequency) - document_frequency
         )
+        return math.log1p((other_count + 0.5) / (document_frequency + 0.5))
 
     def find_term_ids(self, terms: Collection[str]) -> dict[str, int]:
         rows = self.connection.execute(_SELECT_TERM_IDS, {"terms": list(terms)})

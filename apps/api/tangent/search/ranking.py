@@ -47,7 +47,7 @@ _SELECT_DOCUMENTS = select(
     SearchDocument.layout,
     SearchDocument.sentence_term_ids,
 ).where(SearchDocument.item_number.in_(bindparam("item_numbers", expanding=True)))
-_SELECT_SENTENCES = select(SearchSentence).where(
+_SELECT_SENTENCES = select(SearchSentence.__table__).where(
     SearchSentence.id.in_(bindparam("sentence_ids", expanding=True))
 )
 
@@ -122,7 +122,7 @@ def _select_window(scores: NDArray[np.float64], window_index: int) -> list[int]:
 
 def _build_hits(
     reader: IndexReader,
-    rows: Sequence[Row[Any]],
+    rows: Sequence[Row[*tuple[Any, ...]]],
     entries: Sequence[TermPostings],
     bm25_scores: NDArray[np.float64],
 ) -> list[Hit]:

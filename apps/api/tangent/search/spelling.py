@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from string import ascii_lowercase
 
-from tangent.search.postings import IndexReader
+from tangent.search.postings import IndexReader, TermPostings
 from tangent.text.terms import convert_word_to_term
 
 # Each correction costs about 500 stemmer calls and one query.
@@ -27,8 +27,9 @@ def correct_words(reader: IndexReader, words: Sequence[str], min_length: int) ->
     for word in unknown_words[:_MAX_CORRECTIONS]:
         # The uncached function keeps misspellings from evicting real words from the cache.
         variants = set(map(convert_word_to_term.__wrapped__, _generate_edits(word)))
-        if term := _select_most_frequent(reader, reader.find_term_ids(variants)):
-            corrections[word] = term
+        if candidates := _load_visible_entries(reader, reader.find_term_ids(variants)):
+            # An edit that is not a word can still stem to a short term, so longer terms come first.
+            corrections[word] = min(candidates, key=lambda e: (-len(e.term), e.idf)).term
     return corrections
 
 
@@ -37,17 +38,17 @@ def complete_word(reader: IndexReader, word: str) -> str | None:
     [entry] = reader.load_postings([convert_word_to_term(word)])
     if len(entry.postings) or len(word) < _MIN_PREFIX_LENGTH:
         return None
-    return _select_most_frequent(reader, reader.find_completions(word, _MAX_COMPLETIONS))
+    candidates = _load_visible_entries(reader, reader.find_completions(word, _MAX_COMPLETIONS))
+    return min(candidates, key=lambda entry: entry.idf).term if candidates else None
 
 
-def _select_most_frequent(reader: IndexReader, terms: Iterable[str]) -> str | None:
-    entries = [entry for entry in reader.load_postings(sorted(terms)) if len(entry.postings)]
-    return min(entries, key=lambda entry: entry.idf).term if entries else None
+def _load_visible_entries(reader: IndexReader, terms: Iterable[str]) -> list[TermPostings]:
+    return [entry for entry in reader.load_postings(sorted(terms)) if len(entry.postings)]
 
 
 def _generate_edits(word: str) -> set[str]:
     """Return every deletion, transposition, substitution and insertion of one letter."""
-    edits = set()
+    edits: set[str] = set()
     for index in range(len(word) + 1):
         head, tail = word[:index], word[index:]
         edits.update((head + tail[1:], head + tail[1:2] + tail[:1] + tail[2:]))

@@ -1,0 +1,110 @@
+import pytest
+
+from tangent.catalog.drafts import SegmentDraft
+from tangent.catalog.types import SegmentKind
+from tests.assistant.support import DEFINITION, ask, list_claim_texts, post_ask, refine
+from tests.support import withdraw_stored_item
+
+pytestmark = pytest.mark.usefixtures("catalog")
+
+
+@pytest.mark.parametrize("text", ["Explain stoicism simply", "what is stoicsm", "Stoicism 🙏"])
+def test_leads_with_the_definition(learner, text):
+    assert list_claim_texts(ask(learner, text))[0] == DEFINITION
+
+
+def test_leads_with_the_requested_fact(learner):
+    assert "300 BCE" in list_claim_texts(ask(learner, "When was Stoicism founded?"))[0]
+
+
+def test_cards_are_the_relevant_items_of_all_types(learner, catalog):
+    assert {card["id"] for card in ask(learner)["cards"]} == set(vars(catalog).values())
+
+
+def test_cards_are_not_padded(learner):
+    assert [card["title"] for card in ask(learner, "What is a volcano?")["cards"]] == ["Volcano"]
+
+
+def test_citations_give_second_and_chapter(learner, catalog):
+    citations = {citation["itemId"]: citation for citation in ask(learner)["message"]["citations"]}
+    assert citations[catalog.podcast_id]["startSec"] == 95
+    assert citations[catalog.video_id]["startSec"] == 130
+    assert citations[catalog.book_id]["chapterNumber"] in (1, 2)
+
+
+def test_each_claim_is_in_the_segment_that_it_cites(learner):
+    message = ask(learner)["message"]
+    assert len(message["claims"]) == 4
+    for claim in message["claims"]:
+        citation = message["citations"][claim["citationNumbers"][0] - 1]
+        segments = learner.get(f"/items/{citation['itemId']}/segments").json["items"]
+        [segment] = [segment for segment in segments if segment["id"] == citation["segmentId"]]
+        assert claim["text"] in segment["body"]
+
+
+def test_repeated_sentence_is_quoted_once(premium, add_item):
+    add_item(title="Stoic notes", segments=[SegmentDraft(SegmentKind.SECTION, DEFINITION)])
+    assert refine(premium, ask(premium), "deeper")["message"]["text"].count(DEFINITION) == 1
+
+
+def test_advertisement_is_not_quoted(premium):
+    assert "promo" not in refine(premium, ask(premium), "deeper")["message"]["text"]
+
+
+def test_withdrawn_item_is_not_cited(learner, catalog, runtime):
+    withdraw_stored_item(runtime, catalog.article_id)
+    assert catalog.article_id not in ask(learner)["message"]["itemIds"]
+
+
+def test_free_answers_contain_no_locked_text(learner):
+    first = ask(learner)
+    replies = [
+        first,
+        refine(learner, first, "deeper"),
+        ask(learner, None, roadmap=True, threadId=first["threadId"]),
+    ]
+    replies.append(ask(learner, "What is the Stoic citadel?"))
+    assert "secret" not in str(replies).lower()
+
+
+def test_premium_answer_uses_locked_text(premium):
+    assert "secret citadel" in ask(premium, "What is the Stoic citadel?")["message"]["text"]
+
+
+def test_name_of_a_topic_introduces_its_items(learner):
+    reply = ask(learner, "Recommend something about science")
+    assert {card["title"] for card in reply["cards"]} == {"Gravity", "Sleep", "Volcano"}
+
+
+@pytest.mark.parametrize(
+    "text", ["How do I bake sourdough?", "hello", "🚀", "best weather in Paris"]
+)
+def test_no_match_is_text_only(learner, text):
+    reply = ask(learner, text)
+    assert reply["message"]["note"] == "Nothing in the app yet"
+    assert (reply["cards"], reply["message"]["citations"]) == ([], [])
+
+
+def test_no_match_suggests_three_answerable_questions(learner):
+    suggestions = ask(learner, "How do I bake sourdough?")["message"]["suggestions"]
+    assert [bool(ask(learner, text)["cards"]) for text in suggestions] == [True] * 3
+
+
+def test_question_at_the_length_limit_is_answered(learner):
+    assert ask(learner, "stoicism ".ljust(2000, "?"))["cards"]
+
+
+@pytest.mark.parametrize(
+    "body",
+    [
+        {},
+        {"text": "  "},
+        {"text": "a" * 2001},
+        {"refine": "shorter"},
+        {"refine": "longer", "threadId": "1"},
+        {"refine": "deeper", "roadmap": True, "threadId": "1"},
+        {"roadmap": True},
+    ],
+)
+def test_invalid_request_is_rejected(learner, body):
+    assert post_ask(learner, **body).status_code == 400
