@@ -65,6 +65,27 @@ def show_item(runtime: Runtime, item_id: str, tier: str | None) -> None:
         click.echo(view.model_dump_json(indent=2))
 
 
+@items_group.command("transcript")
+@click.argument("item_id")
+@pass_runtime
+def list_transcript(runtime: Runtime, item_id: str) -> None:
+    """List an item's transcript lines with their segment ids."""
+    with runtime.open_session() as session:
+        item = get_item(session, item_id)
+        for line in segments.load_kind(session, item, SegmentKind.TRANSCRIPT_LINE):
+            click.echo(f"{line.id}  {line.start_sec or 0:8.1f}  {line.body}")
+
+
+@items_group.command("related")
+@click.argument("item_id")
+@pass_runtime
+def list_related_items(runtime: Runtime, item_id: str) -> None:
+    """List the items that this one is connected to, or would be once published."""
+    with _open_context(runtime) as context:
+        for card in views.list_connected_cards(context, get_item(context.session, item_id)):
+            click.echo(f"{card.id}  {card.type:<7}  {card.title}")
+
+
 @items_group.command("edit")
 @click.argument("item_id")
 @click.option("--title")

@@ -31,7 +31,7 @@ class ItemJobLease(Lease[ItemJob]):
 
     def report_progress(self, label: str, fraction: float) -> None:
         with self.open_transaction() as (session, job):
-            job.message, job.progress = label, fraction
+            job.message, job.progress = label, round(fraction, 3)
             _notify_console(session, job)
         self._on_progress(label, fraction)
 

@@ -57,7 +57,8 @@ TOPIC_KEYWORDS: dict[str, tuple[str, str]] = {
         """habit willpower wellbeing parenting friendship dating coaching mentor mentorship
         fulfillment fulfilling""",
         """discipline goal advice coach skill career relationship improvement simplify simplicity
-        apologize negotiate marriage tip improve effort self yourself practice lesson learning love parent""",
+        apologize negotiate marriage tip improve effort self yourself practice lesson
+        learning love parent""",
     ),
     "art": (
         """artist artistic artwork painting painter sculpture sculptor museum gallery architect

@@ -98,3 +98,13 @@ def test_delete_removes_an_item_with_a_queued_job(run_items, book_id):
     run_items("delete", book_id)
 
     assert run_items("list") == ""
+
+
+def test_transcript_prints_one_line_for_each_segment(run_items, podcast_id):
+    assert len(run_items("transcript", podcast_id).splitlines()) == 120
+
+
+def test_related_prints_connected_items(run_items, podcast_id, add_item):
+    expected_id = add_item(title="Telescope, galaxy, comet and orbit", topics=["science"])
+
+    assert run_items("related", podcast_id).split()[0] == expected_id
