@@ -36,9 +36,15 @@ _ANSWER_PATTERNS = {
     ),
 }
 _ASIDE_PATTERN = re.compile(r"\([^()]*\)")
+_ALIAS_PATTERN = re.compile(r", (?:or|(?:also )?(?:known as|called)) ")
 _DEFINITION_PATTERN = re.compile(
-    r"\b(?:(?:is|are|was|were) (?:an?|the|one of|any|(?!\w+ed\b)\w+ (?:\w+ed|(?:\w+ )?that))"
+    r"\b(?:(?:is|are|was|were) (?:an?|the|one of|any|"
+    r"(?!\w+ed\b|\w+ly\b|still|also|not)\w+ (?:\w+ed|(?:\w+ )?that))"
     r"|refers? to|means|defined as)\b"
+)
+_NAMING_PATTERN = re.compile(r"\b(?:called|known as) ((?:[^\s,.;]+ ?){1,4})")
+_SMALL_TALK_PATTERN = re.compile(
+    r"\b(?:I|[Ww]e['’](?:re|ll)|[Ll]et['’]s|our focus|you know|kind of)\b|^(?:Great|Of course),"
 )
 _SYNONYM_GROUPS = [set(extract_terms(line)) for line in SYNONYM_TEXT.splitlines()]
 _SYNONYMS = {
@@ -58,11 +64,20 @@ def contains_expected_answer(text: str, answer_type: AnswerType, question_terms:
 
 def compute_definition_overlap(text: str, question_terms: Set[str]) -> float:
     """Return the Jaccard similarity of the question and the phrase that `text` defines, if any."""
-    definition = _DEFINITION_PATTERN.search(text) if question_terms else None
+    naming = _NAMING_PATTERN.search(text)
+    if naming and question_terms <= set(extract_terms(naming[1])):
+        return 1
+    definition = _DEFINITION_PATTERN.search(text)
     if definition is None:
         return 0
-    subject = set(extract_terms(_ASIDE_PATTERN.sub("", text[: definition.start()])))
-    return len(subject & question_terms) / len(subject | question_terms)
+    names = _ALIAS_PATTERN.split(_ASIDE_PATTERN.sub("", text[: definition.start()]))
+    subjects = (set(extract_terms(name)) for name in names)
+    return max(len(terms & question_terms) / len(terms | question_terms) for terms in subjects)
+
+
+def is_small_talk(text: str) -> bool:
+    """Return whether a speaker talks about themselves or the recording, not about its subject."""
+    return _SMALL_TALK_PATTERN.search(text) is not None
 
 
 def find_variants(missing_terms: Set[str], terms: Set[str]) -> set[str]:

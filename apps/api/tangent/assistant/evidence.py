@@ -5,7 +5,13 @@ from dataclasses import dataclass, field, replace
 
 from tangent.assistant.models import Focus
 from tangent.assistant.passages import Passage, load_passages
-from tangent.assistant.questions import AnswerType, Question, parse_question, select_specific_terms
+from tangent.assistant.questions import (
+    FACT_TYPES,
+    AnswerType,
+    Question,
+    parse_question,
+    select_specific_terms,
+)
 from tangent.assistant.relevance import compute_confidence, filter_related_hits, select_sources
 from tangent.assistant.scoring import compute_coverage
 from tangent.catalog.topics import TOPIC_NAMES
@@ -195,7 +201,7 @@ def _search_focus(
     ranked = rank_items(reader, all_terms, required_numbers=focus.item_numbers)
     focused = [hit for n in focus.item_numbers for hit in ranked if hit.item_number == n]
     focused_ids = {hit.item_id for hit in focused}
-    if not own_terms and len(focused) == 1:
+    if not own_terms and len(focused) == 1 and question.answer_type not in FACT_TYPES:
         # "What is this about?" has nothing to match, and no other item can answer it.
         passages = load_passages(reader, question, [], [(focused[0], 1)])
         return Evidence(question, [], focused, passages, has_answer=bool(passages), focus=focus)
@@ -212,7 +218,10 @@ def _search_focus(
         if compute_coverage(own_idfs, passage.matched_terms) >= min_coverage
         and (passage.item_id in focused_ids or passage.coverage >= _MIN_IMPLICIT_COVERAGE)
     ]
-    lead = next((passage for passage in passages if passage.item_id in focused_ids), None)
+    # A bare "when?" or "who?" has no terms, so only the kind of answer can identify it.
+    needs_fact = not own_terms and question.answer_type in FACT_TYPES
+    leads = (p for p in passages if p.features.has_expected_answer or not needs_fact)
+    lead = next((passage for passage in leads if passage.item_id in focused_ids), None)
     if lead is None:
         return Evidence(question, all_terms)
     passages = [lead, *(passage for passage in passages if passage is not lead)]

@@ -92,7 +92,9 @@ def _select_sentence_ids(
     reader: IndexReader, hit: Hit, divisor: int, *, is_subject: bool
 ) -> set[int]:
     """Select the best matches and what follows them, and the outline of an item on the subject."""
-    best = np.argsort(-hit.sentence_coverage, kind="stable")[: _MATCH_COUNT // divisor]
+    best = np.lexsort((~hit.layout["is_heading"], -hit.sentence_coverage))[
+        : _MATCH_COUNT // divisor
+    ]
     matches = best[hit.sentence_coverage[best] > 0]
     matching_headings = matches[hit.layout["is_heading"][matches]]
     groups = [

@@ -1,7 +1,7 @@
 """Analysis of a question: its search words and the kind of answer that it expects."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 from itertools import pairwise
@@ -82,7 +82,7 @@ def parse_question(text: str) -> Question:
     )
     return Question(
         search_words=list(dict.fromkeys(filter(convert_word_to_term, subject.split()))),
-        word_pairs=extract_word_pairs(normalized),
+        word_pairs=frozenset(build_word_pairs(normalized.split())),
         answer_type=next(answer_types, AnswerType.DESCRIPTION),
         has_reference=_REFERENCE_PATTERN.search(normalized) is not None,
     )
@@ -93,5 +93,5 @@ def select_specific_terms(terms: Collection[str]) -> set[str]:
     return set(terms) - GENERIC_TERMS or set(terms)
 
 
-def extract_word_pairs(text: str) -> frozenset[tuple[str, str]]:
-    return frozenset(pairwise(convert_word_to_term(word) or word for word in split_words(text)))
+def build_word_pairs(words: Iterable[str]) -> Iterator[tuple[str, str]]:
+    return pairwise(convert_word_to_term(word) or word for word in words)

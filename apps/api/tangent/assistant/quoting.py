@@ -66,7 +66,9 @@ def build_quotation(
 
 
 def _is_continuous(first: Sentence, second: Sentence) -> bool:
-    """Return whether two nearby sentences belong to the same running text."""
+    """Return whether two nearby sentences belong to the same running text and tier."""
+    if first.is_locked != second.is_locked:
+        return False
     if first.segment_kind == second.segment_kind == SegmentKind.TRANSCRIPT_LINE:
         return True
     return first.segment_id == second.segment_id and first.is_key == second.is_key

@@ -15,7 +15,7 @@ _RELATIVE_BM25_WEIGHT = 1.7
 _ABSOLUTE_BM25_WEIGHT = 1.5
 _TITLE_COVERAGE_WEIGHT = 1.7
 _DEFINITION_WEIGHT = 1.8
-_COMPLETENESS_WEIGHT = 0.4
+_PHRASE_WEIGHT = 0.5
 _REPETITION_WEIGHT = 0.8
 _NAME_WEIGHT = 1.7
 _SENTENCE_SCORE_FACTOR = 1.15
@@ -48,7 +48,7 @@ def compute_confidence(
         + _ABSOLUTE_BM25_WEIGHT * match_score / reader.compute_idf(0)
         + _TITLE_COVERAGE_WEIGHT * hit.title_coverage
         + _DEFINITION_WEIGHT * is_complete * lead.features.defines_subject
-        + _COMPLETENESS_WEIGHT * (len(specific_terms) > 1 and lead.coverage >= _FULL_COVERAGE)
+        + _PHRASE_WEIGHT * (len(specific_terms) > 1) * lead.coverage
         + _REPETITION_WEIGHT * (mention_count >= _MIN_MENTION_COUNT)
         + _NAME_WEIGHT * (specific_terms <= _extract_name_terms(lead.sentence.text))
     ) / _MIN_CONFIDENCE

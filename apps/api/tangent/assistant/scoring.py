@@ -2,7 +2,7 @@
 
 import math
 from collections import Counter
-from collections.abc import Collection, Iterator, Mapping, Set
+from collections.abc import Collection, Hashable, Iterable, Iterator, Mapping, Set
 from operator import mul
 from typing import NamedTuple
 
@@ -11,7 +11,7 @@ from tangent.assistant.questions import (
     FACT_TYPES,
     AnswerType,
     Question,
-    extract_word_pairs,
+    build_word_pairs,
     select_specific_terms,
 )
 from tangent.assistant.quoting import is_statement
@@ -19,12 +19,13 @@ from tangent.catalog.types import ItemType
 from tangent.search.documents import PROSE_KINDS, Sentence
 from tangent.search.models import SENTENCE_ID_STRIDE
 from tangent.search.ranking import Hit
-from tangent.text.terms import GENERIC_TERMS, extract_terms
+from tangent.text.terms import GENERIC_TERMS, extract_terms, split_words
 
 # Every sentence of an item is about its title, so a title term says little about one sentence.
 _WEAK_TERM_WEIGHT = 0.3
 # Only an article opens with its summary; a recording or a book may open with anything.
 _NARRATIVE_OPENING_WEIGHT = 0.4
+_MIN_CUE_COVERAGE = 0.35
 _SUBJECT_TERM_COUNT = 4
 _FULL_LENGTH_TERM_COUNT = 14
 
@@ -41,6 +42,7 @@ class Features(NamedTuple):
     previous_sentence_coverage: float
     heading_coverage: float
     word_pair_coverage: float
+    exact_word_coverage: float
     has_expected_answer: float
     gives_advice: float
     defines_subject: float
@@ -51,27 +53,30 @@ class Features(NamedTuple):
     subject_earliness: float
     subject_summary: float
     has_position: float
+    is_small_talk: float
     length: float
 
 
 WEIGHTS = Features(
     item_score=5.5,
-    title_coverage=2.5,
-    term_coverage=1.4,
-    rare_term_coverage=3.8,
+    title_coverage=3.2,
+    term_coverage=0.8,
+    rare_term_coverage=4.8,
     variant_coverage=3.0,
-    previous_sentence_coverage=2.4,
+    previous_sentence_coverage=2.7,
     heading_coverage=3.5,
     word_pair_coverage=1.9,
+    exact_word_coverage=0.5,
     has_expected_answer=2.2,
     gives_advice=2.0,
     defines_subject=2.0,
     subject_position=0.3,
     earliness=0.7,
-    opens_matching_section=1.5,
+    opens_matching_section=2.5,
     subject_earliness=1.2,
     subject_summary=1.5,
     has_position=0.4,
+    is_small_talk=-2.0,
     length=0.3,
 )
 
@@ -139,33 +144,46 @@ class ItemScorer:
         found, missing = question_terms & terms, question_terms - terms
         in_heading = missing.intersection(extract_terms(sentence.section_title or ""))
         in_previous = (missing - in_heading).intersection(self._term_lists.get(sentence_id - 1, ()))
+        term_coverage = sum(self._weights[term] for term in found)
         # A name or a number can answer on its own; "because" or "try" needs the subject beside it.
-        has_answer = (answer_type in FACT_TYPES or bool(found & self._specific_terms)) and (
+        has_answer = (answer_type in FACT_TYPES or term_coverage >= _MIN_CUE_COVERAGE) and (
             cues.contains_expected_answer(sentence.text, answer_type, question_terms)
         )
         may_define = bool(found) and (has_answer or answer_type is AnswerType.DESCRIPTION)
+        words = split_words(sentence.text) if found else []
         features = Features(
             item_score=self._item_score,
             title_coverage=self._hit.title_coverage,
-            term_coverage=sum(self._weights[term] for term in found),
+            term_coverage=term_coverage,
             rare_term_coverage=self._sum_rare_weights(found),
             variant_coverage=self._sum_rare_weights(cues.find_variants(missing, terms)),
             previous_sentence_coverage=self._sum_rare_weights(in_previous),
             heading_coverage=self._sum_rare_weights(in_heading),
-            word_pair_coverage=self._compute_word_pair_coverage(sentence.text) if found else 0,
+            word_pair_coverage=_compute_share(self._question.word_pairs, build_word_pairs(words)),
+            exact_word_coverage=_compute_share(self._question.search_words, words),
             has_expected_answer=has_answer,
             gives_advice=has_answer and answer_type is AnswerType.ADVICE,
             defines_subject=may_define
             and cues.compute_definition_overlap(sentence.text, question_terms),
             subject_position=self._compute_subject_position(sentence_id),
             earliness=earliness,
-            opens_matching_section=bool(in_heading and previous and previous.is_heading),
+            opens_matching_section=self._match_heading(previous),
             subject_earliness=self._subject_share * earliness,
             subject_summary=self._subject_share * self._rate_as_summary(sentence, previous),
             has_position=sentence.start_sec is not None or sentence.segment_kind in PROSE_KINDS,
+            is_small_talk=sentence.segment_kind not in PROSE_KINDS
+            and cues.is_small_talk(sentence.text),
             length=min(len(terms) / _FULL_LENGTH_TERM_COUNT, 1),
         )
         return ScoredSentence(sentence_id, terms, frozenset(found | in_heading), features)
+
+    def _match_heading(self, previous: Sentence | None) -> float:
+        """Return the Jaccard similarity of a preceding heading and the question."""
+        if previous is None or not previous.is_heading:
+            return 0
+        heading_terms = set(extract_terms(previous.text)) - self._hit.metadata_terms
+        terms = self._weights.keys() - self._hit.metadata_terms
+        return len(heading_terms & terms) / max(len(heading_terms | terms), 1)
 
     def _rate_as_summary(self, sentence: Sentence, previous: Sentence | None) -> float:
         if not sentence.is_key or self._question.answer_type is not AnswerType.DESCRIPTION:
@@ -176,10 +194,6 @@ class ItemScorer:
 
     def _sum_rare_weights(self, terms: Set[str]) -> float:
         return sum(self._rare_weights.get(term, 0) for term in terms)
-
-    def _compute_word_pair_coverage(self, text: str) -> float:
-        pairs = self._question.word_pairs
-        return len(pairs & extract_word_pairs(text)) / max(len(pairs), 1)
 
     def _compute_subject_position(self, sentence_id: int) -> float:
         """Return 1 for a sentence that starts with a question term, and less the later it comes."""
@@ -193,3 +207,7 @@ def compute_coverage(idf_by_term: Mapping[str, float], terms: Collection[str]) -
     """Return the IDF share of the question's terms that are among `terms`; 1 if it has none."""
     total = sum(idf_by_term.values())
     return sum(idf for term, idf in idf_by_term.items() if term in terms) / total if total else 1
+
+
+def _compute_share(expected: Collection[Hashable], present: Iterable[Hashable]) -> float:
+    return len(set(expected).intersection(present)) / max(len(expected), 1)

@@ -53,8 +53,12 @@ def select_passages(evidence: Evidence, earlier: Sequence[Claim], limit: int) ->
     said_terms += [passage.terms for passage in selected]
     used_ids = {source.sentence_id for claim in earlier for source in claim.sources}
     used_ids.update(passage.id for passage in selected)
-    is_point = _is_deeper_point if earlier else _is_first_point
-    candidates = [p for p in evidence.passages if p.id not in used_ids and is_point(evidence, p)]
+    candidates = [
+        p
+        for p in evidence.passages
+        if p.id not in used_ids
+        and (_is_first_point(evidence, p) or (earlier and _is_deeper_point(evidence, p)))
+    ]
     points = [_Point(passage, evidence.terms) for passage in candidates]
     while points and len(selected) < limit:
         points = [point for point in points if point.update_overlap(said_terms) < _MAX_OVERLAP]
@@ -139,6 +143,7 @@ def _compute_merit(passage: Passage) -> float:
         + 1.0 * features.subject_summary
         + 1.4 * features.has_position
         + 1.0 * passage.is_summary
+        - 3.0 * features.is_small_talk
         # The text of a key moment is a caption for its title.
         - 1.5 * (passage.sentence.segment_kind == SegmentKind.KEY_MOMENT)
         - 0.08 * max(count_words(passage.text) - _PREFERRED_WORD_COUNT, 0)

@@ -28,6 +28,7 @@ _KIND_ORDER = (
 )
 _KEY_KINDS = {SegmentKind.CHAPTER_HIGHLIGHT, SegmentKind.INSIGHT, SegmentKind.TAKEAWAY}
 _OUTLINE_KINDS = {SegmentKind.KEY_MOMENT, SegmentKind.BREAKDOWN}
+_QUOTED_PATTERN = re.compile(r"“?([^“”]+)”?")
 _LIST_MARKER = r"(?:[-*+]|\d+\.) +"
 _SHORT_LIST_PATTERN = re.compile(
     rf":\n+((?:{_LIST_MARKER}[^.\n]{{1,100}}\.?(?:\n|\Z)){{2,6}})(?!{_LIST_MARKER})"
@@ -67,7 +68,7 @@ def extract_title_terms(title: str) -> list[str]:
 
 def build_document(item: ContentItem, segments: Sequence[Segment]) -> Document:
     keywords = " ".join([item.creator or "", *(TOPIC_NAMES[topic] for topic in item.topics)])
-    summary = [Sentence(text, is_key=True) for text in split_sentences(item.summary)]
+    summary = [Sentence(text, is_key=True) for text in _split_text(item.summary)]
     return Document(
         item_number=item.number,
         item_id=item.id,
@@ -106,8 +107,14 @@ def _split_segments(segments: Sequence[Segment]) -> Iterator[Sentence]:
         body = (
             convert_markdown_to_text(_inline_lists(segment.body)) if is_markdown else segment.body
         )
-        for text in split_sentences(body):
+        for text in _split_text(body):
             yield Sentence(text, is_locked, False, segment.kind in _KEY_KINDS, *location)
+
+
+def _split_text(text: str) -> list[str]:
+    """Split `text`, dropping quotation marks that enclose whole sentences."""
+    sentences = split_sentences(text)
+    return [match[1] if (match := _QUOTED_PATTERN.fullmatch(s)) else s for s in sentences]
 
 
 def _inline_lists(markdown: str) -> str:

@@ -69,3 +69,11 @@ def test_sentence_that_cannot_stand_alone_is_not_quoted(text):
 )
 def test_loose_reference(text, expected):
     assert has_loose_reference(text, {"press"}) is expected
+
+
+def test_unlocked_sentence_does_not_quote_a_locked_antecedent():
+    sentences = [
+        Sentence("Seneca advised Nero for years.", is_locked=True),
+        Sentence("He wrote many letters too."),
+    ]
+    assert build_quotation(1, dict(enumerate(sentences))) is None
