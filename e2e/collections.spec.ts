@@ -2,20 +2,24 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { createCollection, listCollections, openLibraryTab, saveItems } from './support/library';
-import { EPISODE, getButton, openEpisode, OTHER_EPISODE_IDS } from './support/playback';
+import {
+  dragBetween,
+  EPISODE,
+  getButton,
+  openEpisode,
+  OTHER_EPISODE_IDS,
+} from './support/playback';
 
 const COLLECTIONS_PATH = '/library?tab=collections';
 
-async function dragFirstRowDown(page: Page): Promise<void> {
-  const handle = page.getByRole('button', { name: /^Reorder / }).first();
-  await handle.hover();
-  const { x, y } = (await handle.boundingBox())!;
-  await page.mouse.down();
-  for (let offset = 30; offset <= 130; offset += 10) {
-    await page.mouse.move(x + 20, y + offset);
-    await page.waitForTimeout(40);
-  }
-  await page.mouse.up();
+/** The list ignores a drag until it has measured its rows, so the drag repeats until one counts. */
+async function swapFirstRows(page: Page): Promise<void> {
+  const handles = page.getByRole('button', { name: /^Reorder / });
+  const secondLabel = await handles.nth(1).getAttribute('aria-label');
+  await expect(async () => {
+    await dragBetween(page, handles.nth(1), handles.first());
+    await expect(handles.first()).toHaveAccessibleName(secondLabel!, { timeout: 3_000 });
+  }).toPass();
 }
 
 test('acceptance check 6: a fourth free collection opens the Paywall and is not created', async ({
@@ -61,7 +65,7 @@ test('collections can be reordered', async ({ page, signIn }) => {
   await page.goto(COLLECTIONS_PATH);
   await getButton(page, 'Reorder collections').click();
   await expect(getButton(page, 'Done')).toBeVisible();
-  await dragFirstRowDown(page);
+  await swapFirstRows(page);
   await getButton(page, 'Done').click();
 
   await expect(page.getByTestId('collection-card')).toHaveText([/Second/, /First/]);
@@ -91,7 +95,7 @@ test('items are added from saved, reordered and removed', async ({ page, signIn 
   await expect.poll(getItemIds).toEqual(['stoicism', 'walden']);
 
   await getButton(page, 'Edit').click();
-  await dragFirstRowDown(page);
+  await swapFirstRows(page);
   await expect.poll(getItemIds).toEqual(['walden', 'stoicism']);
 
   await getButton(page, 'Remove Walden').click();

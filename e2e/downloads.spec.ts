@@ -61,6 +61,26 @@ test('acceptance check 8: an expired trial removes downloads at the next launch'
   await expect(page.getByText('Free plan')).toBeVisible();
 });
 
+test("a book's narration downloads and plays in airplane mode", async ({
+  page,
+  signIn,
+  device,
+}) => {
+  await signIn({ tier: 'premium' });
+  await page.goto('/item/meditations');
+  await page.getByRole('tab', { name: 'Listen' }).click();
+  await getButton(page, 'Download').click();
+  await expect(getButton(page, 'Downloaded')).toBeVisible();
+  await device.setAirplaneMode(true);
+  await device.restart(DOWNLOADS_PATH);
+
+  await getButton(page, 'Play Meditations').click();
+  await page.getByTestId('download-row').getByText('Meditations').click();
+  await page.getByRole('tab', { name: 'Listen' }).click();
+
+  await expectPlaybackFrom(page, 0);
+});
+
 test('low storage fails a download, and Retry completes it', async ({ page, signIn }) => {
   const account = await signIn({ tier: 'premium' });
   await setFreeBytes(page, 50_000_000);

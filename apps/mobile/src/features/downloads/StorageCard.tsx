@@ -21,6 +21,7 @@ export function StorageCard() {
   const { fileStore } = useServices();
   const storageUse = useAppSelector(selectStorageUse);
   const { bytesByType, totalBytes } = storageUse;
+  const usedCategories = CATEGORIES.filter(({ type }) => bytesByType[type] > 0);
   const [freeBytes, setFreeBytes] = useState<number | null>(null);
   const isLow = freeBytes !== null && freeBytes < LOW_STORAGE_BYTES;
   const capacity = Math.max(1, totalBytes + (freeBytes ?? Infinity));
@@ -46,7 +47,7 @@ export function StorageCard() {
         )}
       </View>
       <View aria-hidden style={styles.bar}>
-        {CATEGORIES.filter(({ type }) => bytesByType[type] > 0).map(({ type, color }) => (
+        {usedCategories.map(({ type, color }) => (
           <View
             key={type}
             style={[styles.share, { flex: bytesByType[type] / capacity, backgroundColor: color }]}
@@ -55,7 +56,7 @@ export function StorageCard() {
         <View style={[styles.share, { flex: 1 - totalBytes / capacity }]} />
       </View>
       <View style={styles.legend}>
-        {CATEGORIES.map(({ type, label, color }) => (
+        {usedCategories.map(({ type, label, color }) => (
           <View key={type} style={styles.legendEntry}>
             <View style={[styles.dot, { backgroundColor: color }]} />
             <AppText variant="caption">

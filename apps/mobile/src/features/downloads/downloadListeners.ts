@@ -61,7 +61,10 @@ function runDownload(download: Download, signal: AbortSignal): AppThunk<Promise<
         const reason = error instanceof DownloadError ? error.reason : 'incomplete';
         const { totalBytes } = selectDownloadProgress(getState());
         dispatch(downloadFailed({ localPath, reason, bytes: totalBytes }));
-        toast.error(`Couldn't download. ${REASON_LABELS[reason]}.`, { id: 'download-failed' });
+        // Offline, the download restarts by itself on reconnection.
+        if (selectIsOnline(getState())) {
+          toast.error(`Couldn't download. ${REASON_LABELS[reason]}.`, { id: 'download-failed' });
+        }
       }
     }
     await fileStore.deleteDirectory(localPath);
