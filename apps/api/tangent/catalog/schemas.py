@@ -1,7 +1,8 @@
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, with_config
 
 from tangent.catalog.topics import TOPIC_NAMES
 from tangent.catalog.types import ItemType, SegmentKind
@@ -55,17 +56,20 @@ class Item(Card):
     license_url: str | None
 
 
-class ItemSegment(Schema):
+# A dataclass, because a transcript has thousands of these and a model takes three times as long.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class ItemSegment:
     id: str
     kind: SegmentKind
     order: int
     title: str | None
-    body: str | None = Field(description="Null for a locked chapter.")
+    body: Annotated[str | None, Field(description="Null for a locked chapter.")]
     start_sec: float | None
     speaker: str | None
     level: int | None
-    chapter_order: int | None = Field(description="The chapter of a `chapter_highlight`.")
-    duration_sec: int | None = Field(description="The length of a chapter's narration, if any.")
+    chapter_order: Annotated[int | None, Field(description="The chapter of a `chapter_highlight`.")]
+    duration_sec: Annotated[int | None, Field(description="The length of a chapter's narration.")]
     locked: bool
 
 

@@ -1,35 +1,26 @@
 """Reading items, segments and media."""
 
 from collections import Counter
+from dataclasses import fields, replace
+from itertools import starmap, takewhile
+from typing import TypeVar
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from tangent.catalog.access import require_segment_access
 from tangent.catalog.cards import CARD_QUERY, build_card
 from tangent.catalog.models import ContentItem, Relation, Segment
-from tangent.catalog.schemas import Card, Item, SegmentList
+from tangent.catalog.schemas import Card, Item, ItemSegment, SegmentList
 from tangent.catalog.types import ItemStatus, SegmentKind
 from tangent.errors import NotFoundError
 from tangent.http.context import PublicContext
 
 MAX_RELATED_ITEM_COUNT = 12
 
-SEGMENT_COLUMNS = (
-    Segment.id,
-    Segment.kind,
-    Segment.order,
-    Segment.title,
-    Segment.body,
-    Segment.start_sec,
-    Segment.speaker,
-    Segment.level,
-    Segment.chapter_order,
-    Segment.duration_sec,
-    Segment.locked,
-)
-SEGMENT_FIELD_NAMES = [column.key for column in SEGMENT_COLUMNS]
 CATALOG_REVISION_QUERY = select(func.max(ContentItem.revision))
+
+ViewT = TypeVar("ViewT", bound=ItemSegment)
 
 
 class ItemUnavailableError(NotFoundError):
@@ -72,38 +63,37 @@ def build_item(context: PublicContext, item: ContentItem) -> Item:
     )
 
 
+def load_segment_views(
+    session: Session, view_class: type[ViewT], *conditions: ColumnElement[bool]
+) -> list[ViewT]:
+    """Read the columns that `view_class` has as fields, ordered by kind and then by `order`."""
+    columns = [getattr(Segment, field.name) for field in fields(view_class)]
+    query = select(*columns).where(*conditions).order_by(Segment.kind, Segment.order)
+    return list(starmap(view_class, session.connection().execute(query).all()))
+
+
 def list_segments(session: Session, item_id: str, *, has_premium: bool) -> SegmentList:
     """List the segments that a tier may read. A locked chapter keeps its title."""
-    rows = session.connection().execute(
-        select(*SEGMENT_COLUMNS)
-        .where(Segment.item_id == item_id)
-        .order_by(Segment.kind, Segment.order)
+    segments = load_segment_views(session, ItemSegment, Segment.item_id == item_id)
+    if has_premium:
+        for segment in segments:
+            segment.locked = False
+        return SegmentList(items=segments, locked_counts={}, transcript_lock_sec=None)
+    return SegmentList(
+        items=[
+            replace(segment, body=None) if segment.locked else segment
+            for segment in segments
+            if not segment.locked or segment.kind is SegmentKind.CHAPTER
+        ],
+        locked_counts=Counter(segment.kind for segment in segments if segment.locked),
+        transcript_lock_sec=_find_transcript_lock_sec(segments),
     )
-    segments = []
-    locked_counts: Counter[SegmentKind] = Counter()
-    transcript_lock_sec = None
-    for row in rows.all():
-        segment = dict(zip(SEGMENT_FIELD_NAMES, row, strict=True))
-        is_readable = has_premium or not segment["locked"]
-        if segment["kind"] is SegmentKind.TRANSCRIPT_LINE:
-            if is_readable:
-                transcript_lock_sec = None
-            elif transcript_lock_sec is None:
-                transcript_lock_sec = segment["start_sec"]
-        if is_readable:
-            segment["locked"] = False
-            segments.append(segment)
-            continue
-        locked_counts[segment["kind"]] += 1
-        if segment["kind"] is SegmentKind.CHAPTER:
-            segments.append({**segment, "body": None})
-    return SegmentList.model_validate(
-        {
-            "items": segments,
-            "locked_counts": locked_counts,
-            "transcript_lock_sec": transcript_lock_sec,
-        }
-    )
+
+
+def _find_transcript_lock_sec(segments: list[ItemSegment]) -> float | None:
+    lines = [segment for segment in segments if segment.kind is SegmentKind.TRANSCRIPT_LINE]
+    final_locked_lines = list(takewhile(lambda line: line.locked, reversed(lines)))
+    return final_locked_lines[-1].start_sec if final_locked_lines else None
 
 
 def list_related_cards(context: PublicContext, item: ContentItem) -> list[Card]:

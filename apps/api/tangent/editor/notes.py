@@ -4,18 +4,21 @@ from collections.abc import Iterator, Sequence
 
 from sqlalchemy import select
 
-from tangent.catalog.models import ContentItem, Segment
+from tangent.catalog.models import ContentItem
 from tangent.catalog.types import ItemType, SegmentKind
 from tangent.editor.models import ItemSource, UploadedNarration
 from tangent.editor.narration import NO_SYNTHESIZER_MESSAGE
-from tangent.editor.schemas import ItemNote, ItemNoteCode
+from tangent.editor.schemas import AdminSegment, ItemNote, ItemNoteCode
 from tangent.http.context import PublicContext
 
 _Note = tuple[ItemNoteCode, str]
 
 
 def list_notes(
-    context: PublicContext, item: ContentItem, segments: Sequence[Segment], has_transcript: bool
+    context: PublicContext,
+    item: ContentItem,
+    segments: Sequence[AdminSegment],
+    has_transcript: bool,
 ) -> list[ItemNote]:
     import_notes = context.session.scalar(
         select(ItemSource.notes).where(ItemSource.item_id == item.id)
@@ -33,15 +36,19 @@ def list_notes(
     return [ItemNote(code=code, message=message) for code, message in notes]
 
 
-def _find_recording_notes(segments: Sequence[Segment], has_transcript: bool) -> Iterator[_Note]:
+def _find_recording_notes(
+    segments: Sequence[AdminSegment], has_transcript: bool
+) -> Iterator[_Note]:
     if not has_transcript:
         yield ItemNoteCode.NO_TRANSCRIPT, "No transcript, so nothing could be quoted from it."
     elif all(segment.kind is not SegmentKind.INSIGHT for segment in segments):
         yield ItemNoteCode.NO_INSIGHTS, "No insights. No transcript sentence stands on its own."
 
 
-def _find_narration_notes(context: PublicContext, chapters: Sequence[Segment]) -> Iterator[_Note]:
-    if missing_count := sum(chapter.media_url is None for chapter in chapters):
+def _find_narration_notes(
+    context: PublicContext, chapters: Sequence[AdminSegment]
+) -> Iterator[_Note]:
+    if missing_count := sum(chapter.duration_sec is None for chapter in chapters):
         remedy = NO_SYNTHESIZER_MESSAGE
         if context.services.speech_synthesizer.is_available():
             remedy = "Generate it, or upload a recording."

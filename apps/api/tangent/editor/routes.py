@@ -5,13 +5,12 @@ from flask import request
 from tangent.catalog.publishing import publish_item, withdraw_item
 from tangent.catalog.schemas import CardList
 from tangent.catalog.service import get_item
-from tangent.catalog.types import ItemStatus, SegmentKind
+from tangent.catalog.types import ItemStatus
 from tangent.editor import items, narration, regeneration, segments, views
 from tangent.editor.schemas import (
     AdminItem,
     AdminItemPage,
     AdminItemQuery,
-    AdminSegment,
     AdminSegmentList,
     GenerationRequest,
     ItemChanges,
@@ -44,8 +43,7 @@ def get_admin_item(context: EditorContext, item_id: str) -> AdminItem:
 def list_admin_transcript(context: EditorContext, item_id: str) -> AdminSegmentList:
     """List an item's transcript lines."""
     item = get_item(context.session, item_id)
-    lines = segments.load_kind(context.session, item, SegmentKind.TRANSCRIPT_LINE)
-    return AdminSegmentList(items=[AdminSegment.model_validate(line) for line in lines])
+    return views.list_transcript_lines(context, item)
 
 
 @router.get("/admin/items/<item_id>/related")

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Literal
@@ -118,10 +119,12 @@ class AdminItemPage(Schema):
     next_cursor: str | None
 
 
+@dataclass(slots=True)
 class AdminSegment(ItemSegment):
+    """`premium` is the editor's choice. `locked` also covers the free tier's limits."""
+
     body: str
-    premium: bool = Field(description="The editor's choice.")
-    locked: bool = Field(description="Whether free users miss it, by that choice or a free limit.")
+    premium: bool
 
 
 class AdminSegmentList(Schema):

@@ -21,6 +21,7 @@ from tangent.editor.schemas import (
     AdminItemQuery,
     AdminItemRow,
     AdminSegment,
+    AdminSegmentList,
     ItemJobState,
     ItemPreview,
     ItemStatusCounts,
@@ -71,23 +72,28 @@ def list_items(context: PublicContext, query: AdminItemQuery) -> AdminItemPage:
 def build_admin_item(context: PublicContext, item: ContentItem) -> AdminItem:
     session = context.session
     is_line = Segment.kind == SegmentKind.TRANSCRIPT_LINE
-    segments = session.scalars(
-        select(Segment)
-        .where(Segment.item_id == item.id, ~is_line)
-        .order_by(Segment.kind, Segment.order)
-    ).all()
+    segments = service.load_segment_views(
+        session, AdminSegment, Segment.item_id == item.id, ~is_line
+    )
     line_count = session.scalar(select(func.count()).where(Segment.item_id == item.id, is_line))
     synthesizer = context.services.speech_synthesizer
     return AdminItem(
         **dict(service.build_item(context, item)),
         status=item.status,
-        segments=[AdminSegment.model_validate(segment) for segment in segments],
+        segments=segments,
         transcript_line_count=line_count or 0,
         notes=list_notes(context, item, segments, has_transcript=bool(line_count)),
         edited_parts=list_edited_parts(session, item),
         can_generate=has_source_content(session, item),
         can_narrate=item.type is ItemType.BOOK and synthesizer.is_available(),
         jobs=_load_jobs(session, [item.id])[item.id],
+    )
+
+
+def list_transcript_lines(context: PublicContext, item: ContentItem) -> AdminSegmentList:
+    conditions = (Segment.item_id == item.id, Segment.kind == SegmentKind.TRANSCRIPT_LINE)
+    return AdminSegmentList(
+        items=service.load_segment_views(context.session, AdminSegment, *conditions)
     )
 
 

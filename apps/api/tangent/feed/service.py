@@ -109,7 +109,7 @@ def _build_feed_cards(
     )
     numbers = list({*page_numbers, *closest_favourites.values()})
     result = context.session.connection().execute(PAGE_QUERY, {"numbers": numbers})
-    rows = {row.number: row for row in result}
+    rows = {row.number: row for row in result.all()}
 
     cards = []
     for number in page_numbers:

@@ -34,19 +34,18 @@ def compute_profile_similarities(index: FeedIndex, favourite_numbers: Integers) 
     weights = index.items.weights[favourite_numbers]
     topics = TOPIC_VECTORS[index.items.topic_masks[favourite_numbers]]
 
-    profile_buckets, positions = np.unique(buckets, return_inverse=True)
-    profile_terms = np.bincount(positions.ravel(), (weights * shares[:, None]).ravel())
+    profile_terms = np.zeros(TERM_BUCKET_COUNT, np.float32)
+    np.add.at(profile_terms, buckets.ravel(), (weights * shares[:, None]).ravel())
     profile_topics = shares @ topics
     favourite_products = _combine_products(
-        (weights * profile_terms[positions]).sum(axis=1), topics @ profile_topics
+        (weights * profile_terms[buckets]).sum(axis=1), topics @ profile_topics
     )
     squared_profile_length = float(shares @ favourite_products)
 
-    strongest = np.argsort(profile_terms)[-PROFILE_TERM_COUNT:]
+    profile_buckets = np.flatnonzero(profile_terms > 0)
+    strongest = profile_buckets[np.argsort(profile_terms[profile_buckets])[-PROFILE_TERM_COUNT:]]
     similarities = _combine_products(
-        index.multiply_terms(
-            profile_buckets[strongest], profile_terms[strongest].astype(np.float32)
-        ),
+        index.multiply_terms(strongest, profile_terms[strongest]),
         (TOPIC_VECTORS @ profile_topics)[index.items.topic_masks],
     )
     similarities /= max(squared_profile_length, 1e-9) ** 0.5

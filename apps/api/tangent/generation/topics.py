@@ -22,13 +22,15 @@ _MIN_FURTHER_SCORE = 0.6
 _MIN_FURTHER_RATIO = 0.55
 
 _WORD = re.compile(r"[a-z]+")
+# "The art of war" and "state of the art" are not about art.
+_IDIOM = re.compile(r"\bart of\b|\bstate.of.the.art\b")
 _PLURAL_ENDING = re.compile(r"(?<=\w\w)(?:ies|s)$")
 
 
 def _count_words(text: str) -> Counter[str]:
     """Count the words of `text`, with a plural and its singular under one key."""
     counts: Counter[str] = Counter()
-    for word, count in Counter(_WORD.findall(text.lower())).items():
+    for word, count in Counter(_WORD.findall(_IDIOM.sub(" ", text.lower()))).items():
         counts[_PLURAL_ENDING.sub(lambda match: "" if match[0] == "s" else "y", word)] += count
     return counts
 

@@ -19,6 +19,7 @@ def test_vocabulary_covers_exactly_the_catalog_topics():
     [
         ("Why vaccines work", "A doctor explains infections.", ["health"]),
         ("Galaxies", "", ["science"]),
+        ("The art of marketing", "", ["business"]),
         ("The ethics of AI", "A philosopher on robots and virtue.", ["philosophy", "technology"]),
         ("An active person", "", [DEFAULT_TOPIC]),
     ],
