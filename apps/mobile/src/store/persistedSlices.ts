@@ -6,6 +6,7 @@ import {
   highlightSheetSlice,
 } from '@/features/highlights/highlightSheetSlice';
 import { playerSchema, playerSlice } from '@/features/player/playerSlice';
+import { readingSchema, readingSlice } from '@/features/reading/readingSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
@@ -23,6 +24,7 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: billingSlice, schema: billingSchema, version: 1, scope: 'user' },
   { slice: downloadsSlice, schema: downloadsSchema, version: 1, scope: 'user' },
   { slice: playerSlice, schema: playerSchema, version: 1, scope: 'user' },
+  { slice: readingSlice, schema: readingSchema, version: 1, scope: 'user' },
   { slice: highlightSheetSlice, schema: highlightSheetSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
   { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },

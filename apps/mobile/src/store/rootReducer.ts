@@ -8,6 +8,7 @@ import { downloadsSlice } from '@/features/downloads/downloadsSlice';
 import { feedSlice } from '@/features/feed/feedSlice';
 import { highlightSheetSlice } from '@/features/highlights/highlightSheetSlice';
 import { playerSlice } from '@/features/player/playerSlice';
+import { readingSlice } from '@/features/reading/readingSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSlice } from '@/features/sync/clockSlice';
@@ -25,6 +26,7 @@ export const rootReducer = combineSlices(
   offlineCacheSlice,
   outboxSlice,
   playerSlice,
+  readingSlice,
   replicaSlice,
   sessionSlice,
   settingsSlice,

@@ -17,6 +17,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-video', () => require('./fakeExpoVideo'));
 jest.mock('sonner-native', () => ({
   Toaster: () => null,
   toast: Object.assign(jest.fn(), {

@@ -2,14 +2,19 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 
 import type { Card } from '@/api/generated/schema';
-import { NotFoundScreen } from '@/features/navigation/NotFoundScreen';
+import { BookScreen } from '@/features/book/BookScreen';
 import { PodcastScreen } from '@/features/podcast/PodcastScreen';
+import { VideoScreen } from '@/features/video/VideoScreen';
+import { WikiScreen } from '@/features/wiki/WikiScreen';
 
 import type { ItemContent } from './itemContent';
 import { ItemLoader } from './ItemLoader';
 
-const SCREENS_BY_TYPE: Partial<Record<Card['type'], ComponentType<{ content: ItemContent }>>> = {
+const SCREENS_BY_TYPE: Record<Card['type'], ComponentType<{ content: ItemContent }>> = {
   podcast: PodcastScreen,
+  book: BookScreen,
+  video: VideoScreen,
+  wiki: WikiScreen,
 };
 
 export function ItemScreen() {
@@ -17,7 +22,7 @@ export function ItemScreen() {
   return (
     <ItemLoader key={id} itemId={id}>
       {(content) => {
-        const ContentScreen = SCREENS_BY_TYPE[content.item.type] ?? NotFoundScreen;
+        const ContentScreen = SCREENS_BY_TYPE[content.item.type];
         return <ContentScreen content={content} />;
       }}
     </ItemLoader>

@@ -1,0 +1,52 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import type { Card } from '@/api/generated/schema';
+import { mediaApi } from '@/features/player/mediaApi';
+import { pausePlayback } from '@/features/player/playbackThunks';
+import { selectIsPlaying, selectSavedPosition } from '@/features/player/playerSelectors';
+import { getResumeSec } from '@/features/player/tracks';
+import { getActionTime } from '@/features/sync/clockSlice';
+import { recordProgress } from '@/features/sync/interactionThunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import type { AppThunk } from '@/store/types';
+
+import { VideoController } from './videoController';
+
+function createVideoController(card: Card, isPreview: boolean): AppThunk<VideoController> {
+  return (dispatch, getState) => {
+    const track = { card, chapter: null, durationSec: card.durationSec ?? 0 };
+    return new VideoController({
+      positionSec: getResumeSec(track, selectSavedPosition(getState(), card.id)),
+      durationSec: track.durationSec,
+      fetchLink: () =>
+        dispatch(
+          mediaApi.endpoints.getMediaLink.initiate(card.id, {
+            subscribe: false,
+            forceRefetch: true,
+          }),
+        ).unwrap(),
+      isLinkExpired: ({ expiresAt }) =>
+        Date.parse(expiresAt) <= Date.parse(getActionTime(getState())),
+      onPlay: () => dispatch(pausePlayback()),
+      onSavePosition(positionSec, durationSec) {
+        if (isPreview) return;
+        dispatch(recordProgress(card, { progress: positionSec / durationSec, positionSec }));
+      },
+    });
+  };
+}
+
+/** A controller at the saved position. It pauses when audio starts or another screen opens. */
+export function useVideoController(card: Card, { isPreview = false } = {}): VideoController {
+  const dispatch = useAppDispatch();
+  const [controller] = useState(() => dispatch(createVideoController(card, isPreview)));
+  const isAudioPlaying = useAppSelector(selectIsPlaying);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isAudioPlaying || !isFocused) controller.pause();
+  }, [controller, isAudioPlaying, isFocused]);
+
+  return controller;
+}

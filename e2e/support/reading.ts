@@ -1,0 +1,38 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { SegmentList } from '../../apps/mobile/src/api/generated/schema';
+
+export const BOOK = { id: 'meditations', title: 'Meditations' };
+export const VIDEO = { id: 'the-circles-of-concern', title: 'The circles of concern' };
+export const ARTICLE = { id: 'stoicism', title: 'Stoicism' };
+
+export function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true }).filter({ visible: true });
+}
+
+export function getChapterButton(page: Page, chapterNumber: number): Locator {
+  return page.getByRole('button', { name: `Chapter ${chapterNumber}:` });
+}
+
+export async function openContent(page: Page, item: typeof BOOK, query = ''): Promise<void> {
+  await page.goto(`/item/${item.id}${query}`);
+  await expect(getHeading(page, item.title)).toBeVisible();
+}
+
+export async function scrollText(page: Page, distance: number): Promise<void> {
+  await page.getByTestId('reading-text').filter({ visible: true }).hover();
+  await page.mouse.wheel(0, distance);
+}
+
+/** Replaces the article's sections with `sections`, given as [title, Markdown]. */
+export async function replaceSections(page: Page, sections: [string, string][]): Promise<void> {
+  await page.route(`**/items/${ARTICLE.id}/segments`, async (route) => {
+    const response = await route.fetch();
+    const segmentList: SegmentList = await response.json();
+    const items = sections.map(([title, body], order) => ({
+      ...segmentList.items[0],
+      ...{ id: `section-${order}`, level: 2, order, title, body },
+    }));
+    await route.fulfill({ response, json: { ...segmentList, items } });
+  });
+}
