@@ -1,0 +1,1 @@
+export { FollowedFeedsScreen as default } from '@/features/admin/feeds/FollowedFeedsScreen';

@@ -1,0 +1,1 @@
+export { EpisodePickerScreen as default } from '@/features/admin/feeds/EpisodePickerScreen';

@@ -1,0 +1,1 @@
+export { TranscriptEditorScreen as default } from '@/features/admin/review/TranscriptEditorScreen';

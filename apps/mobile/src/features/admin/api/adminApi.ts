@@ -1,0 +1,11 @@
+import { baseApi } from '@/api/baseApi';
+
+/** One tag covers the console: a finished job changes the queue, the counts and the item. */
+export const adminApi = baseApi.enhanceEndpoints({ addTagTypes: ['Admin'] });
+
+export const refreshAdminData = () => adminApi.util.invalidateTags(['Admin']);
+
+export const CURSOR_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
+};
