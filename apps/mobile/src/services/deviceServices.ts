@@ -4,6 +4,7 @@ import { expoNotificationService } from './expoNotificationService';
 import { netInfoConnectivityMonitor } from './netInfoConnectivityMonitor';
 import { secureTokenStore } from './secureTokenStore';
 import type { Services } from './services';
+import { systemFilePicker } from './systemFilePicker';
 import { systemShareService } from './systemShareService';
 import { unavailableBillingService } from './unavailableBillingService';
 
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): Services {
     audioPlayer: new ExpoAudioPlayer(),
     billing: unavailableBillingService,
     connectivityMonitor: netInfoConnectivityMonitor,
+    filePicker: systemFilePicker,
     fileStore: expoFileStore,
     notifications: expoNotificationService,
     sharing: systemShareService,

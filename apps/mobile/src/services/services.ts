@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import type { AudioPlayer } from './audioPlayer';
 import type { BillingService } from './billingService';
 import type { ConnectivityMonitor } from './connectivityMonitor';
+import type { FilePicker } from './filePicker';
 import type { FileStore } from './fileStore';
 import type { NotificationService } from './notificationService';
 import type { ShareService } from './shareService';
@@ -15,6 +16,7 @@ export interface Services {
   audioPlayer: AudioPlayer;
   billing: BillingService;
   connectivityMonitor: ConnectivityMonitor;
+  filePicker: FilePicker;
   fileStore: FileStore;
   notifications: NotificationService;
   sharing: ShareService;

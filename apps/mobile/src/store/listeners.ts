@@ -1,4 +1,5 @@
 import { addOfflineCacheListeners } from '@/api/offlineCache';
+import { addAdminListeners } from '@/features/admin/api/adminListeners';
 import { addCollectionListeners } from '@/features/collections/collectionListeners';
 import { addConnectivityListeners } from '@/features/connectivity/connectivityListeners';
 import { addDownloadListeners } from '@/features/downloads/downloadListeners';
@@ -10,6 +11,7 @@ import { addSyncListeners } from '@/features/sync/syncListeners';
 import type { AppStartListening } from './types';
 
 export function addListeners(startListening: AppStartListening): void {
+  addAdminListeners(startListening);
   addCollectionListeners(startListening);
   addConnectivityListeners(startListening);
   addDownloadListeners(startListening);

@@ -10,6 +10,7 @@ export function createTestServices(overrides = {}) {
     audioPlayer: createFakeAudioPlayer(),
     billing: unavailableBillingService,
     connectivityMonitor: { subscribe: () => () => {} },
+    filePicker: { pickFile: jest.fn(async () => null) },
     fileStore: createMemoryFileStore(),
     notifications: {
       requestPermission: jest.fn(async () => true),

@@ -27,5 +27,7 @@ export function QueryPlaceholder({ query, isCompact }: QueryPlaceholderProps) {
       />
     );
   }
-  return <ErrorState isCompact={isCompact} isOffline={kind === 'offline'} onRetry={query.refetch} />;
+  return (
+    <ErrorState isCompact={isCompact} isOffline={kind === 'offline'} onRetry={query.refetch} />
+  );
 }

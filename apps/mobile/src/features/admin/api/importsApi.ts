@@ -47,13 +47,15 @@ export const {
       query: (jobId) => ({ method: 'DELETE', url: getImportUrl(jobId) }),
       invalidatesTags: ['Admin'],
     }),
-    listEpisodes: build.infiniteQuery<FeedEpisodeList, { jobId: string; q: string }, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
-      query: ({ queryArg: { jobId, q }, pageParam: cursor }) => ({
-        url: `${getImportUrl(jobId)}/episodes`,
-        params: { q, cursor },
-      }),
-    }),
+    listEpisodes: build.infiniteQuery<FeedEpisodeList, { jobId: string; q: string }, string | null>(
+      {
+        infiniteQueryOptions: CURSOR_PAGING,
+        query: ({ queryArg: { jobId, q }, pageParam: cursor }) => ({
+          url: `${getImportUrl(jobId)}/episodes`,
+          params: { q, cursor },
+        }),
+      },
+    ),
     selectEpisodes: build.mutation<EpisodeSelectionResult, EpisodeSelection & { jobId: string }>({
       query: ({ jobId, ...data }) => ({
         method: 'POST',

@@ -47,7 +47,6 @@ export function ImportCard({ limits, onQueued }: ImportCardProps) {
         title="Import a source"
         action={{
           label: 'Feeds',
-          accessibilityLabel: 'Followed feeds',
           icon: Rss,
           onPress: () => router.push('/admin/feeds'),
         }}

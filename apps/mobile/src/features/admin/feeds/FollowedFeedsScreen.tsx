@@ -43,7 +43,11 @@ export function FollowedFeedsScreen() {
       header={<ScreenHeader navigation="back" title="Followed feeds" />}
       contentStyle={{ gap: spacing.md }}
     >
-      {feeds ? <RefreshFailureBanner query={feedsQuery} /> : <QueryPlaceholder query={feedsQuery} />}
+      {feeds ? (
+        <RefreshFailureBanner query={feedsQuery} />
+      ) : (
+        <QueryPlaceholder query={feedsQuery} />
+      )}
       {feeds?.length === 0 ? (
         <EmptyState
           icon={Rss}

@@ -55,7 +55,10 @@ export function ItemEditor({ item, banner }: { item: AdminItem; banner: ReactNod
           onEdit={() => setTarget('teaserText')}
           onRegenerate={canRegenerate ? () => regenerateParts(['teaser_text']) : undefined}
         />
-        <ItemOptions item={item} onRegenerate={canRegenerate ? () => regenerateParts() : undefined} />
+        <ItemOptions
+          item={item}
+          onRegenerate={canRegenerate ? () => regenerateParts() : undefined}
+        />
       </Animated.ScrollView>
       {target && <TargetSheet item={item} target={target} onClose={() => setTarget(null)} />}
       {editConflictSheet}

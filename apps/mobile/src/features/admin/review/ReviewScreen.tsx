@@ -19,7 +19,11 @@ export function ReviewScreen() {
   useAdminPolling(item?.jobs.some(isJobActive) ?? false);
 
   const previewButton = item && (
-    <IconButton icon={Eye} label="Preview" onPress={() => router.push(`/admin/item/${id}/preview`)} />
+    <IconButton
+      icon={Eye}
+      label="Preview"
+      onPress={() => router.push(`/admin/item/${id}/preview`)}
+    />
   );
   return (
     <Screen

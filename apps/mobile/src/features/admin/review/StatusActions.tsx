@@ -56,7 +56,11 @@ export function StatusActions({ item }: { item: AdminItem }) {
             onPress={() => setIsConfirmingWithdrawal(true)}
             style={styles.button}
           />
-          <RaisedButton label="Open in app" onPress={() => openItem(item.id)} style={styles.button} />
+          <RaisedButton
+            label="Open in app"
+            onPress={() => openItem(item.id)}
+            style={styles.button}
+          />
         </>
       ) : (
         <RaisedButton

@@ -27,7 +27,12 @@ export function TranscriptEditorScreen() {
 
   return (
     <Screen header={<ScreenHeader navigation="back" title="Transcript" />}>
-      <FilterInput label="Find a line" value={filter} onChangeText={setFilter} style={styles.filter} />
+      <FilterInput
+        label="Find a line"
+        value={filter}
+        onChangeText={setFilter}
+        style={styles.filter}
+      />
       <GroupedList
         entries={lines ?? []}
         getKey={(line) => line.id}
