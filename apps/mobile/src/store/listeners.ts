@@ -1,5 +1,6 @@
 import { addOfflineCacheListeners } from '@/api/offlineCache';
 import { addAdminListeners } from '@/features/admin/api/adminListeners';
+import { addAssistantListeners } from '@/features/assistant/assistantListeners';
 import { addCollectionListeners } from '@/features/collections/collectionListeners';
 import { addConnectivityListeners } from '@/features/connectivity/connectivityListeners';
 import { addDownloadListeners } from '@/features/downloads/downloadListeners';
@@ -12,6 +13,7 @@ import type { AppStartListening } from './types';
 
 export function addListeners(startListening: AppStartListening): void {
   addAdminListeners(startListening);
+  addAssistantListeners(startListening);
   addCollectionListeners(startListening);
   addConnectivityListeners(startListening);
   addDownloadListeners(startListening);

@@ -1,4 +1,5 @@
 import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { assistantSchema, assistantSlice } from '@/features/assistant/assistantSlice';
 import { billingSchema, billingSlice } from '@/features/billing/billingSlice';
 import { downloadsSchema, downloadsSlice } from '@/features/downloads/downloadsSlice';
 import {
@@ -7,6 +8,7 @@ import {
 } from '@/features/highlights/highlightSheetSlice';
 import { playerSchema, playerSlice } from '@/features/player/playerSlice';
 import { readingSchema, readingSlice } from '@/features/reading/readingSlice';
+import { searchSchema, searchSlice } from '@/features/search/searchSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
@@ -26,6 +28,8 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: playerSlice, schema: playerSchema, version: 1, scope: 'user' },
   { slice: readingSlice, schema: readingSchema, version: 1, scope: 'user' },
   { slice: highlightSheetSlice, schema: highlightSheetSchema, version: 1, scope: 'user' },
+  { slice: assistantSlice, schema: assistantSchema, version: 1, scope: 'user' },
+  { slice: searchSlice, schema: searchSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
   { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },
 ];

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/baseApi';
 import { offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { assistantSlice } from '@/features/assistant/assistantSlice';
 import { billingSlice } from '@/features/billing/billingSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
 import { downloadsSlice } from '@/features/downloads/downloadsSlice';
@@ -9,6 +10,7 @@ import { feedSlice } from '@/features/feed/feedSlice';
 import { highlightSheetSlice } from '@/features/highlights/highlightSheetSlice';
 import { playerSlice } from '@/features/player/playerSlice';
 import { readingSlice } from '@/features/reading/readingSlice';
+import { searchSlice } from '@/features/search/searchSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSlice } from '@/features/sync/clockSlice';
@@ -16,6 +18,7 @@ import { outboxSlice } from '@/features/sync/outboxSlice';
 import { replicaSlice } from '@/features/sync/replicaSlice';
 
 export const rootReducer = combineSlices(
+  assistantSlice,
   baseApi,
   billingSlice,
   clockSlice,
@@ -28,6 +31,7 @@ export const rootReducer = combineSlices(
   playerSlice,
   readingSlice,
   replicaSlice,
+  searchSlice,
   sessionSlice,
   settingsSlice,
 );

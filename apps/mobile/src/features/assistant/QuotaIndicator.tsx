@@ -49,7 +49,10 @@ export function QuotaIndicator() {
       >
         <View style={styles.bars}>
           {Array.from({ length: questionLimit }, (_, index) => (
-            <View key={index} style={[styles.bar, index < questionsRemaining && styles.filledBar]} />
+            <View
+              key={index}
+              style={[styles.bar, index < questionsRemaining && styles.filledBar]}
+            />
           ))}
         </View>
         <AppText variant="controlLabel" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>

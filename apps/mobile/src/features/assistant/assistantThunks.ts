@@ -24,17 +24,16 @@ type AskThunk = AppThunk<Promise<void>>;
 
 /** Adds the reply to its cached thread, so that it shows without a second request. */
 function cacheReply(request: AskRequest, response: AskResponse): AppThunk {
-  return (dispatch, getState) => {
-    const { endpoints, util } = assistantApi;
+  return (dispatch) => {
+    const { util } = assistantApi;
     const { threadId, question, message, cards } = response;
-    const cached = endpoints.getThread.select(threadId)(getState());
     const messages = [question, message];
     if (!request.threadId) {
       const value = { messages, cards };
       dispatch(util.upsertQueryEntries([{ endpointName: 'getThread', arg: threadId, value }]));
       return;
     }
-    dispatch(
+    const { patches } = dispatch(
       util.updateQueryData('getThread', threadId, (thread) => {
         if (thread.messages.some(({ id }) => id === message.id)) return;
         thread.messages.push(...messages);
@@ -42,7 +41,9 @@ function cacheReply(request: AskRequest, response: AskResponse): AppThunk {
       }),
     );
     // A thread request that failed or is still in flight does not include this reply.
-    if (!cached.isSuccess) dispatch(util.invalidateTags([{ type: 'Thread', id: threadId }]));
+    if (patches.length === 0 || dispatch(util.getRunningQueryThunk('getThread', threadId))) {
+      dispatch(util.invalidateTags([{ type: 'Thread', id: threadId }]));
+    }
   };
 }
 

@@ -89,7 +89,11 @@ function FailureNotice({ isRoadmap }: { isRoadmap: boolean }) {
     const detail = `We kept your question${quota ? ', and retrying won’t count it twice' : ''}.`;
     return <AskOfflineState detail={detail} onRetry={sendAgain} />;
   }
-  if (quota && (isRoadmap ? quota.roadmapsRemaining : quota.questionsRemaining) === 0 && failure?.kind === 'limit') {
+  if (
+    quota &&
+    (isRoadmap ? quota.roadmapsRemaining : quota.questionsRemaining) === 0 &&
+    failure?.kind === 'limit'
+  ) {
     return (
       <UpgradePrompt
         title={isRoadmap ? 'That was today’s roadmap' : 'That’s all for today'}
