@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { ContentType } from '@/components/contentTypes';
 import { FormInput } from '@/components/FormInput';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TypeFilter } from '@/components/TypeFilter';
 import { useAppDispatch } from '@/store/hooks';
+import { spacing } from '@/theme';
 
 import { MAX_QUERY_LENGTH } from './searchApi';
 import { SearchResults } from './SearchResults';
@@ -47,6 +48,7 @@ export function SearchScreen() {
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => dispatch(queryUsed(query))}
+        style={styles.input}
         trailing={
           text !== '' && (
             <IconButton icon={X} label="Clear search" variant="plain" onPress={() => setText('')} />
@@ -73,3 +75,8 @@ export function SearchScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the header's gap before its empty action area.
+  input: { marginRight: -spacing.sm },
+});

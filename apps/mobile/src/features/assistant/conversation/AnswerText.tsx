@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AnswerClaim } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
-import { formatPosition, openPosition } from '@/features/search/position';
-import { getHitSlop, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-import { CITATION_BADGE_SIZE, CitationBadge } from './CitationBadge';
+import { CitationLink } from './CitationLink';
 import type { Source } from './sources';
+
+/** Keeps a citation on the line of its claim's last word. */
+const WORD_JOINER = '\u2060';
 
 interface AnswerTextProps {
   claims: AnswerClaim[];
@@ -26,50 +27,49 @@ function groupParagraphs(claims: AnswerClaim[]): AnswerClaim[][] {
 
 /** The claims, the first in bold, each followed by links to the positions that it cites. */
 export function AnswerText({ claims, sources }: AnswerTextProps) {
+  const paragraphs = groupParagraphs(claims);
+
+  function renderCitation(number: number) {
+    const { card, citation } = sources.find((source) => source.citation?.number === number) ?? {};
+    if (!card || !citation) return null;
+    return (
+      <Fragment key={number}>
+        {WORD_JOINER}
+        <CitationLink card={card} citation={citation} />
+      </Fragment>
+    );
+  }
+
   return (
     <View testID="answer-text" style={styles.paragraphs}>
-      {groupParagraphs(claims).map((paragraph) => (
-        <AppText key={paragraph[0]?.text} variant="bodyLarge">
-          {paragraph.map((claim) => (
-            <Fragment key={claim.text}>
-              <AppText
-                variant="bodyLarge"
-                color="foregroundStrong"
-                weight={claim === claims[0] ? 'bold' : 'regular'}
-              >
-                {claim.text}
-              </AppText>
-              {claim.citationNumbers.map((number) => (
-                <CitationLink
-                  key={number}
-                  source={sources.find(({ citation }) => citation?.number === number)}
-                />
-              ))}{' '}
-            </Fragment>
-          ))}
-        </AppText>
+      {paragraphs.map((paragraph, index) => (
+        <View key={paragraph[0]?.text} style={styles.paragraph}>
+          {index > 0 && (
+            <AppText variant="overline" color="linkForeground">
+              {index === 1 ? 'In more depth' : 'Deeper still'}
+            </AppText>
+          )}
+          <AppText variant="bodyLarge">
+            {paragraph.map((claim) => (
+              <Fragment key={claim.text}>
+                <AppText
+                  variant="bodyLarge"
+                  color="foregroundStrong"
+                  weight={claim === claims[0] ? 'bold' : 'regular'}
+                >
+                  {claim.text}
+                </AppText>
+                {claim.citationNumbers.map(renderCitation)}{' '}
+              </Fragment>
+            ))}
+          </AppText>
+        </View>
       ))}
     </View>
   );
 }
 
-function CitationLink({ source }: { source: Source | undefined }) {
-  if (!source?.citation) return null;
-  const { card, citation } = source;
-  return (
-    <Touchable
-      role="link"
-      aria-label={`Source ${citation.number}: ${card.title}, ${formatPosition(card.type, citation)}`}
-      hitSlop={getHitSlop(CITATION_BADGE_SIZE)}
-      onPress={() => openPosition(card.id, citation)}
-      style={styles.link}
-    >
-      <CitationBadge number={citation.number} type={card.type} />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
-  paragraphs: { gap: spacing.md, paddingHorizontal: 2, paddingBottom: 2 },
-  link: { paddingLeft: spacing.xs },
+  paragraphs: { gap: spacing.lg, paddingHorizontal: 2, paddingBottom: 2 },
+  paragraph: { gap: spacing.xs },
 });
