@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { toast } from 'sonner-native';
 
+import { CoverImage } from '@/components/CoverArt';
 import {
   createDownloadApp,
   downloadItem,
@@ -10,6 +12,8 @@ import {
 import { renderWithProviders } from '@/testing/renderWithProviders';
 
 import { DownloadButton } from './DownloadButton';
+import { DownloadedCoversProvider } from './DownloadedCoversProvider';
+import { DownloadedMark } from './DownloadedMark';
 import { DownloadRow } from './DownloadRow';
 import { DownloadAlertRow } from './DownloadSettingsRows';
 
@@ -40,6 +44,29 @@ test('the row of a running download shows its progress', async () => {
   await stalledTransfer;
   renderWithProviders(<DownloadRow download={download} isEditing={false} />, app);
   expect(screen.getByText('640 B of 1 KB · 64%')).toBeOnTheScreen();
+});
+
+test('the mark appears when the download completes', async () => {
+  const app = renderWithProviders(<DownloadedMark itemId={EPISODE.id} />, createDownloadApp());
+  expect(screen.queryByLabelText('Downloaded')).toBeNull();
+  await act(() => downloadItem(app));
+  expect(screen.getByLabelText('Downloaded')).toBeOnTheScreen();
+});
+
+test('a cover uses the downloaded image', async () => {
+  const app = createDownloadApp();
+  app.api.item = { ...EPISODE, coverUrl: 'https://media.test/cover.jpg' };
+  app.fileStore.responses.set(app.api.item.coverUrl, { body: Buffer.from('image') });
+  const { coverPath } = await downloadItem(app);
+  renderWithProviders(
+    <DownloadedCoversProvider>
+      <CoverImage item={app.api.item} />
+    </DownloadedCoversProvider>,
+    app,
+  );
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(`file:///documents/${coverPath}`),
+  );
 });
 
 test.each([true, false])('the alert turns on only with permission (%p)', async (isPermitted) => {
