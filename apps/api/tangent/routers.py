@@ -1,5 +1,6 @@
 """Every feature's routes."""
 
+from tangent.activity.routes import router as activity_router
 from tangent.assistant.routes import router as assistant_router
 from tangent.auth.routes import router as auth_router
 from tangent.billing.routes import router as billing_router
@@ -7,8 +8,10 @@ from tangent.catalog.routes import router as catalog_router
 from tangent.downloads.routes import router as downloads_router
 from tangent.editor.routes import router as editor_router
 from tangent.events.routes import router as events_router
+from tangent.export.routes import router as export_router
 from tangent.feed.routes import router as feed_router
 from tangent.library.routes import router as library_router
+from tangent.review.routes import router as review_router
 from tangent.search.routes import router as search_router
 from tangent.sharing.routes import router as sharing_router
 from tangent.sources.routes import router as sources_router
@@ -16,6 +19,7 @@ from tangent.system import router as system_router
 from tangent.users.routes import router as users_router
 
 ROUTERS = [
+    activity_router,
     assistant_router,
     auth_router,
     billing_router,
@@ -23,8 +27,10 @@ ROUTERS = [
     downloads_router,
     editor_router,
     events_router,
+    export_router,
     feed_router,
     library_router,
+    review_router,
     search_router,
     sharing_router,
     sources_router,

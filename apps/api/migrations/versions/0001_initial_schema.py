@@ -182,6 +182,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
     )
     op.create_table(
+        "activity_spans",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("started_at", sa.DateTime(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("item_id", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["content_items.id"], name=op.f("fk_activity_spans_item_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_activity_spans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "started_at", name=op.f("pk_activity_spans")),
+    )
+    with op.batch_alter_table("activity_spans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_activity_spans_user_id_date"), ["user_id", "date"], unique=False
+        )
+
+    op.create_table(
         "ai_threads",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("user_id", sa.String(), nullable=False),
@@ -226,6 +246,16 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_collections_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_collections")),
+    )
+    op.create_table(
+        "daily_goals",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_daily_goals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_daily_goals")),
     )
     op.create_table(
         "entitlements",
@@ -292,6 +322,18 @@ def upgrade() -> None:
     with op.batch_alter_table("feed_scrolls", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_feed_scrolls_user_id"), ["user_id"], unique=False)
 
+    op.create_table(
+        "highlight_reviews",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("highlight_id", sa.String(), nullable=False),
+        sa.Column("recall_count", sa.Integer(), nullable=False),
+        sa.Column("reviewed_on", sa.Date(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_highlight_reviews_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "highlight_id", name=op.f("pk_highlight_reviews")),
+    )
     op.create_table(
         "highlights",
         sa.Column("user_id", sa.String(), nullable=False),

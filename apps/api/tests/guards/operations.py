@@ -25,7 +25,12 @@ def build_value(schema, text):
     schema = resolve_schema(schema)
     if "enum" in schema:
         return schema["enum"][0]
-    by_format = {"uuid": str(uuid4()), "date-time": format_time(), "binary": text.encode()}
+    by_format = {
+        "uuid": str(uuid4()),
+        "date": "2026-03-02",
+        "date-time": format_time(),
+        "binary": text.encode(),
+    }
     if schema.get("format") in by_format:
         return by_format[schema["format"]]
     if schema["type"] == "object":
