@@ -16,6 +16,7 @@ import { DownloadedCoversProvider } from './DownloadedCoversProvider';
 import { DownloadedMark } from './DownloadedMark';
 import { DownloadRow } from './DownloadRow';
 import { DownloadAlertRow } from './DownloadSettingsRows';
+import { requestDownload } from './downloadThunks';
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
@@ -49,8 +50,8 @@ test('the row of a running download shows its progress', async () => {
 test('the mark appears when the download completes', async () => {
   const app = renderWithProviders(<DownloadedMark itemId={EPISODE.id} />, createDownloadApp());
   expect(screen.queryByLabelText('Downloaded')).toBeNull();
-  await act(() => downloadItem(app));
-  expect(screen.getByLabelText('Downloaded')).toBeOnTheScreen();
+  await act(async () => app.store.dispatch(requestDownload(EPISODE)));
+  expect(await screen.findByLabelText('Downloaded')).toBeOnTheScreen();
 });
 
 test('a cover uses the downloaded image', async () => {
