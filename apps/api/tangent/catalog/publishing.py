@@ -11,7 +11,7 @@ from tangent.catalog.access import apply_free_tier_rules
 from tangent.catalog.drafts import ItemDraft, SegmentDraft
 from tangent.catalog.models import ContentItem, Segment
 from tangent.catalog.service import get_catalog_revision
-from tangent.catalog.types import ItemStatus, SegmentKind
+from tangent.catalog.types import ItemStatus, ItemType, SegmentKind
 from tangent.clock import get_current_time
 from tangent.database import generate_id
 from tangent.errors import ConflictError
@@ -34,7 +34,7 @@ def create_item(session: Session, draft: ItemDraft, *, item_id: str | None = Non
     session.add(item)
     session.flush()
     segments = build_segments(item, draft.segments)
-    apply_free_tier_rules(item.type, segments)
+    _derive_fields(item, segments)
     session.add_all(segments)
     session.flush()
     return item
@@ -85,12 +85,19 @@ def withdraw_item(session: Session, item: ContentItem) -> None:
 def refresh_item(session: Session, item: ContentItem) -> None:
     """Update locks and indexes. Call it after any change to `item` or its segments."""
     segments = load_segments(session, item)
-    apply_free_tier_rules(item.type, segments)
+    _derive_fields(item, segments)
     if item.status is ItemStatus.PUBLISHED:
         store_item_vector(session, item, segments)
         index_item(session, item, segments)
         _record_change(session, item)
     session.flush()
+
+
+def _derive_fields(item: ContentItem, segments: Sequence[Segment]) -> None:
+    apply_free_tier_rules(item.type, segments)
+    if item.type is ItemType.BOOK:
+        # A book's duration is that of its narration, and None when there is nothing to play.
+        item.duration_sec = sum(segment.duration_sec or 0 for segment in segments) or None
 
 
 def _record_change(session: Session, item: ContentItem) -> None:

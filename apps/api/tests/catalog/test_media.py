@@ -88,3 +88,11 @@ def test_stored_cover_is_served(settings, learner, anonymous, add_item):
     item_id = add_item(cover_url="cover.png")
 
     assert anonymous.get(learner.get(f"/items/{item_id}").json["coverUrl"]).data == b"image"
+
+
+@pytest.mark.parametrize(("chapter_sec", "expected"), [(60, 120), (None, None)])
+def test_book_duration_is_that_of_its_narration(learner, add_item, chapter_sec, expected):
+    chapters = build_segment_drafts(SegmentKind.CHAPTER, 2, duration_sec=chapter_sec)
+    book_id = add_item(type=ItemType.BOOK, segments=chapters)
+
+    assert learner.get(f"/items/{book_id}").json["durationSec"] == expected
