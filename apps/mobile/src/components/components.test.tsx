@@ -9,10 +9,7 @@ import { RaisedButton } from './RaisedButton';
 import { ReorderableList } from './ReorderableList';
 import { Sheet } from './Sheet';
 
-jest.mock('react-native-sortables', () => {
-  const { FlatList, View } = require('react-native');
-  return { Grid: FlatList, Handle: View };
-});
+jest.mock('react-native-sortables', () => require('@/testing/sortablesMock'));
 
 afterEach(() => jest.restoreAllMocks());
 

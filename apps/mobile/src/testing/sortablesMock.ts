@@ -1,0 +1,4 @@
+import { FlatList, View } from 'react-native';
+
+/** Replaces react-native-sortables, which measures native views. */
+export default { Grid: FlatList, Handle: View };
