@@ -1,0 +1,103 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Card, SavedHighlight } from '@/api/generated/schema';
+import { AppText } from '@/components/AppText';
+import { CoverThumbnail } from '@/components/CoverArt';
+import { CoverBackdrop } from '@/components/CoverBackdrop';
+import { getLocalDate } from '@/features/activity/localDate';
+import { useToday } from '@/features/activity/useToday';
+import { formatHighlightLocation, formatHighlightQuote } from '@/features/highlights/highlightText';
+import { joinDetails } from '@/formatting';
+import { createThemedStyles, gradients, radii, spacing, type TextVariant } from '@/theme';
+
+import { formatRelativeDate } from './reviewText';
+
+export const REVIEW_CARD_HEIGHT = 300;
+const ASPECT_RATIO = 1.2;
+/** Longer text runs over the artwork's motif, which is then dimmed. */
+const MAX_SHORT_TEXT_LENGTH = 70;
+
+function getQuoteVariant(characterCount: number): TextVariant {
+  if (characterCount <= MAX_SHORT_TEXT_LENGTH) return 'titleLarge';
+  return characterCount <= 180 ? 'titleMedium' : 'titleSmall';
+}
+
+interface ReviewCardProps {
+  card: Card;
+  highlight: SavedHighlight;
+  /** The number of cards after this one. Up to two show below it. */
+  followingCount: number;
+}
+
+/** The whole quote and its note, over the item's artwork. */
+export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps) {
+  const styles = useStyles();
+  const savedDate = formatRelativeDate(getLocalDate(highlight.createdAt), useToday());
+  const quote = formatHighlightQuote(highlight);
+
+  return (
+    <View style={styles.stack}>
+      {followingCount > 1 && <View style={[styles.followingCard, styles.thirdCard]} />}
+      {followingCount > 0 && <View style={styles.followingCard} />}
+      <View testID="review-card" style={styles.card}>
+        <CoverBackdrop hasText item={card} aspectRatio={ASPECT_RATIO} />
+        {(quote.length > MAX_SHORT_TEXT_LENGTH || highlight.note) && (
+          <View style={[StyleSheet.absoluteFill, styles.overlay]} />
+        )}
+        <View aria-live="polite" style={styles.text}>
+          <AppText variant="overline" color="premiumBackground">
+            You saved this {savedDate}
+          </AppText>
+          <AppText variant={getQuoteVariant(quote.length)} color="inverseForeground">
+            {quote}
+          </AppText>
+          {highlight.note ? (
+            <AppText weight="italic" color="inverseForeground">
+              {highlight.note}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.source}>
+          <CoverThumbnail item={card} size={44} />
+          <View style={styles.sourceText}>
+            <AppText variant="subtitle" color="inverseForeground" numberOfLines={2}>
+              {card.title}
+            </AppText>
+            <AppText variant="caption" color="inverseForeground" numberOfLines={2}>
+              {card.available
+                ? joinDetails(card.creator, formatHighlightLocation(highlight))
+                : 'No longer available'}
+            </AppText>
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stack: { paddingBottom: 14 },
+  followingCard: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: 7,
+    left: spacing.lg,
+    height: 2 * radii.card,
+    borderRadius: radii.card,
+    backgroundColor: gradients.progress[0],
+  },
+  thirdCard: { right: spacing.xxl, bottom: 0, left: spacing.xxl, backgroundColor: gradients.premium[0] },
+  card: {
+    minHeight: REVIEW_CARD_HEIGHT,
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    padding: 20,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseBackground,
+    overflow: 'hidden',
+  },
+  overlay: { backgroundColor: colors.inverseBackground, opacity: 0.55 },
+  text: { gap: spacing.gap },
+  source: { maxWidth: '68%', flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  sourceText: { flexShrink: 1 },
+}));
