@@ -1,4 +1,5 @@
 import { addOfflineCacheListeners } from '@/api/offlineCache';
+import { addActivityListeners } from '@/features/activity/activityListeners';
 import { addAdminListeners } from '@/features/admin/api/adminListeners';
 import { addAssistantListeners } from '@/features/assistant/assistantListeners';
 import { addCollectionListeners } from '@/features/collections/collectionListeners';
@@ -12,6 +13,7 @@ import { addSyncListeners } from '@/features/sync/syncListeners';
 import type { AppStartListening } from './types';
 
 export function addListeners(startListening: AppStartListening): void {
+  addActivityListeners(startListening);
   addAdminListeners(startListening);
   addAssistantListeners(startListening);
   addCollectionListeners(startListening);

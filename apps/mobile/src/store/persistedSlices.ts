@@ -1,4 +1,5 @@
 import { offlineCacheSchema, offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { activitySchema, activitySlice } from '@/features/activity/activitySlice';
 import { assistantSchema, assistantSlice } from '@/features/assistant/assistantSlice';
 import { billingSchema, billingSlice } from '@/features/billing/billingSlice';
 import { downloadsSchema, downloadsSlice } from '@/features/downloads/downloadsSlice';
@@ -8,6 +9,7 @@ import {
 } from '@/features/highlights/highlightSheetSlice';
 import { playerSchema, playerSlice } from '@/features/player/playerSlice';
 import { readingSchema, readingSlice } from '@/features/reading/readingSlice';
+import { reviewSchema, reviewSlice } from '@/features/review/reviewSlice';
 import { searchSchema, searchSlice } from '@/features/search/searchSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
@@ -30,6 +32,8 @@ export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: highlightSheetSlice, schema: highlightSheetSchema, version: 1, scope: 'user' },
   { slice: assistantSlice, schema: assistantSchema, version: 1, scope: 'user' },
   { slice: searchSlice, schema: searchSchema, version: 1, scope: 'user' },
+  { slice: activitySlice, schema: activitySchema, version: 1, scope: 'user' },
+  { slice: reviewSlice, schema: reviewSchema, version: 1, scope: 'user' },
   { slice: replicaSlice, schema: replicaSchema, version: 1, scope: 'user' },
   { slice: offlineCacheSlice, schema: offlineCacheSchema, version: 1, scope: 'user' },
 ];

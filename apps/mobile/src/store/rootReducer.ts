@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/api/baseApi';
 import { offlineCacheSlice } from '@/api/offlineCacheSlice';
+import { activitySlice } from '@/features/activity/activitySlice';
 import { assistantSlice } from '@/features/assistant/assistantSlice';
 import { billingSlice } from '@/features/billing/billingSlice';
 import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
@@ -10,6 +11,7 @@ import { feedSlice } from '@/features/feed/feedSlice';
 import { highlightSheetSlice } from '@/features/highlights/highlightSheetSlice';
 import { playerSlice } from '@/features/player/playerSlice';
 import { readingSlice } from '@/features/reading/readingSlice';
+import { reviewSlice } from '@/features/review/reviewSlice';
 import { searchSlice } from '@/features/search/searchSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
@@ -20,6 +22,7 @@ import { replicaSlice } from '@/features/sync/replicaSlice';
 export const rootReducer = combineSlices(
   assistantSlice,
   baseApi,
+  activitySlice,
   billingSlice,
   clockSlice,
   connectivitySlice,
@@ -32,6 +35,7 @@ export const rootReducer = combineSlices(
   readingSlice,
   replicaSlice,
   searchSlice,
+  reviewSlice,
   sessionSlice,
   settingsSlice,
 );

@@ -64,8 +64,18 @@ function GoalRing({ goalMinutes }: { goalMinutes: number }) {
       <CircularProgress progress={minutes / goalMinutes} size={26} color={color}>
         {isMet && <Icon icon={Check} size={12} color={color} />}
       </CircularProgress>
-      <AppText variant="bodySmall" weight="bold" color="foregroundSubtle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-        <AppText variant="bodySmall" weight="extraBold" color="foregroundStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <AppText
+        variant="bodySmall"
+        weight="bold"
+        color="foregroundSubtle"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
+        <AppText
+          variant="bodySmall"
+          weight="extraBold"
+          color="foregroundStrong"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {minutes}
         </AppText>
         /{goalMinutes}

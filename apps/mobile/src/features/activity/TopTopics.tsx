@@ -32,7 +32,12 @@ export function TopTopics() {
               title={name}
               leading={<TopicArt topicId={topicId} aspectRatio={1} style={styles.artwork} />}
               accessory={
-                <AppText variant="bodySmall" color="foregroundSubtle" align="right" style={styles.minutes}>
+                <AppText
+                  variant="bodySmall"
+                  color="foregroundSubtle"
+                  align="right"
+                  style={styles.minutes}
+                >
                   {minutes} min
                 </AppText>
               }

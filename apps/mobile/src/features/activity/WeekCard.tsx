@@ -19,7 +19,9 @@ export function WeekCard({ title, chartHeight }: { title: string; chartHeight: n
   const today = useToday();
   const goalMinutes = useAppSelector(selectGoalMinutes);
   const days = useAppSelector((state) => selectWeekDays(state, today));
-  const { finishedCount, highlightCount } = useAppSelector((state) => selectWeekCounts(state, today));
+  const { finishedCount, highlightCount } = useAppSelector((state) =>
+    selectWeekCounts(state, today),
+  );
   const totalMinutes = days.reduce((sum, { minutes }) => sum + minutes, 0);
   const metDayCount = days.filter(({ minutes }) => goalMinutes && minutes >= goalMinutes).length;
 
@@ -30,7 +32,11 @@ export function WeekCard({ title, chartHeight }: { title: string; chartHeight: n
         trailing={
           metDayCount > 0 && (
             <View>
-              <Badge tone="success" icon={Target} label={`Goal met on ${formatCount(metDayCount, 'day')}`} />
+              <Badge
+                tone="success"
+                icon={Target}
+                label={`Goal met on ${formatCount(metDayCount, 'day')}`}
+              />
             </View>
           )
         }
@@ -38,8 +44,14 @@ export function WeekCard({ title, chartHeight }: { title: string; chartHeight: n
       <SurfaceCard style={styles.card}>
         <View style={styles.totals}>
           <WeekTotal value={`${totalMinutes} min`} label="time learning" />
-          <WeekTotal value={finishedCount} label={finishedCount === 1 ? 'item finished' : 'items finished'} />
-          <WeekTotal value={highlightCount} label={highlightCount === 1 ? 'highlight' : 'highlights'} />
+          <WeekTotal
+            value={finishedCount}
+            label={finishedCount === 1 ? 'item finished' : 'items finished'}
+          />
+          <WeekTotal
+            value={highlightCount}
+            label={highlightCount === 1 ? 'highlight' : 'highlights'}
+          />
         </View>
         <WeeklyChart days={days} today={today} goalMinutes={goalMinutes} height={chartHeight} />
       </SurfaceCard>

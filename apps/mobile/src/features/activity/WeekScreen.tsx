@@ -33,7 +33,11 @@ function formatWeekRange(today: LocalDate): string {
 
 export function WeekScreen() {
   return (
-    <Screen isScrollable header={<ScreenHeader title="This week" navigation="back" />} contentStyle={styles.content}>
+    <Screen
+      isScrollable
+      header={<ScreenHeader title="This week" navigation="back" />}
+      contentStyle={styles.content}
+    >
       <WeekContent />
     </Screen>
   );

@@ -25,15 +25,28 @@ interface WeeklyChartProps {
 export function WeeklyChart({ days, today, goalMinutes, height }: WeeklyChartProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const maxMinutes = Math.max((goalMinutes ?? 1) * GOAL_HEADROOM, ...days.map((day) => day.minutes));
+  const maxMinutes = Math.max(
+    (goalMinutes ?? 1) * GOAL_HEADROOM,
+    ...days.map((day) => day.minutes),
+  );
   const getHeight = (minutes: number) => Math.max(MIN_BAR_HEIGHT, (minutes / maxMinutes) * height);
 
   return (
     <View style={[styles.chart, goalMinutes !== null && styles.chartWithGoal]}>
       {goalMinutes !== null && (
-        <View aria-hidden style={[styles.goal, { bottom: getHeight(goalMinutes) + CAPTION_HEIGHT / 2 }]}>
+        <View
+          aria-hidden
+          style={[styles.goal, { bottom: getHeight(goalMinutes) + CAPTION_HEIGHT / 2 }]}
+        >
           <Svg height={2} style={styles.goalLine}>
-            <Line x1="0" x2="100%" y1={1} y2={1} stroke={colors.inputOutline} strokeDasharray="3 3" />
+            <Line
+              x1="0"
+              x2="100%"
+              y1={1}
+              y2={1}
+              stroke={colors.inputOutline}
+              strokeDasharray="3 3"
+            />
           </Svg>
           <AppText variant="caption" color="foregroundSubtle" allowFontScaling={false}>
             {goalMinutes} min
@@ -50,11 +63,23 @@ export function WeeklyChart({ days, today, goalMinutes, height }: WeeklyChartPro
         >
           <View style={[styles.barArea, { height: height + CAPTION_HEIGHT }]}>
             {minutes > 0 && (
-              <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.minutes}>
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                style={styles.minutes}
+              >
                 {minutes}
               </AppText>
             )}
-            <View style={[styles.bar, minutes > 0 && styles.activeBar, date === today && styles.todayBar, { height: getHeight(minutes) }]}>
+            <View
+              style={[
+                styles.bar,
+                minutes > 0 && styles.activeBar,
+                date === today && styles.todayBar,
+                { height: getHeight(minutes) },
+              ]}
+            >
               {date !== today && minutes >= (goalMinutes ?? 1) && (
                 <LinearGradient colors={gradients.progress} style={StyleSheet.absoluteFill} />
               )}
@@ -91,7 +116,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   day: { flex: 1, alignItems: 'center' },
   barArea: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   minutes: { paddingHorizontal: 3, backgroundColor: colors.cardBackground },
-  bar: { width: '70%', maxWidth: 30, borderRadius: 9, overflow: 'hidden', backgroundColor: colors.controlBackground },
+  bar: {
+    width: '70%',
+    maxWidth: 30,
+    borderRadius: 9,
+    overflow: 'hidden',
+    backgroundColor: colors.controlBackground,
+  },
   activeBar: { backgroundColor: `${gradients.progress[0]}80` },
   todayBar: { backgroundColor: colors.premiumBackground },
   weekday: { height: CAPTION_HEIGHT, paddingTop: spacing.xs },

@@ -46,7 +46,10 @@ export const activitySlice = createSlice({
         startMs: Date.parse(startedAt),
         endMs: Date.parse(endedAt),
       }));
-      state.spans = mergeSpans([...serverSpans, ...state.spans.filter(({ date }) => date >= since)]);
+      state.spans = mergeSpans([
+        ...serverSpans,
+        ...state.spans.filter(({ date }) => date >= since),
+      ]);
       state.history = { since, earlierStreakDays };
       if (goal) state.goal = selectLatest(state.goal, goal, 'updatedAt');
     });

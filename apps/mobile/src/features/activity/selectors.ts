@@ -1,10 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import {
-  selectCardsById,
-  selectCompletions,
-  selectHighlights,
-} from '@/features/sync/selectors';
+import { selectCardsById, selectCompletions, selectHighlights } from '@/features/sync/selectors';
 import type { RootState } from '@/store/types';
 
 import { getLocalDate, listWeekDates, shiftDate, type LocalDate } from './localDate';
@@ -56,10 +52,16 @@ function countTimesInDates(times: string[], dates: LocalDate[]): number {
 }
 
 export const selectWeekCounts = createSelector(
-  [selectWeekDates, (state: RootState) => selectCompletions(state), (state: RootState) => selectHighlights(state)],
+  [selectWeekDates, selectCompletions, selectHighlights],
   (dates, completions, highlights) => ({
-    finishedCount: countTimesInDates(completions.map(({ at }) => at), dates),
-    highlightCount: countTimesInDates(highlights.map(({ createdAt }) => createdAt), dates),
+    finishedCount: countTimesInDates(
+      completions.map(({ at }) => at),
+      dates,
+    ),
+    highlightCount: countTimesInDates(
+      highlights.map(({ createdAt }) => createdAt),
+      dates,
+    ),
   }),
 );
 

@@ -40,7 +40,11 @@ export function mergeSpans(spans: Span[]): Span[] {
     const previous = merged.at(-1);
     const startMs = Math.max(span.startMs, previous?.endMs ?? span.startMs);
     if (span.endMs <= startMs) continue;
-    if (previous?.endMs === startMs && previous.itemId === span.itemId && previous.date === span.date) {
+    if (
+      previous?.endMs === startMs &&
+      previous.itemId === span.itemId &&
+      previous.date === span.date
+    ) {
       previous.endMs = span.endMs;
     } else {
       merged.push({ ...span, startMs });

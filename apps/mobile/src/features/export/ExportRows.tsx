@@ -14,7 +14,13 @@ export function ExportHighlightsRow() {
   return (
     <HighlightsExport>
       {(openSheet) => (
-        <SettingsRow icon={FileText} tone="neutral" label="Export highlights" value="Markdown" onPress={openSheet} />
+        <SettingsRow
+          icon={FileText}
+          tone="neutral"
+          label="Export highlights"
+          value="Markdown"
+          onPress={openSheet}
+        />
       )}
     </HighlightsExport>
   );
@@ -25,7 +31,13 @@ export function ExportDataRow() {
   const { openSheet, sheetProps } = useExport(exportUserData);
   return (
     <>
-      <SettingsRow icon={FileDown} tone="neutral" label="Export your data" value="JSON" onPress={openSheet} />
+      <SettingsRow
+        icon={FileDown}
+        tone="neutral"
+        label="Export your data"
+        value="JSON"
+        onPress={openSheet}
+      />
       <ConfirmSheet
         {...sheetProps}
         icon={FileDown}

@@ -38,7 +38,9 @@ export function HighlightsExport({ children }: { children: (openSheet: () => voi
         isConfirmDisabled={!isLoaded || highlightCount === 0}
       >
         {!isOnline && (
-          <OfflineBanner message={isLoaded ? 'You can export what’s on this phone.' : 'Reconnect to load it.'} />
+          <OfflineBanner
+            message={isLoaded ? 'You can export what’s on this phone.' : 'Reconnect to load it.'}
+          />
         )}
       </ConfirmSheet>
     </>

@@ -34,7 +34,10 @@ function formatHighlight(card: Card, highlight: SavedHighlight): string[] {
   return [
     quote.replace(/^/gm, '> '),
     ...(highlight.note ? [`**Note:** ${escapeMarkdown(highlight.note)}`] : []),
-    joinDetails(formatLink(location, card, highlight), `Saved ${format(highlight.createdAt, DATE_FORMAT)}`),
+    joinDetails(
+      formatLink(location, card, highlight),
+      `Saved ${format(highlight.createdAt, DATE_FORMAT)}`,
+    ),
   ];
 }
 

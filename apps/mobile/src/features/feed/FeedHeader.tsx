@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { OfflineBanner, StatusBanner } from '@/components/StatusBanner';
+import { GoalButton } from '@/features/activity/GoalButton';
 import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme';
 
 import type { Feed } from './useFeed';
@@ -19,7 +20,12 @@ export function FeedHeader({ feed }: { feed: Feed }) {
   return (
     <View>
       <ScreenHeader
-        actions={<IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />}
+        actions={
+          <>
+            <GoalButton />
+            <IconButton icon={Search} label="Search" onPress={() => router.push('/search')} />
+          </>
+        }
       >
         <View style={styles.brand}>
           <Logo />

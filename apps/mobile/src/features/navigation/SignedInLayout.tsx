@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useRecentActivity } from '@/features/activity/useRecentActivity';
 import { TrialReminderSheet } from '@/features/billing/TrialReminderSheet';
 import { useEntitlementEffects } from '@/features/billing/useEntitlementEffects';
 import { useCollectionsRefresh } from '@/features/collections/hooks';
@@ -8,6 +9,7 @@ import { useDownloadMaintenance } from '@/features/downloads/useDownloadMaintena
 import { useServerEvents } from '@/features/events/useServerEvents';
 import { HighlightSheet } from '@/features/highlights/HighlightSheet';
 import { useNotificationTaps } from '@/features/notifications/useNotificationTaps';
+import { useReviewRefresh } from '@/features/review/hooks';
 import { useUserRefresh } from '@/features/session/hooks';
 import { useLibrarySync } from '@/features/sync/hooks';
 
@@ -20,6 +22,8 @@ function BackgroundEffects() {
   useNotificationTaps();
   useCollectionsRefresh();
   useDownloadMaintenance();
+  useRecentActivity();
+  useReviewRefresh();
   return null;
 }
 

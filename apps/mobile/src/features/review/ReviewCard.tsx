@@ -86,7 +86,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: gradients.progress[0],
   },
-  thirdCard: { right: spacing.xxl, bottom: 0, left: spacing.xxl, backgroundColor: gradients.premium[0] },
+  thirdCard: {
+    right: spacing.xxl,
+    bottom: 0,
+    left: spacing.xxl,
+    backgroundColor: gradients.premium[0],
+  },
   card: {
     minHeight: REVIEW_CARD_HEIGHT,
     justifyContent: 'space-between',

@@ -55,13 +55,20 @@ export function ReviewContent() {
     );
   }
 
-  const summary = reviewedCount > 0 ? `You revisited ${formatCount(reviewedCount, 'highlight')}. ` : '';
+  const summary =
+    reviewedCount > 0 ? `You revisited ${formatCount(reviewedCount, 'highlight')}. ` : '';
   return (
     <>
-      {highlight && <StepIndicator step={reviewedCount + 1} stepCount={reviewedCount + dueHighlights.length} />}
+      {highlight && (
+        <StepIndicator step={reviewedCount + 1} stepCount={reviewedCount + dueHighlights.length} />
+      )}
       {!isOnline && <OfflineBanner message="Your answers will sync when you’re back." />}
       {highlight ? (
-        <ReviewStep key={highlight.id} highlight={highlight} followingCount={dueHighlights.length - 1} />
+        <ReviewStep
+          key={highlight.id}
+          highlight={highlight}
+          followingCount={dueHighlights.length - 1}
+        />
       ) : (
         <EmptyState
           icon={Check}

@@ -39,7 +39,12 @@ export function ReviewStep({ highlight, followingCount }: ReviewStepProps) {
       {card?.available && (
         <View style={styles.buttons}>
           <ReplayButton card={card} highlight={highlight} style={styles.button} />
-          <PillButton icon={BookOpen} label="Open passage" onPress={() => openItem(card.id, highlight)} style={styles.button} />
+          <PillButton
+            icon={BookOpen}
+            label="Open passage"
+            onPress={() => openItem(card.id, highlight)}
+            style={styles.button}
+          />
         </View>
       )}
       <View style={styles.buttons}>
@@ -50,7 +55,12 @@ export function ReviewStep({ highlight, followingCount }: ReviewStepProps) {
           onPress={() => dispatch(recordReview(highlight.id, false))}
           style={styles.button}
         />
-        <RaisedButton icon={Check} label="Got it" onPress={() => dispatch(recordReview(highlight.id, true))} style={styles.button} />
+        <RaisedButton
+          icon={Check}
+          label="Got it"
+          onPress={() => dispatch(recordReview(highlight.id, true))}
+          style={styles.button}
+        />
       </View>
     </View>
   );

@@ -35,14 +35,18 @@ export function buildReviewSession(
   const unreviewed = oldestFirst.filter(({ id }) => !reviews[id]);
   const scheduled = oldestFirst.flatMap((highlight) => {
     const review = reviews[highlight.id];
-    return review ? { highlight, recallCount: review.recallCount, dueDate: getDueDate(review) } : [];
+    return review
+      ? { highlight, recallCount: review.recallCount, dueDate: getDueDate(review) }
+      : [];
   });
   const due = scheduled
     .filter(({ dueDate }) => dueDate <= today)
     .sort((first, second) => first.recallCount - second.recallCount)
     .map(({ highlight }) => highlight)
     .concat(unreviewed);
-  const reviewedCount = Object.values(reviews).filter(({ reviewedOn }) => reviewedOn === today).length;
+  const reviewedCount = Object.values(reviews).filter(
+    ({ reviewedOn }) => reviewedOn === today,
+  ).length;
   const [earliestDueDate = null] = scheduled.map(({ dueDate }) => dueDate).sort();
 
   return {

@@ -1,6 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 
 import { SettingsRow } from '@/components/SettingsRow';
+import { ExportDataRow, ExportHighlightsRow } from '@/features/export/ExportRows';
 import { useCurrentUser } from '@/features/session/hooks';
 
 import { DeleteAccountRow } from './DeleteAccountRow';
@@ -15,6 +16,8 @@ export function AccountSection() {
     <SettingsSection title="Account">
       <DisplayNameRow displayName={user.displayName} />
       <SettingsRow icon={Mail} tone="neutral" label={user.email} />
+      <ExportHighlightsRow />
+      <ExportDataRow />
       <SignOutRow />
       <DeleteAccountRow />
     </SettingsSection>

@@ -3,6 +3,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 
 import { SettingsRow } from '@/components/SettingsRow';
+import { DailyGoalRow } from '@/features/activity/DailyGoalRow';
 import { useCurrentUser } from '@/features/session/hooks';
 import { formatCount } from '@/formatting';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -28,6 +29,7 @@ export function FeedSection() {
         value={formatCount(interestCount, 'topic')}
         onPress={() => router.push('/interests')}
       />
+      <DailyGoalRow />
       <OptionRow
         icon={SunMoon}
         label="Appearance"

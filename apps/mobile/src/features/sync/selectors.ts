@@ -89,6 +89,8 @@ export const selectHiddenItemIds = createSelector(
   (interactions) => new Set(interactions.map(({ itemId }) => itemId)),
 );
 
+export const selectCompletions = createActiveInteractionsSelector('complete');
+
 /** Most recently saved first. Includes withdrawn items, which have `available: false`. */
 export const selectSavedCards = createSelector(
   [createActiveInteractionsSelector('save'), selectCardsById],
