@@ -49,7 +49,7 @@ test('Connected without a connection', async ({ page, signIn, capture }) => {
   await signIn();
   await page.route('**/related', (route) => route.abort());
   await openContent(page, ARTICLE);
-  await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+  await scrollText(page, 4000);
   await expect(page.getByText("You're offline")).toBeVisible();
   await capture('wiki-connected-offline');
 });

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { SegmentList } from '../../apps/mobile/src/api/generated/schema';
+import type { Account } from './account';
 
 export const BOOK = { id: 'meditations', title: 'Meditations' };
 export const VIDEO = { id: 'the-circles-of-concern', title: 'The circles of concern' };
@@ -35,4 +36,14 @@ export async function replaceSections(page: Page, sections: [string, string][]):
     }));
     await route.fulfill({ response, json: { ...segmentList, items } });
   });
+}
+
+export async function expectCompletion(account: Account, itemId: string): Promise<void> {
+  await expect
+    .poll(() => account.sendRequest('GET', '/library/changes'))
+    .toMatchObject({
+      interactions: expect.arrayContaining([
+        expect.objectContaining({ itemId, kind: 'complete', active: true }),
+      ]),
+    });
 }

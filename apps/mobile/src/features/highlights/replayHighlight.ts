@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { toast } from 'sonner-native';
 
 import type { Card, SavedHighlight } from '@/api/generated/schema';
 import { loadSegments } from '@/features/catalog/loadSegments';
-import { openItem } from '@/features/navigation/openItem';
+import { buildItemHref } from '@/features/navigation/openItem';
 import { replayRange } from '@/features/player/playbackThunks';
 import { buildTranscriptLines } from '@/features/transcript/transcriptLines';
 import type { AppThunk } from '@/store/types';
@@ -21,7 +22,8 @@ export function replayHighlight(card: Card, highlight: SavedHighlight): AppThunk
     const startSec = highlight.startSec ?? 0;
     if (card.type === 'video') {
       dispatch(closeHighlightSheet());
-      return openItem(card.id, { startSec, autoplay: true });
+      // Unlike a push, this reuses the video's screen when that is on top.
+      return router.navigate(buildItemHref(card.id, { startSec, autoplay: true }));
     }
     // Without the transcript, the replay has a default length.
     const lines = await dispatch(loadSegments(card.id)).then(buildTranscriptLines, () => []);

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/AppText';
 import { LinearProgress } from '@/components/LinearProgress';
 import { formatTimestamp } from '@/formatting';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing, type ColorName } from '@/theme';
 
 import { useClockValue, type MediaClock } from './mediaClock';
 import { clampPosition } from './tracks';
@@ -27,10 +27,12 @@ interface SeekBarProps {
   markerSeconds?: readonly number[];
   /** Puts the times beside the bar instead of below it. */
   isInline?: boolean;
+  /** For a bar over a video. */
+  isInverse?: boolean;
 }
 
 export function SeekBar(props: SeekBarProps) {
-  const { clock, durationSec, onSeek, peaks, markerSeconds = [], isInline } = props;
+  const { clock, durationSec, onSeek, peaks, markerSeconds = [], isInline, isInverse } = props;
   const styles = useStyles();
   const clockSec = useClockValue(clock, Math.floor);
   const { gesture, scrubSec, setWidth } = useScrubGesture(durationSec, onSeek);
@@ -38,11 +40,19 @@ export function SeekBar(props: SeekBarProps) {
   const getFraction = (seconds: number) => (durationSec ? Math.min(1, seconds / durationSec) : 0);
   const progress = getFraction(positionSec);
 
+  const labelColor = isInverse ? 'inverseForeground' : 'foregroundDefault';
+  const scrubColor = isInverse ? 'premiumBackground' : 'linkForeground';
   const elapsedLabel = (
-    <TimeLabel text={formatTimestamp(positionSec)} isActive={scrubSec !== null} />
+    <TimeLabel
+      text={formatTimestamp(positionSec)}
+      color={scrubSec === null ? labelColor : scrubColor}
+    />
   );
   const remainingLabel = (
-    <TimeLabel text={durationSec ? `−${formatTimestamp(durationSec - positionSec)}` : ''} />
+    <TimeLabel
+      text={durationSec ? `−${formatTimestamp(durationSec - positionSec)}` : ''}
+      color={labelColor}
+    />
   );
 
   return (
@@ -77,8 +87,14 @@ export function SeekBar(props: SeekBarProps) {
             <Waveform peaks={peaks} playedBarCount={Math.ceil(progress * peaks.length)} />
           ) : (
             <>
-              <LinearProgress progress={progress} />
-              <View style={[styles.thumb, { left: `${progress * 100}%` }]} />
+              <LinearProgress progress={progress} isInverse={isInverse} />
+              <View
+                style={[
+                  styles.thumb,
+                  isInverse && styles.inverseThumb,
+                  { left: `${progress * 100}%` },
+                ]}
+              />
             </>
           )}
         </View>
@@ -95,15 +111,10 @@ export function SeekBar(props: SeekBarProps) {
   );
 }
 
-function TimeLabel({ text, isActive }: { text: string; isActive?: boolean }) {
+function TimeLabel({ text, color }: { text: string; color: ColorName }) {
   const styles = useStyles();
   return (
-    <AppText
-      aria-hidden
-      variant="caption"
-      color={isActive ? 'linkForeground' : 'foregroundDefault'}
-      style={styles.time}
-    >
+    <AppText aria-hidden variant="caption" color={color} style={styles.time}>
       {text}
     </AppText>
   );
@@ -156,6 +167,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.progressForeground,
   },
+  inverseThumb: { backgroundColor: colors.premiumBackground },
   times: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -spacing.xs },
   time: { fontVariant: ['tabular-nums'] },
 }));

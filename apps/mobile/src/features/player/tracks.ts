@@ -73,7 +73,7 @@ export function clampPosition(positionSec: number, durationSec: number): number 
   return Math.max(0, durationSec > 0 ? Math.min(positionSec, durationSec) : positionSec);
 }
 
-function isAtEnd(positionSec: number, durationSec: number): boolean {
+export function isAtEnd(positionSec: number, durationSec: number): boolean {
   return durationSec > 0 && positionSec >= durationSec - END_TOLERANCE_SEC;
 }
 

@@ -34,9 +34,28 @@ export function computeReadingProgress(
   return lengthBelow === 0 ? 1 : lengthAbove / (lengthAbove + lengthBelow);
 }
 
-/** The index of the block that contains the character at `progress` of the text. */
-export function findBlockIndex(blocks: readonly TextBlock[], progress: number): number {
+/** A point in the text and where to show it. Both fractions run from 0 (top) to 1 (bottom). */
+export interface ScrollTarget {
+  index: number;
+  blockFraction: number;
+  viewportFraction: number;
+}
+
+/**
+ * The inverse of `computeReadingProgress`: the character at `progress` of the text was at the same
+ * fraction of the viewport. Returns null for a text that is unread or finished.
+ */
+export function findResumeTarget(
+  blocks: readonly TextBlock[],
+  progress: number,
+): ScrollTarget | null {
+  if (progress <= 0 || progress >= 1) return null;
   let remainingLength = progress * blocks.reduce((sum, { text }) => sum + text.length, 0);
-  const index = blocks.findIndex(({ text }) => (remainingLength -= text.length) < 0);
-  return index < 0 ? blocks.length - 1 : index;
+  for (const [index, { text }] of blocks.entries()) {
+    if (remainingLength < text.length) {
+      return { index, blockFraction: remainingLength / text.length, viewportFraction: progress };
+    }
+    remainingLength -= text.length;
+  }
+  return null;
 }

@@ -6,7 +6,7 @@ export interface TextRange {
   end: number;
 }
 
-const SENTENCE_END = /[.!?…]["”’')\]]*\s+(?=[^\sa-z])/g;
+const SENTENCE_END = /[.!?…]["”’')\]]*\s+(?=[^\sa-z])|[。！？]/g;
 const ABBREVIATION = /(?:^|[\s(.])(?:[A-Z]|Mrs?|Ms|Dr|St|Jr|No|vs|c|e\.g|i\.e)\.$/;
 const ABBREVIATION_WINDOW_LENGTH = 6;
 

@@ -6,12 +6,17 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useIsForeground } from '@/features/connectivity/hooks';
 
-import { computeReadingProgress, findBlockIndex, type TextBlock } from './readingProgress';
+import {
+  computeReadingProgress,
+  findResumeTarget,
+  type ScrollTarget,
+  type TextBlock,
+} from './readingProgress';
 
 const SAVE_INTERVAL_MS = 10_000;
 /** Scroll events within this time of a programmatic scroll are its own. */
 const PROGRAMMATIC_SCROLL_WINDOW_MS = 1_000;
-const MIN_PROGRESS_CHANGE = 0.01;
+const MIN_PROGRESS_CHANGE = 0.002;
 
 interface ReadingSessionOptions {
   blocks: readonly TextBlock[];
@@ -38,7 +43,7 @@ export function useReadingSession(options: ReadingSessionOptions) {
   const isFocused = useIsFocused();
   const isReading = useIsForeground() && isFocused;
   const [isLoaded, setIsLoaded] = useState(false);
-  const [scrollTarget, setScrollTarget] = useState(() => getResumeTarget(blocks, initialProgress));
+  const [scrollTarget, setScrollTarget] = useState(() => findResumeTarget(blocks, initialProgress));
   const savedProgressRef = useRef(initialProgress < 1 ? initialProgress : 0);
   const scrolledProgressRef = useRef<number | null>(null);
   const programmaticScrollTimeRef = useRef(0);
@@ -81,16 +86,15 @@ export function useReadingSession(options: ReadingSessionOptions) {
   }, [isReading]);
 
   useEffect(() => {
-    if (!isLoaded || !scrollTarget) return;
+    if (!isLoaded || !scrollTarget || !listRef.current) return;
     programmaticScrollTimeRef.current = Date.now();
-    const viewOffset = scrollTarget.viewPosition === 0 ? -topInset : 0;
-    void listRef.current?.scrollToIndex({ ...scrollTarget, viewOffset, animated: false });
+    void scrollToTarget(listRef.current, scrollTarget, topInset);
   }, [isLoaded, scrollTarget, topInset]);
 
   return {
     progress,
     scrollToBlock(index: number) {
-      if (index >= 0) setScrollTarget({ index, viewPosition: 0 });
+      if (index >= 0) setScrollTarget({ index, blockFraction: 0, viewportFraction: 0 });
     },
     /** Saves the text as read to its end. */
     finish: () => saveProgress(1),
@@ -98,8 +102,16 @@ export function useReadingSession(options: ReadingSessionOptions) {
   };
 }
 
-/** The character at `progress` of the text was at the same fraction of the viewport. */
-function getResumeTarget(blocks: readonly TextBlock[], progress: number) {
-  if (progress <= 0 || progress >= 1 || blocks.length === 0) return null;
-  return { index: findBlockIndex(blocks, progress), viewPosition: progress };
+async function scrollToTarget(
+  list: FlashListRef<TextBlock>,
+  target: ScrollTarget,
+  topInset: number,
+) {
+  const { index, blockFraction, viewportFraction } = target;
+  // The block has a measured height only once the list has scrolled to it.
+  await list.scrollToIndex({ index, viewPosition: viewportFraction, animated: false });
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const viewportOffset = Math.max(topInset, viewportFraction * list.getWindowSize().height);
+  const offset = list.getFirstItemOffset() + y + blockFraction * height - viewportOffset;
+  list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
 }

@@ -9,7 +9,8 @@ import { AppText } from '@/components/AppText';
 import { CoverImage } from '@/components/CoverArt';
 import { CoverBackdrop } from '@/components/CoverBackdrop';
 import { RaisedButton } from '@/components/RaisedButton';
-import { createThemedStyles, spacing } from '@/theme';
+import type { PlayerStatus } from '@/features/player/playerSlice';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import type { VideoController } from './videoController';
 import { VideoControls } from './VideoControls';
@@ -21,19 +22,17 @@ const CONTROLS_TIMEOUT_MS = 3_000;
 interface EmbeddedVideoProps {
   item: Item;
   controller: VideoController;
-  /** Shown at the top together with the controls. */
-  header?: ReactNode;
+  /** A round button, shown at the top left together with the controls. */
+  cornerButton?: ReactNode;
 }
 
 /** Shows the cover until the first play, so that opening the screen loads no video. */
-export function EmbeddedVideo({ item, controller, header }: EmbeddedVideoProps) {
+export function EmbeddedVideo({ item, controller, cornerButton }: EmbeddedVideoProps) {
   const styles = useStyles();
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
   const viewRef = useRef<VideoView>(null);
   const [hasFrame, setHasFrame] = useState(false);
-  const { isVisible, toggleVisibility, restartTimeout } = useControlsVisibility(
-    state.status === 'playing',
-  );
+  const { isVisible, toggleVisibility, restartTimeout } = useControlsVisibility(state.status);
   const hasPicture = hasFrame && state.status !== 'failed';
 
   function enterFullscreen() {
@@ -55,14 +54,11 @@ export function EmbeddedVideo({ item, controller, header }: EmbeddedVideoProps) 
       <Pressable
         role="button"
         aria-label={isVisible ? 'Hide controls' : 'Show controls'}
-        disabled={state.status !== 'playing'}
+        disabled={!isHideable(state.status)}
         onPress={toggleVisibility}
-        style={[
-          StyleSheet.absoluteFill,
-          isVisible && (state.status === 'idle' && item.hasMedia ? styles.tint : styles.dimmed),
-        ]}
+        style={[StyleSheet.absoluteFill, (!item.hasMedia || state.failure) && styles.dimmed]}
       />
-      {isVisible && <View style={styles.header}>{header}</View>}
+      {isVisible && <View style={styles.corner}>{cornerButton}</View>}
       {!item.hasMedia ? (
         <VideoNotice message="There’s no video to play for this one." />
       ) : state.failure ? (
@@ -100,21 +96,26 @@ function VideoNotice({ message, onRetry }: { message: string; onRetry?: () => vo
   );
 }
 
-/** The controls hide during playback, CONTROLS_TIMEOUT_MS after the last touch. */
-function useControlsVisibility(isPlaying: boolean) {
-  const [isHidden, setIsHidden] = useState(false);
+function isHideable(status: PlayerStatus): boolean {
+  return status === 'playing' || status === 'paused';
+}
+
+/** The controls show at each change of `status`, and hide during playback after a timeout. */
+function useControlsVisibility(status: PlayerStatus) {
+  const [hiddenAtStatus, setHiddenAtStatus] = useState<PlayerStatus | null>(null);
   const [touchCount, setTouchCount] = useState(0);
-  if (isHidden && !isPlaying) setIsHidden(false);
+  const isVisible = hiddenAtStatus === null;
+  if (!isVisible && hiddenAtStatus !== status) setHiddenAtStatus(null);
 
   useEffect(() => {
-    if (!isPlaying || isHidden) return;
-    const timer = setTimeout(() => setIsHidden(true), CONTROLS_TIMEOUT_MS);
+    if (status !== 'playing' || !isVisible) return;
+    const timer = setTimeout(() => setHiddenAtStatus(status), CONTROLS_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isHidden, isPlaying, touchCount]);
+  }, [isVisible, status, touchCount]);
 
   return {
-    isVisible: !isHidden,
-    toggleVisibility: () => setIsHidden(!isHidden),
+    isVisible,
+    toggleVisibility: () => setHiddenAtStatus(isVisible ? status : null),
     restartTimeout: () => setTouchCount(touchCount + 1),
   };
 }
@@ -127,8 +128,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.inverseBackground,
   },
-  tint: { backgroundColor: colors.backdrop, opacity: 0.6 },
   dimmed: { backgroundColor: colors.backdrop },
-  header: { position: 'absolute', top: spacing.sm, left: spacing.lg },
+  corner: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.backdrop,
+  },
   notice: { alignItems: 'center', gap: spacing.md, paddingHorizontal: 60 },
 }));

@@ -1,11 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import Maximize from 'lucide-react-native/icons/maximize';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { PlayButton } from '@/features/player/PlayButton';
 import { SeekBar } from '@/features/player/SeekBar';
 import { SkipButton } from '@/features/player/SkipButton';
-import { MIN_TOUCH_TARGET, spacing, ThemeProvider } from '@/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing, useTheme } from '@/theme';
 
 import type { VideoController, VideoState } from './videoController';
 
@@ -16,26 +17,37 @@ interface VideoControlsProps {
   onEnterFullscreen?: () => void;
 }
 
+/** Each control has its own dark background, so that a paused picture stays readable. */
 export function VideoControls({ controller, state, onEnterFullscreen }: VideoControlsProps) {
-  const skipProps = { color: 'inverseForeground', onSkip: controller.skipBy } as const;
-  const hasStarted = state.status !== 'idle';
+  const styles = useStyles();
+  const { inverseBackground } = useTheme().colors;
+
+  const renderSkipButton = (direction: 'back' | 'forward') =>
+    state.status !== 'idle' && (
+      <View style={styles.button}>
+        <SkipButton
+          direction={direction}
+          iconSize={28}
+          color="inverseForeground"
+          onSkip={controller.skipBy}
+        />
+      </View>
+    );
+
   return (
     <>
-      <View style={styles.transport}>
-        {hasStarted && <SkipButton direction="back" {...skipProps} />}
-        <PlayButton isInverse status={state.status} size={56} onPress={controller.toggle} />
-        {hasStarted && <SkipButton direction="forward" {...skipProps} />}
-      </View>
-      <View style={styles.bottomBar}>
+      <LinearGradient
+        colors={[`${inverseBackground}00`, `${inverseBackground}d9`, `${inverseBackground}f2`]}
+        style={styles.bottomBar}
+      >
         <View style={styles.seekBar}>
-          <ThemeProvider appearance="dark">
-            <SeekBar
-              isInline
-              clock={controller}
-              durationSec={state.durationSec}
-              onSeek={controller.seekTo}
-            />
-          </ThemeProvider>
+          <SeekBar
+            isInline
+            isInverse
+            clock={controller}
+            durationSec={state.durationSec}
+            onSeek={controller.seekTo}
+          />
         </View>
         {onEnterFullscreen && (
           <IconButton
@@ -48,21 +60,32 @@ export function VideoControls({ controller, state, onEnterFullscreen }: VideoCon
             style={styles.fullscreenButton}
           />
         )}
+      </LinearGradient>
+      <View style={styles.transport}>
+        {renderSkipButton('back')}
+        <View style={[styles.button, styles.playButton]}>
+          <PlayButton isInverse status={state.status} size={52} onPress={controller.toggle} />
+        </View>
+        {renderSkipButton('forward')}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+const useStyles = createThemedStyles(({ colors }) => ({
+  transport: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  button: { borderRadius: radii.full, backgroundColor: colors.backdrop },
+  playButton: { padding: 3 },
   bottomBar: {
     position: 'absolute',
-    right: spacing.lg,
+    right: 0,
     bottom: 0,
-    left: spacing.lg,
+    left: 0,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
   seekBar: { flex: 1 },
   fullscreenButton: { marginRight: -spacing.md },
-});
+}));

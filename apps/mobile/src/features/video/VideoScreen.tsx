@@ -34,7 +34,7 @@ export function VideoScreen({ content }: { content: ItemContent }) {
   useOpenTarget(content, ({ segment, startSec, autoplay }) => {
     if (segment) setPanel(PANEL_BY_SEGMENT_KIND[segment.kind]);
     if (segment?.kind === 'breakdown') setTargetPartId(segment.id);
-    if (autoplay && item.hasMedia) controller.play(startSec);
+    if (autoplay) controller.play(startSec);
     else if (startSec !== undefined) controller.seekTo(startSec);
   });
 
@@ -45,7 +45,7 @@ export function VideoScreen({ content }: { content: ItemContent }) {
         <EmbeddedVideo
           item={item}
           controller={controller}
-          header={
+          cornerButton={
             <IconButton
               icon={ChevronLeft}
               label="Back"

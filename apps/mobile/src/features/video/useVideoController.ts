@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { Card } from '@/api/generated/schema';
+import type { Item } from '@/api/generated/schema';
 import { mediaApi } from '@/features/player/mediaApi';
 import { pausePlayback } from '@/features/player/playbackThunks';
 import { selectIsPlaying, selectSavedPosition } from '@/features/player/playerSelectors';
@@ -13,15 +13,16 @@ import type { AppThunk } from '@/store/types';
 
 import { VideoController } from './videoController';
 
-function createVideoController(card: Card, isPreview: boolean): AppThunk<VideoController> {
+function createVideoController(item: Item, isPreview: boolean): AppThunk<VideoController> {
   return (dispatch, getState) => {
-    const track = { card, chapter: null, durationSec: card.durationSec ?? 0 };
+    const track = { card: item, chapter: null, durationSec: item.durationSec ?? 0 };
     return new VideoController({
-      positionSec: getResumeSec(track, selectSavedPosition(getState(), card.id)),
+      hasMedia: item.hasMedia,
+      positionSec: getResumeSec(track, selectSavedPosition(getState(), item.id)),
       durationSec: track.durationSec,
       fetchLink: () =>
         dispatch(
-          mediaApi.endpoints.getMediaLink.initiate(card.id, {
+          mediaApi.endpoints.getMediaLink.initiate(item.id, {
             subscribe: false,
             forceRefetch: true,
           }),
@@ -31,16 +32,16 @@ function createVideoController(card: Card, isPreview: boolean): AppThunk<VideoCo
       onPlay: () => dispatch(pausePlayback()),
       onSavePosition(positionSec, durationSec) {
         if (isPreview) return;
-        dispatch(recordProgress(card, { progress: positionSec / durationSec, positionSec }));
+        dispatch(recordProgress(item, { progress: positionSec / durationSec, positionSec }));
       },
     });
   };
 }
 
 /** A controller at the saved position. It pauses when audio starts or another screen opens. */
-export function useVideoController(card: Card, { isPreview = false } = {}): VideoController {
+export function useVideoController(item: Item, { isPreview = false } = {}): VideoController {
   const dispatch = useAppDispatch();
-  const [controller] = useState(() => dispatch(createVideoController(card, isPreview)));
+  const [controller] = useState(() => dispatch(createVideoController(item, isPreview)));
   const isAudioPlaying = useAppSelector(selectIsPlaying);
   const isFocused = useIsFocused();
 

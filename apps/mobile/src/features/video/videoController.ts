@@ -5,13 +5,11 @@ import type { MediaLink } from '@/api/generated/schema';
 import type { MediaClock } from '@/features/player/mediaClock';
 import { isActiveStatus } from '@/features/player/playerSelectors';
 import type { PlayerStatus } from '@/features/player/playerSlice';
-import { clampPosition } from '@/features/player/tracks';
+import { clampPosition, isAtEnd } from '@/features/player/tracks';
 
 const SAVE_INTERVAL_SEC = 15;
 /** A second error this close to the position of a renewal is not caused by the URL. */
 const RENEWAL_DISTANCE_SEC = 5;
-/** Play starts again from the beginning this close to the end. */
-const RESTART_WINDOW_SEC = 1;
 const PLAYBACK_FAILURE: ApiFailure = {
   kind: 'server',
   code: null,
@@ -28,6 +26,7 @@ export interface VideoState {
 }
 
 export interface VideoControllerOptions {
+  hasMedia: boolean;
   positionSec: number;
   durationSec: number;
   fetchLink: () => Promise<MediaLink>;
@@ -65,8 +64,8 @@ export class VideoController implements MediaClock {
   play = (startSec?: number) => {
     const { link, status, durationSec } = this.state;
     if (startSec !== undefined) this.seekTo(startSec);
-    else if (durationSec > 0 && durationSec - this.positionSec < RESTART_WINDOW_SEC) this.seekTo(0);
-    if (isActiveStatus(status)) return;
+    else if (isAtEnd(this.positionSec, durationSec)) this.seekTo(0);
+    if (isActiveStatus(status) || !this.options.hasMedia) return;
 
     this.options.onPlay();
     this.renewalPositionSec = -Infinity;

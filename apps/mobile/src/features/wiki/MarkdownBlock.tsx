@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import Markdown, {
   MarkdownIt,
   type ASTNode,
+  type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
 
@@ -18,7 +19,17 @@ const CODE_TEXT_SCALE = 0.78;
 /** HTML stays text, and the typographer stays off because it would rewrite "(c)" in a formula. */
 const parser = MarkdownIt();
 
+/** The library lays these out as rows, in which a Paragraph would not wrap. */
+const COLUMN_NODE_TYPES = [
+  'paragraph',
+  'blocklink',
+  ...[1, 2, 3, 4, 5, 6].map((level) => `heading${level}`),
+];
+
+const renderColumn: RenderFunction = (node, children) => <View key={node.key}>{children}</View>;
+
 const RULES: RenderRules = {
+  ...Object.fromEntries(COLUMN_NODE_TYPES.map((type) => [type, renderColumn])),
   textgroup: (node, _children, [parent]) => (
     <MarkdownText key={node.key} node={node} parentType={parent?.type ?? ''} />
   ),
@@ -32,7 +43,6 @@ const RULES: RenderRules = {
   code_block: (node) => <CodeBlock key={node.key} code={node.content} />,
   // Articles are text only, so that opening one sends no request to another host.
   image: () => null,
-  blocklink: (node, children) => <View key={node.key}>{children}</View>,
   hardbreak: () => null,
 };
 
