@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { AdminItem, ItemType } from '../apps/mobile/src/api/generated/schema';
 import type { Account } from './support/account';
 import {
-  attachFixture,
+  attachFile,
   getFixtureUrl,
   getItemRow,
   getSheet,
@@ -12,7 +12,7 @@ import {
   JOB_TIMEOUT,
   openReview,
 } from './support/admin';
-import { askQuestion, getLatestExchange, getSearchInput } from './support/ask';
+import { askQuestion, getLatestExchange, getSearchInput } from './support/assistant';
 import { scrollToFeedEnd } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/playback';
@@ -74,9 +74,9 @@ test.describe('from a source to a learner', () => {
     });
   });
 
-  test('an uploaded book', async ({ page, signIn }) => {
+  test('an uploaded book', async ({ page, signIn, apiServer }) => {
     await page.getByRole('radio', { name: 'Book' }).click();
-    await attachFixture(page, 'Attach a file', BOOK.fileName);
+    await attachFile(page, 'Attach a file', getFixtureUrl(apiServer, BOOK.fileName));
     await getButton(page, 'Import').click();
     await publishFromQueue(page, BOOK.title);
 
@@ -92,8 +92,12 @@ test.describe('from a source to a learner', () => {
   test('an uploaded video with captions', async ({ page, signIn }) => {
     const title = 'The waggle dance';
     await page.getByRole('radio', { name: 'Video' }).click();
-    await attachFixture(page, 'Attach a file', 'the-waggle-dance.mp4');
-    await attachFixture(page, 'Attach captions (optional)', 'the-waggle-dance.vtt');
+    await attachFile(page, 'Attach a file', getFixtureUrl(apiServer, 'the-waggle-dance.mp4'));
+    await attachFile(
+      page,
+      'Attach captions (optional)',
+      getFixtureUrl(apiServer, 'the-waggle-dance.vtt'),
+    );
     await getButton(page, 'Import').click();
     await publishFromQueue(page, title);
 

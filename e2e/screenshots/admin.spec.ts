@@ -1,6 +1,6 @@
 import type { AdminItemPage, ImportList } from '../../apps/mobile/src/api/generated/schema';
 import {
-  attachFixture,
+  attachFile,
   getFixtureUrl,
   getItemRow,
   getSheet,
@@ -12,7 +12,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/playback';
 
-test('console states', async ({ page, signIn, capture, device }) => {
+test('console states', async ({ page, signIn, capture, device, apiServer }) => {
   await signIn({ role: 'editor' });
   await page.goto('/admin');
   await expect(page.getByRole('tab', { name: /Queue \d/ })).toBeVisible();
@@ -23,7 +23,7 @@ test('console states', async ({ page, signIn, capture, device }) => {
   await capture('admin-invalid-link');
 
   await page.getByRole('radio', { name: 'Video' }).click();
-  await attachFixture(page, 'Attach a file', 'the-waggle-dance.mp4');
+  await attachFile(page, 'Attach a file', getFixtureUrl(apiServer, 'the-waggle-dance.mp4'));
   await page.getByRole('tab', { name: /Published/ }).click();
   await expect(page.getByTestId('item-row').first()).toBeVisible();
   await capture('admin-upload-published');

@@ -6,7 +6,6 @@ import type { ImportRecord, ItemType } from '../../apps/mobile/src/api/generated
 import type { Account } from './account';
 import type { ApiServer } from './apiServer';
 import { getButton } from './playback';
-import { REPOSITORY_ROOT } from './settings';
 
 /** An import includes generation and, for a book, speech synthesis. */
 export const JOB_TIMEOUT = { timeout: 60_000 };
@@ -29,10 +28,13 @@ export async function importLink(page: Page, url: string): Promise<void> {
   await getButton(page, 'Import').click();
 }
 
-export async function attachFixture(page: Page, buttonName: string, name: string): Promise<void> {
+/** Presses `buttonName` and picks the file that is served at `url`. */
+export async function attachFile(page: Page, buttonName: string, url: string): Promise<void> {
+  const buffer = await (await page.request.get(url)).body();
   const chooserPromise = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();
-  await (await chooserPromise).setFiles(path.join(REPOSITORY_ROOT, 'apps/api/dev/fixtures', name));
+  const file = { name: path.basename(url), mimeType: 'application/octet-stream', buffer };
+  await (await chooserPromise).setFiles(file);
 }
 
 export async function openReview(page: Page, title: string): Promise<void> {

@@ -10,6 +10,7 @@ export interface ListRowProps {
   title: string;
   titleVariant?: TextVariant;
   titleColor?: ColorName;
+  maxTitleLines?: number;
   subtitle?: ReactNode;
   leading?: ReactNode;
   /** Decoration inside the row's touch target, such as a chevron. */
@@ -31,7 +32,11 @@ export function ListRow(props: ListRowProps) {
     <>
       {props.leading}
       <View style={styles.text}>
-        <AppText variant={titleVariant} color={titleColor ?? 'foregroundStrong'} numberOfLines={2}>
+        <AppText
+          variant={titleVariant}
+          color={titleColor ?? 'foregroundStrong'}
+          numberOfLines={props.maxTitleLines ?? 2}
+        >
           {title}
         </AppText>
         {typeof subtitle === 'string'

@@ -3,8 +3,14 @@ import type { ComponentProps } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { FormInput } from '@/components/FormInput';
+import { useDebouncedValue } from '@/features/search/useDebouncedValue';
 
 const MAX_FILTER_LENGTH = 200;
+const DEBOUNCE_DELAY_MS = 250;
+
+export function useDebouncedFilter(text: string): string {
+  return useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
+}
 
 export function FilterInput(props: ComponentProps<typeof FormInput>) {
   return (

@@ -16,11 +16,10 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/theme';
 
 import type { ConsoleTab } from '../api/itemsApi';
-import { FilterInput, NoMatchesState } from '../FilterInput';
+import { FilterInput, NoMatchesState, useDebouncedFilter } from '../FilterInput';
 import { GroupedList } from '../GroupedList';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { RefreshFailureBanner } from '../RefreshFailureBanner';
-import { useDebouncedValue } from '../useDebouncedValue';
 import { useItemJobs } from '../useItemJobs';
 import { ImportCard } from './ImportCard';
 import { ImportRow } from './ImportRow';
@@ -55,7 +54,7 @@ export function ConsoleScreen() {
   const [tab, setTab] = useState<ConsoleTab>('queue');
   const [filterText, setFilterText] = useState<string | null>(null);
   const isFiltering = filterText !== null;
-  const filter = useDebouncedValue(filterText?.trim() ?? '');
+  const filter = useDebouncedFilter(filterText ?? '');
   const list = useConsoleEntries(tab, filter);
   const { entries, counts } = list;
   const { startJob, editConflictSheet } = useItemJobs();

@@ -13,14 +13,24 @@ export type ConsoleEntry = ({ item: AdminItemRow } | { job: ImportRecord }) & {
   heading?: string;
 };
 
+/** With more items ready than this, the imports come first so that they stay in view. */
+const MAX_LEADING_READY_COUNT = 4;
+
 function buildQueueEntries(items: AdminItemRow[], jobs: ImportRecord[]): ConsoleEntry[] {
   const isReady = (item: AdminItemRow) => item.status === 'review' && item.jobs.length === 0;
-  const pendingItems = items.filter((item) => !isReady(item));
-  return [
-    ...items.filter(isReady).map((item) => ({ key: item.id, item, heading: 'Ready for review' })),
+  const toEntry = (item: AdminItemRow) => ({
+    key: item.id,
+    item,
+    heading: isReady(item) ? 'Ready for review' : 'In progress',
+  });
+  const readyEntries = items.filter(isReady).map(toEntry);
+  const pendingEntries = [
     ...jobs.map((job) => ({ key: job.id, job, heading: 'In progress' })),
-    ...pendingItems.map((item) => ({ key: item.id, item, heading: 'In progress' })),
+    ...items.filter((item) => !isReady(item)).map(toEntry),
   ];
+  return readyEntries.length > MAX_LEADING_READY_COUNT
+    ? [...pendingEntries, ...readyEntries]
+    : [...readyEntries, ...pendingEntries];
 }
 
 /** The rows of `tab` whose title contains `filter`, and the count of every tab. */

@@ -25,12 +25,11 @@ import {
   useListEpisodesInfiniteQuery,
   useSelectEpisodesMutation,
 } from '../api/importsApi';
-import { FilterInput, NoMatchesState } from '../FilterInput';
+import { FilterInput, NoMatchesState, useDebouncedFilter } from '../FilterInput';
 import { GroupedList } from '../GroupedList';
 import { returnToConsole } from '../navigation';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { reportFailure } from '../reportFailure';
-import { useDebouncedValue } from '../useDebouncedValue';
 
 function describeResult({ queuedCount, duplicateCount }: EpisodeSelectionResult, follow: boolean) {
   return joinDetails(
@@ -45,7 +44,7 @@ export function EpisodePickerScreen() {
   const [filterText, setFilterText] = useState('');
   const [indexes, setIndexes] = useState<number[]>([]);
   const [follow, setFollow] = useState(false);
-  const filter = useDebouncedValue(filterText.trim());
+  const filter = useDebouncedFilter(filterText);
   const { data: job } = useGetImportQuery(jobId);
   const episodesQuery = useListEpisodesInfiniteQuery({ jobId, q: filter });
   const [selectEpisodes, { isLoading }] = useSelectEpisodesMutation();

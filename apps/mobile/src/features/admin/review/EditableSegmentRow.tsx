@@ -14,7 +14,8 @@ import { useUpdateSegmentMutation } from '../api/itemsApi';
 import { reportFailure } from '../reportFailure';
 import { describeNarration } from './NarrationRow';
 
-/** More than a row shows, and short enough for a screen reader's label. */
+/** Enough to proofread a takeaway or an insight without opening it. */
+const MAX_TEXT_LINES = 8;
 const EXCERPT_LENGTH = 160;
 
 export function getSegmentLabel({ title, body }: AdminSegment): string {
@@ -53,7 +54,8 @@ export function EditableSegmentRow({ itemId, segment, onEdit }: EditableSegmentR
   return (
     <ListRow
       testID="segment-row"
-      title={label}
+      title={segment.title ?? segment.body}
+      maxTitleLines={segment.kind === 'section' ? 3 : MAX_TEXT_LINES}
       titleVariant={segment.title ? 'label' : 'bodySmall'}
       subtitle={describeSegment(segment)}
       accessibilityLabel={`Edit ${label}`}

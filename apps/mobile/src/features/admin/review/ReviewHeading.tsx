@@ -50,7 +50,9 @@ export function ReviewHeading({ item, onEditTitle, onEditTopics }: ReviewHeading
             <AppText variant="titleMedium" numberOfLines={4} style={styles.title}>
               {item.title}
             </AppText>
-            <Icon icon={Pencil} size={15} color="linkForeground" />
+            <View>
+              <Icon icon={Pencil} size={15} color="linkForeground" />
+            </View>
           </View>
           <AppText variant="bodySmall" color="foregroundSubtle" numberOfLines={2}>
             {joinDetails(item.creator, formatItemLength(item))}
