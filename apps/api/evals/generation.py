@@ -1,16 +1,14 @@
 """Topic segmentation and summary quality of the extractive generator."""
 
-import gzip
-import json
 import re
 from collections import Counter
 from collections.abc import Sequence
 from pathlib import Path
 from statistics import fmean
-from typing import Any
 
 import Stemmer
 
+from evals.datasets import Record, read_records
 from tangent.generation.analysis import Sentence, analyze_prose, analyze_transcript
 from tangent.generation.segmentation import find_topic_boundaries
 from tangent.generation.summary import summarize_sentences
@@ -22,13 +20,11 @@ SQUALITY_SUMMARY_WORDS = 400
 
 _STEMMER = Stemmer.Stemmer("porter")
 
-Record = dict[str, Any]
-
 
 def evaluate_generation(data_directory: Path) -> dict[str, float]:
-    episodes = _read_records(data_directory / "podcasts/episodes.jsonl.gz")
-    meetings = _read_records(data_directory / "qmsum/meetings.jsonl.gz")
-    stories = _read_records(data_directory / "squality/stories.jsonl.gz")
+    episodes = read_records(data_directory / "podcasts/episodes.jsonl.gz")
+    meetings = read_records(data_directory / "qmsum/meetings.jsonl.gz")
+    stories = read_records(data_directory / "squality/stories.jsonl.gz")
     meeting_sentences = [_analyze_speech(meeting) for meeting in meetings]
     story_sentences = [analyze_prose(" ".join(story["sentences"])) for story in stories]
     return {
@@ -37,11 +33,6 @@ def evaluate_generation(data_directory: Path) -> dict[str, float]:
         **_score_summaries("qmsum", meetings, meeting_sentences, QMSUM_SUMMARY_WORDS),
         **_score_summaries("squality", stories, story_sentences, SQUALITY_SUMMARY_WORDS),
     }
-
-
-def _read_records(path: Path) -> list[Record]:
-    with gzip.open(path, "rt", encoding="utf-8") as file:
-        return [json.loads(line) for line in file]
 
 
 def _analyze_speech(record: Record) -> list[Sentence]:

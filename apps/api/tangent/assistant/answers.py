@@ -11,6 +11,7 @@ from tangent.assistant.evidence import (
 from tangent.assistant.generator import AnswerGenerator, AnswerRequest, GeneratedClaim
 from tangent.assistant.models import Answer, Claim, ClaimSource
 from tangent.assistant.passages import Passage
+from tangent.assistant.questions import select_specific_terms
 from tangent.assistant.selection import select_aspects, select_passages
 from tangent.catalog.types import ItemType
 from tangent.errors import ConflictError, UnavailableError
@@ -41,7 +42,7 @@ def compose_answer(
         question_focus=evidence.focus,
         follow_up_focus=focus,
         claims=claims,
-        related_item_ids=_select_related_item_ids([*passages, *deeper_passages], claims),
+        related_item_ids=_select_related_item_ids(evidence, [*passages, *deeper_passages], claims),
         aspects=select_aspects(evidence, focus_item_ids, cited_titles),
         can_deepen=bool(deeper_passages),
     )
@@ -105,10 +106,16 @@ def _validate_claims(generated: list[GeneratedClaim], passages: list[Passage]) -
     return claims
 
 
-def _select_related_item_ids(passages: list[Passage], claims: list[Claim]) -> list[str]:
+def _select_related_item_ids(
+    evidence: Evidence, passages: list[Passage], claims: list[Claim]
+) -> list[str]:
     """Return the best item of each type, so that the cards mix types whatever the claims cite."""
     cited_ids = {source.item_id for claim in claims for source in claim.sources}
     ids_by_type: dict[str, str] = {}
     for passage in sorted(passages, key=lambda passage: passage.item_id not in cited_ids):
         ids_by_type.setdefault(passage.item_type, passage.item_id)
+    # An item named after the subject is relevant even when it has nothing to quote.
+    for hit in evidence.hits:
+        if hit.title_terms >= select_specific_terms(evidence.terms):
+            ids_by_type.setdefault(hit.item_type, hit.item_id)
     return list(ids_by_type.values())

@@ -1,7 +1,7 @@
 import pytest
 
 from tangent.catalog.drafts import SegmentDraft
-from tangent.catalog.types import SegmentKind
+from tangent.catalog.types import ItemType, SegmentKind
 from tests.assistant.support import DEFINITION, ask, list_claim_texts, post_ask, refine
 from tests.support import withdraw_stored_item
 
@@ -23,6 +23,14 @@ def test_cards_are_the_relevant_items_of_all_types(learner, catalog):
 
 def test_cards_are_not_padded(learner):
     assert [card["title"] for card in ask(learner, "What is a volcano?")["cards"]] == ["Volcano"]
+
+
+def test_item_named_after_the_subject_gets_a_card_without_a_transcript(learner, add_item):
+    add_item(title="Inside a volcano", type=ItemType.PODCAST)
+    assert [card["type"] for card in ask(learner, "What is a volcano?")["cards"]] == [
+        "wiki",
+        "podcast",
+    ]
 
 
 def test_citations_give_second_and_chapter(learner, catalog):
@@ -108,3 +116,10 @@ def test_question_at_the_length_limit_is_answered(learner):
 )
 def test_invalid_request_is_rejected(learner, body):
     assert post_ask(learner, **body).status_code == 400
+
+
+def test_short_list_is_quoted_with_its_introduction(learner, add_item):
+    body = "A tea ceremony has three principles:\n\n- harmony\n- respect\n- purity\n"
+    add_item(title="Tea ceremony", segments=[SegmentDraft(SegmentKind.SECTION, body)])
+    expected = "A tea ceremony has three principles: harmony; respect; purity."
+    assert ask(learner, "principles of the tea ceremony")["message"]["text"] == expected

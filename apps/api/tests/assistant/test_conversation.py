@@ -75,6 +75,12 @@ def test_follow_up_uses_the_thread(learner, first, expected):
     assert expected in list_claim_texts(ask(learner, "who founded it?", threadId=thread_id))[0]
 
 
+def test_bare_question_word_asks_for_that_fact(learner):
+    assert (
+        "300 BCE" in list_claim_texts(ask(learner, "when?", threadId=ask(learner)["threadId"]))[0]
+    )
+
+
 def test_unanswerable_follow_up_does_not_switch_subject(learner):
     thread_id = ask(learner, "What is sleep?")["threadId"]
     assert ask(learner, "who founded it?", threadId=thread_id)["cards"] == []
