@@ -17,7 +17,7 @@ async function renderRoadmap(status = 200, body = buildRoadmap()) {
   useLocalSearchParams.mockReturnValue({ id: 'roadmap' });
   app.server.onGet('/ai/roadmaps/roadmap').reply(status, body);
   renderWithProviders(<RoadmapScreen />, app);
-  await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toEqual([]));
+  await screen.findByText(/^(Stoicism from scratch|No longer available)$/);
   return app;
 }
 
