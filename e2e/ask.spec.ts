@@ -157,7 +157,10 @@ test('"Ask about this" cites the episode, and the citation plays from its second
   const { message } = await askQuestion(page, 'What does the archer teach?');
   const citation = message.citations.find(({ startSec }) => startSec);
   expect(citation?.itemId).toBe(EPISODE.id);
-  await page.getByRole('link', { name: `Source ${citation?.number}:` }).first().click();
+  await page
+    .getByRole('link', { name: `Source ${citation?.number}:` })
+    .first()
+    .click();
 
   await expectPlaybackFrom(page, Math.floor(citation?.startSec ?? NaN));
 });
@@ -168,7 +171,10 @@ test('a book citation opens its chapter', async ({ page, signIn }) => {
   const { message } = await askQuestion(page, 'What is the morning rehearsal?');
   const citation = message.citations.find(({ chapterNumber }) => chapterNumber);
 
-  await page.getByRole('link', { name: `Source ${citation?.number}:` }).first().click();
+  await page
+    .getByRole('link', { name: `Source ${citation?.number}:` })
+    .first()
+    .click();
 
   await expect(page).toHaveURL(/\/chapter\//);
   await expect(page.getByRole('heading', { name: citation?.sectionTitle ?? '-' })).toBeInViewport();
@@ -179,7 +185,10 @@ test('an article citation opens at its section', async ({ page, signIn }) => {
   await page.goto('/ask?itemId=stoicism');
   await askQuestion(page, 'How did it inspire cognitive behavioural therapy?');
 
-  await page.getByRole('link', { name: /: Stoicism, (?!Introduction)/ }).first().click();
+  await page
+    .getByRole('link', { name: /: Stoicism, (?!Introduction)/ })
+    .first()
+    .click();
 
   await expect(page.getByRole('link', { name: /^cognitive behavioural/i })).toBeInViewport();
 });

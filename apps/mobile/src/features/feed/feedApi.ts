@@ -3,7 +3,9 @@ import * as v from 'valibot';
 import { baseApi } from '@/api/baseApi';
 import type { FeaturedList, FeedPage } from '@/api/generated/schema';
 import { enableOfflineCache, enableOfflinePageCache } from '@/api/offlineCache';
+import { CURSOR_PAGINATION } from '@/api/pagination';
 import { cardListShape } from '@/api/shapes';
+import { buildContentTags } from '@/api/tags';
 import type { ContentType } from '@/components/contentTypes';
 import type { RootState } from '@/store/types';
 
@@ -28,8 +30,7 @@ export const feedApi = baseApi.injectEndpoints({
       // The unfiltered feed is the offline fallback while a filter is selected.
       keepUnusedDataFor: RETENTION_SEC,
       infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (lastPage) => lastPage.nextCursor,
+        ...CURSOR_PAGINATION,
         refetchCachedPages: false,
       },
       async queryFn({ queryArg, pageParam: cursor }, { getState }, _options, baseQuery) {
@@ -42,10 +43,7 @@ export const feedApi = baseApi.injectEndpoints({
     }),
     getFeatured: build.query<FeaturedList, void>({
       query: () => '/feed/featured',
-      providesTags: (list) => [
-        'Tier',
-        ...(list?.items ?? []).map(({ id }) => ({ type: 'Item' as const, id })),
-      ],
+      providesTags: (list) => buildContentTags(list?.items),
     }),
   }),
 });

@@ -5,14 +5,7 @@ import { renderWithProviders } from '@/testing/renderWithProviders';
 import { createTestStore } from '@/testing/testStore';
 
 import { AskScreen } from '../AskScreen';
-import {
-  ARTICLE,
-  BOOK,
-  buildAnswer,
-  buildMessage,
-  buildQuota,
-  EPISODE,
-} from './assistantFixtures';
+import { ARTICLE, BOOK, buildAnswer, buildMessage, buildQuota, EPISODE } from './assistantFixtures';
 
 /**
  * Renders the Ask tab. Each entry of `replies` handles one request, in order: an object overrides
