@@ -41,3 +41,6 @@ class Profile(Schema):
     entitlement: EntitlementStatus
     quota: QuotaStatus
     early_access_features: list[str]
+    premium_early_access_features: list[str] = Field(
+        description="What `earlyAccessFeatures` holds with Premium, whatever the user's tier."
+    )

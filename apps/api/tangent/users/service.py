@@ -52,4 +52,5 @@ def build_profile(context: PublicContext, user: User) -> Profile:
         entitlement=build_entitlement_status(user.entitlement, context.now),
         quota=get_quota_status(context.session, user.id, context.now, has_premium=has_premium),
         early_access_features=context.settings.early_access_features if has_premium else [],
+        premium_early_access_features=context.settings.early_access_features,
     )

@@ -32,6 +32,10 @@ def test_early_access_follows_the_tier(runtime, premium):
     assert premium.get("/me").json["earlyAccessFeatures"] == []
 
 
+def test_free_user_sees_the_early_access_features_of_premium(learner):
+    assert learner.get("/me").json["premiumEarlyAccessFeatures"] == ["daily_review"]
+
+
 def test_cli_sets_a_role(create_client, run_command):
     client = create_client(email="chief@example.com")
 

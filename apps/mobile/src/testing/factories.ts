@@ -8,6 +8,7 @@ export function buildUser(overrides = {}) {
     entitlement: { tier: 'free', expiresAt: null },
     quota: { questionsRemaining: 5, roadmapsRemaining: 1, resetsAt: '2030-01-02T00:00:00Z' },
     earlyAccessFeatures: [],
+    premiumEarlyAccessFeatures: ['daily_review'],
     ...overrides,
   };
 }

@@ -69,7 +69,6 @@ function WeekContent() {
       <TodayCard />
       {isEmpty ? (
         <EmptyState
-          isCompact
           icon={ChartColumn}
           title="A fresh week"
           message="Your minutes, finished items and top topics will appear here."

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { changesReceived } from '@/features/sync/replicaSlice';
 import { buildChanges } from '@/testing/factories';
@@ -18,7 +18,7 @@ test('a failed data export is shown and can be repeated', async () => {
 
   pressButton('Try again');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Cancel'));
   expect(app.services.sharing.shareTextFile.mock.calls).toMatchObject([
     [{ mimeType: 'application/json', text: '{\n  "tables": {}\n}' }],
   ]);

@@ -42,7 +42,7 @@ export function ExportDataRow() {
         {...sheetProps}
         icon={FileDown}
         title="Export your data"
-        message="Everything in your account as one JSON file: your profile, library, highlights, questions and learning time."
+        message="One JSON file with your profile, library, highlights, questions and learning time."
       >
         {!isOnline && <OfflineBanner message="Reconnect to export your data." />}
       </ConfirmSheet>

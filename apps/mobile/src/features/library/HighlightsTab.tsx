@@ -1,6 +1,7 @@
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import { useMemo } from 'react';
 
+import { DailyReviewCard } from '@/features/review/DailyReviewCard';
 import { selectCardsById, selectHighlights } from '@/features/sync/selectors';
 import { useAppSelector } from '@/store/hooks';
 
@@ -29,6 +30,7 @@ export function HighlightsTab({ query }: { query: string }) {
   return (
     <LibraryList
       hasSeparateCards
+      header={!query && <DailyReviewCard />}
       sections={sections}
       getKey={(highlight) => highlight.id}
       renderEntry={(highlight) => <HighlightCard highlight={highlight} />}

@@ -17,6 +17,7 @@ import { CollectionsTab } from '@/features/collections/CollectionsTab';
 import { useIsOnline } from '@/features/connectivity/hooks';
 import { DownloadsTab } from '@/features/downloads/DownloadsTab';
 import { selectDownloads } from '@/features/downloads/selectors';
+import { ExportHighlightsButton } from '@/features/export/ExportHighlightsButton';
 import { pullRequested } from '@/features/sync/replicaSlice';
 import { selectIsLibraryLoaded } from '@/features/sync/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -76,6 +77,7 @@ export function LibraryScreen() {
         title="Library"
         actions={
           <>
+            {tab === 'highlights' && <ExportHighlightsButton />}
             {isSearchable && (
               <IconButton icon={Search} label="Search your library" onPress={() => setQuery('')} />
             )}

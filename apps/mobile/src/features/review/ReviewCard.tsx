@@ -58,12 +58,12 @@ export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps)
           ) : null}
         </View>
         <View style={styles.source}>
-          <CoverThumbnail item={card} size={44} />
+          <CoverThumbnail item={card} size={40} />
           <View style={styles.sourceText}>
-            <AppText variant="subtitle" color="inverseForeground" numberOfLines={2}>
+            <AppText variant="controlLabel" color="inverseForeground" numberOfLines={1}>
               {card.title}
             </AppText>
-            <AppText variant="caption" color="inverseForeground" numberOfLines={2}>
+            <AppText variant="caption" color="inverseForeground" numberOfLines={1}>
               {card.available
                 ? joinDetails(card.creator, formatHighlightLocation(highlight))
                 : 'No longer available'}
@@ -97,12 +97,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.xl,
     padding: 20,
+    paddingBottom: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.inverseBackground,
     overflow: 'hidden',
   },
   overlay: { backgroundColor: colors.inverseBackground, opacity: 0.55 },
   text: { gap: spacing.gap },
-  source: { maxWidth: '68%', flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  source: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   sourceText: { flexShrink: 1 },
 }));

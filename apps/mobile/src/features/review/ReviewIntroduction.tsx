@@ -2,14 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import Quote from 'lucide-react-native/icons/quote';
-import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
 import { SettingsRow } from '@/components/SettingsRow';
-import { UpgradePrompt } from '@/components/UpgradePrompt';
 import { openPaywall } from '@/features/navigation/openPaywall';
-import { spacing } from '@/theme';
 
 import { DAILY_REVIEW_LIMIT } from './schedule';
 
@@ -18,10 +15,10 @@ export function ReviewIntroduction() {
   return (
     <>
       <EmptyState
-        isCompact
         icon={Quote}
         title="Remember what you save"
-        message="Daily review brings your highlights back just before they fade."
+        message="Daily review brings your highlights back before they fade. It’s in early access for Premium members."
+        action={{ label: 'See Premium', onPress: () => openPaywall('early_access') }}
       />
       <ListGroup>
         <SettingsRow
@@ -42,14 +39,6 @@ export function ReviewIntroduction() {
           description="Replay the audio or open the passage"
         />
       </ListGroup>
-      <UpgradePrompt
-        title="In early access"
-        message="Premium members get new features first."
-        onPress={() => openPaywall('early_access')}
-        style={styles.prompt}
-      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { marginTop: spacing.xs } });

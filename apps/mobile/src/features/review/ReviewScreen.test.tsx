@@ -79,7 +79,11 @@ test('a free user is led to the Paywall', () => {
   );
 });
 
-test('a Premium user has no review while the operator does not list it', () => {
-  renderWithProviders(<ReviewScreen />, createApp({ user: buildPremiumUser() }));
+test.each([
+  ['free', buildUser],
+  ['Premium', buildPremiumUser],
+])('a %s user is offered nothing while the operator does not list the feature', (_tier, build) => {
+  const user = build({ premiumEarlyAccessFeatures: [] });
+  renderWithProviders(<ReviewScreen />, createApp({ user }));
   expect(screen.getByText('Not available right now')).toBeTruthy();
 });

@@ -15,10 +15,12 @@ import { buildReviewSession } from './schedule';
 
 const FEATURE_ID = 'daily_review';
 
-/** 'withheld' is a Premium user while the operator's list omits the feature. */
+/** 'withheld' applies to every tier while the operator's list omits the feature. */
 export function selectReviewAccess(state: RootState): 'granted' | 'needsPremium' | 'withheld' {
-  if (!selectIsPremium(state)) return 'needsPremium';
-  return selectUser(state)?.earlyAccessFeatures.includes(FEATURE_ID) ? 'granted' : 'withheld';
+  const user = selectUser(state);
+  if (user?.earlyAccessFeatures.includes(FEATURE_ID)) return 'granted';
+  const isOffered = user?.premiumEarlyAccessFeatures.includes(FEATURE_ID);
+  return isOffered && !selectIsPremium(state) ? 'needsPremium' : 'withheld';
 }
 
 export function selectIsReviewLoaded(state: RootState): boolean {
