@@ -15,7 +15,7 @@ import {
 import { expect, test } from '../support/fixtures';
 import { EPISODE, getButton } from '../support/playback';
 
-test('ask and answers', async ({ page, signIn, capture }) => {
+test('ask and answers', async ({ page, device, signIn, capture }) => {
   await signIn();
   await page.goto('/ask');
   await expect(page.getByTestId('suggested-prompt')).toHaveCount(4);
@@ -43,6 +43,10 @@ test('ask and answers', async ({ page, signIn, capture }) => {
 
   await getComposer(page).fill('Why do habits take so long to form? '.repeat(57));
   await capture('ask-too-long');
+
+  await getComposer(page).clear();
+  await device.setAirplaneMode(true);
+  await capture('ask-offline-thread');
 });
 
 test('ask about an item', async ({ page, signIn, capture }) => {

@@ -19,8 +19,10 @@ export function SearchResults(props: SearchResultsProps) {
   const { query, type } = props;
   const results = useSearchCatalogInfiniteQuery({ q: query, type });
 
+  // Compact, because the keyboard is usually open.
   const emptyState = type ? (
     <EmptyState
+      isCompact
       icon={SearchX}
       title={`No ${CONTENT_TYPES[type].pluralName} match`}
       message="There may be something in another format."
@@ -28,6 +30,7 @@ export function SearchResults(props: SearchResultsProps) {
     />
   ) : (
     <EmptyState
+      isCompact
       icon={SearchX}
       title="No matches"
       message="Try a broader word, or start from a topic."

@@ -99,9 +99,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     padding: spacing.sm,
+    paddingRight: spacing.xs,
   },
-  topicArt: { width: 40, borderRadius: radii.thumbnail },
+  topicArt: { width: 34, borderRadius: radii.thumbnail },
   topicName: { flex: 1 },
 });
