@@ -15,7 +15,7 @@ import {
 import { askQuestion, getLatestExchange, getSearchInput } from './support/assistant';
 import { scrollToFeedEnd } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/playback';
+import { getButton, getPositionSec } from './support/playback';
 
 interface ImportedItem {
   type: ItemType;
@@ -24,6 +24,7 @@ interface ImportedItem {
   question: string;
 }
 
+const DRAG_ANIMATION_MS = 400;
 const FEED_FILTERS = { podcast: 'Listen', book: 'Read', video: 'Watch', wiki: 'Know' };
 const BOOK = { title: 'The Sourdough Notebook', fileName: 'the-sourdough-notebook.md' };
 
@@ -89,7 +90,7 @@ test.describe('from a source to a learner', () => {
     });
   });
 
-  test('an uploaded video with captions', async ({ page, signIn }) => {
+  test('an uploaded video with captions', async ({ page, signIn, apiServer }) => {
     const title = 'The waggle dance';
     await page.getByRole('radio', { name: 'Video' }).click();
     await attachFile(page, 'Attach a file', getFixtureUrl(apiServer, 'the-waggle-dance.mp4'));
@@ -141,6 +142,13 @@ test('a failed import can be retried and dismissed', async ({ page, apiServer })
   await expect(row).toBeHidden();
 });
 
+test('an unpublished episode plays in the preview', async ({ page, apiServer }) => {
+  const itemId = await importItem(editor, getFixtureUrl(apiServer, 'tides.m4a'));
+  await page.goto(`/admin/item/${itemId}/preview`);
+  await getButton(page, 'Play').click();
+  await expect.poll(() => getPositionSec(page)).toBeGreaterThan(1);
+});
+
 test('a feed can be followed and unfollowed', async ({ page, apiServer }) => {
   await importLink(page, getFixtureUrl(apiServer, 'shoreline.xml'));
   await getButton(page, 'Pick episodes of Shoreline').click(JOB_TIMEOUT);
@@ -189,9 +197,51 @@ test.describe('an imported book', () => {
     const target = (await handles.nth(1).boundingBox())!;
     await handles.first().hover();
     await page.mouse.down();
-    await page.mouse.move(target.x + 20, target.y + target.height, { steps: 20 });
+    await page.waitForTimeout(DRAG_ANIMATION_MS);
+    await page.mouse.move(target.x + 20, target.y + target.height / 2, { steps: 20 });
+    await page.waitForTimeout(DRAG_ANIMATION_MS);
     await page.mouse.up();
     await expect.poll(listTakeawayIds).toEqual([secondId, firstId, ...otherIds]);
+  });
+
+  test('a takeaway can be added and deleted', async ({ page }) => {
+    const text = 'Weigh the flour.';
+    await getButton(page, 'Add takeaway').click();
+    await page.getByRole('textbox', { name: 'Text' }).pressSequentially(text);
+    await getButton(page, 'Save').click();
+
+    await getButton(page, `Edit ${text}`).click();
+    await getButton(page, 'Delete takeaway').click();
+    await getButton(page, 'Delete').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(getButton(page, `Edit ${text}`)).toBeHidden();
+  });
+
+  test('the author, a topic and Featured are saved', async ({ page }) => {
+    await getButton(page, `Edit title: ${BOOK.title}`).click();
+    await page.getByRole('textbox', { name: 'Author or show' }).fill('Tangent');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await getButton(page, 'Edit topics').click();
+    await page.getByRole('checkbox', { name: 'Business' }).click();
+    await getButton(page, 'Save').click();
+    await page.getByRole('switch', { name: 'Feature in the feed' }).click();
+
+    await expect
+      .poll(() => editor.sendRequest('GET', itemPath))
+      .toMatchObject({
+        creator: 'Tangent',
+        topics: expect.arrayContaining(['business']),
+        featured: true,
+      });
+  });
+
+  test('an uploaded recording becomes the narration', async ({ page, apiServer }) => {
+    await page.getByRole('tab', { name: /Chapters/ }).click();
+    await page.getByRole('button', { name: /^Edit Chapter 1/ }).click();
+    await attachFile(page, 'Upload a recording', getFixtureUrl(apiServer, 'tides.m4a'));
+    // The recording lasts about three minutes, and synthesized narration less than one.
+    await expect(getSheet(page)).toContainText(/Narrated · [23]:/, JOB_TIMEOUT);
   });
 
   test('the preview locks the third chapter for free users only', async ({ page }) => {

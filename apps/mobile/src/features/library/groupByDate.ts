@@ -4,7 +4,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { subDays } from 'date-fns/subDays';
 
-import type { ListSection } from './LibraryList';
+import type { ListSection } from '@/components/GroupedList';
 
 /** Returns the title and the start of the period that contains `time`. */
 function findPeriod(time: number, now: Date): { title: string; start: Date } {

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
+import { GroupedList } from '@/components/GroupedList';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -17,14 +18,13 @@ import { spacing } from '@/theme';
 
 import type { ConsoleTab } from '../api/itemsApi';
 import { FilterInput, NoMatchesState, useDebouncedFilter } from '../FilterInput';
-import { GroupedList } from '../GroupedList';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { RefreshFailureBanner } from '../RefreshFailureBanner';
 import { useItemJobs } from '../useItemJobs';
 import { ImportCard } from './ImportCard';
 import { ImportRow } from './ImportRow';
 import { ItemRow } from './ItemRow';
-import { useConsoleEntries } from './useConsoleEntries';
+import { useConsoleSections } from './useConsoleSections';
 
 const TABS = [
   { value: 'queue', label: 'Queue' },
@@ -55,8 +55,8 @@ export function ConsoleScreen() {
   const [filterText, setFilterText] = useState<string | null>(null);
   const isFiltering = filterText !== null;
   const filter = useDebouncedFilter(filterText ?? '');
-  const list = useConsoleEntries(tab, filter);
-  const { entries, counts } = list;
+  const list = useConsoleSections(tab, filter);
+  const { sections, counts } = list;
   const { startJob, editConflictSheet } = useItemJobs();
 
   const header = (
@@ -89,12 +89,12 @@ export function ConsoleScreen() {
           onPress={() => setFilterText(isFiltering ? null : '')}
         />
       </View>
-      {entries && <RefreshFailureBanner query={list} />}
+      {sections && <RefreshFailureBanner query={list} />}
     </View>
   );
 
   function renderEmptyState() {
-    if (!entries) return <QueryPlaceholder isCompact query={list} />;
+    if (!sections) return <QueryPlaceholder isCompact query={list} />;
     if (filter) return <NoMatchesState filter={filter} />;
     return <EmptyState isCompact {...EMPTY_STATES[tab]} />;
   }
@@ -110,14 +110,14 @@ export function ConsoleScreen() {
       }
     >
       <GroupedList
-        entries={entries ?? []}
-        getKey={({ key }) => key}
-        getHeading={({ heading }) => heading}
+        testID="admin-list"
+        sections={sections ?? []}
+        getKey={({ id }) => id}
         renderEntry={(entry) =>
-          'job' in entry ? (
-            <ImportRow job={entry.job} />
+          'jobs' in entry ? (
+            <ItemRow item={entry} onStartJob={startJob} />
           ) : (
-            <ItemRow item={entry.item} onStartJob={startJob} />
+            <ImportRow job={entry} />
           )
         }
         header={header}
@@ -130,7 +130,7 @@ export function ConsoleScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
   headerAboveCard: { paddingBottom: spacing.md },
   hidden: { display: 'none' },
   tabRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },

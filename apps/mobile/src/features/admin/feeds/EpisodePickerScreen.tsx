@@ -9,6 +9,7 @@ import type { EpisodeSelectionResult, FeedEpisode } from '@/api/generated/schema
 import { AppSwitch } from '@/components/AppSwitch';
 import { Badge } from '@/components/Badge';
 import { EmptyState } from '@/components/EmptyState';
+import { GroupedList } from '@/components/GroupedList';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { RaisedButton } from '@/components/RaisedButton';
@@ -26,7 +27,6 @@ import {
   useSelectEpisodesMutation,
 } from '../api/importsApi';
 import { FilterInput, NoMatchesState, useDebouncedFilter } from '../FilterInput';
-import { GroupedList } from '../GroupedList';
 import { returnToConsole } from '../navigation';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { reportFailure } from '../reportFailure';
@@ -125,7 +125,7 @@ export function EpisodePickerScreen() {
       }
     >
       <GroupedList
-        entries={episodes}
+        sections={[{ entries: episodes }]}
         getKey={({ index }) => String(index)}
         renderEntry={(episode) => (
           <EpisodeRow
@@ -173,6 +173,6 @@ function EpisodeRow({ episode, isSelected, onToggle }: EpisodeRowProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingTop: spacing.xs },
+  header: { gap: spacing.md },
   heading: { marginTop: -spacing.sm },
 });

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AdminSegment } from '@/api/generated/schema';
+import { GroupedList } from '@/components/GroupedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { spacing } from '@/theme';
 
 import { useGetAdminItemQuery, useGetAdminTranscriptQuery } from '../api/itemsApi';
 import { FilterInput, NoMatchesState } from '../FilterInput';
-import { GroupedList } from '../GroupedList';
 import { QueryPlaceholder } from '../QueryPlaceholder';
 import { EditableSegmentRow } from './EditableSegmentRow';
 import { SegmentSheet } from './SegmentSheet';
@@ -34,7 +34,7 @@ export function TranscriptEditorScreen() {
         style={styles.filter}
       />
       <GroupedList
-        entries={lines ?? []}
+        sections={[{ entries: lines ?? [] }]}
         getKey={(line) => line.id}
         renderEntry={(line) => (
           <EditableSegmentRow itemId={id} segment={line} onEdit={() => setEditedLine(line)} />

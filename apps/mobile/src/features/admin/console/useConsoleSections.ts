@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 
 import type { AdminItemRow, ImportRecord } from '@/api/generated/schema';
+import type { ListSection } from '@/components/GroupedList';
 import { useAppDispatch } from '@/store/hooks';
 
 import { refreshAdminData } from '../api/adminApi';
@@ -8,33 +9,23 @@ import { useListImportsInfiniteQuery } from '../api/importsApi';
 import { useListAdminItemsInfiniteQuery, type ConsoleTab } from '../api/itemsApi';
 import { isJobActive, useAdminPolling } from '../api/useAdminPolling';
 
-export type ConsoleEntry = ({ item: AdminItemRow } | { job: ImportRecord }) & {
-  key: string;
-  heading?: string;
-};
+type ConsoleSection = ListSection<AdminItemRow | ImportRecord>;
 
 /** With more items ready than this, the imports come first so that they stay in view. */
 const MAX_LEADING_READY_COUNT = 4;
 
-function buildQueueEntries(items: AdminItemRow[], jobs: ImportRecord[]): ConsoleEntry[] {
+function buildQueueSections(items: AdminItemRow[], jobs: ImportRecord[]): ConsoleSection[] {
   const isReady = (item: AdminItemRow) => item.status === 'review' && item.jobs.length === 0;
-  const toEntry = (item: AdminItemRow) => ({
-    key: item.id,
-    item,
-    heading: isReady(item) ? 'Ready for review' : 'In progress',
-  });
-  const readyEntries = items.filter(isReady).map(toEntry);
-  const pendingEntries = [
-    ...jobs.map((job) => ({ key: job.id, job, heading: 'In progress' })),
-    ...items.filter((item) => !isReady(item)).map(toEntry),
-  ];
-  return readyEntries.length > MAX_LEADING_READY_COUNT
-    ? [...pendingEntries, ...readyEntries]
-    : [...readyEntries, ...pendingEntries];
+  const ready = { title: 'Ready for review', entries: items.filter(isReady) };
+  const pending = {
+    title: 'In progress',
+    entries: [...jobs, ...items.filter((item) => !isReady(item))],
+  };
+  return ready.entries.length > MAX_LEADING_READY_COUNT ? [pending, ready] : [ready, pending];
 }
 
 /** The rows of `tab` whose title contains `filter`, and the count of every tab. */
-export function useConsoleEntries(tab: ConsoleTab, filter: string) {
+export function useConsoleSections(tab: ConsoleTab, filter: string) {
   const dispatch = useAppDispatch();
   const itemsQuery = useListAdminItemsInfiniteQuery({ status: tab, q: filter });
   const importsQuery = useListImportsInfiniteQuery();
@@ -63,13 +54,13 @@ export function useConsoleEntries(tab: ConsoleTab, filter: string) {
 
   const itemCounts = itemsQuery.data?.pages[0]?.counts;
   const jobCount = filter ? matchingJobs.length : (importPages?.[0]?.totalCount ?? 0);
-  const entries: ConsoleEntry[] | undefined =
+  const sections: ConsoleSection[] | undefined =
     tab === 'queue'
-      ? items && importPages && buildQueueEntries(items, matchingJobs)
-      : items?.map((item) => ({ key: item.id, item }));
+      ? items && importPages && buildQueueSections(items, matchingJobs)
+      : items && [{ entries: items }];
 
   return {
-    entries,
+    sections,
     counts: itemCounts && { ...itemCounts, queue: itemCounts.draft + itemCounts.review + jobCount },
     limits: importPages?.[0]?.limits,
     error: itemsQuery.error ?? importsQuery.error,
