@@ -193,7 +193,8 @@ test.describe('an imported book', () => {
         .map(({ id }) => id);
     const [firstId, secondId, ...otherIds] = await listTakeawayIds();
     const handles = page.getByRole('button', { name: /^Reorder/ });
-    await handles.nth(1).hover();
+    // Away from the edges, where dragging also scrolls.
+    await handles.nth(1).evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
     const target = (await handles.nth(1).boundingBox())!;
     await handles.first().hover();
     await page.mouse.down();
