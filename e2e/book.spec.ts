@@ -6,7 +6,7 @@ import {
   getChapterButton,
   getHeading,
   openContent,
-  scrollText,
+  scrollTextTo,
 } from './support/reading';
 
 const SENTENCE = 'From his grandfather he learned to keep his temper.';
@@ -21,8 +21,7 @@ test('a free reader reads two chapters, and only a tap opens the Paywall', async
   await getButton(page, 'Next chapter').click();
   await expect(getHeading(page, 'The morning rehearsal')).toBeVisible();
 
-  await scrollText(page, 3000);
-  await expect(getButton(page, 'Unlock all chapters')).toBeInViewport();
+  await scrollTextTo(page, getButton(page, 'Unlock all chapters'));
   await expect(page).not.toHaveURL(/paywall/);
 
   await getButton(page, 'Back').click();

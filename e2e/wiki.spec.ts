@@ -7,7 +7,7 @@ import {
   getHeading,
   openContent,
   replaceSections,
-  scrollText,
+  scrollTextTo,
 } from './support/reading';
 
 const PARAGRAPH = 'A sentence that fills the section with text. '.repeat(12);
@@ -22,7 +22,7 @@ test('reading to the end completes the article and leads to connected items', as
 }) => {
   const account = await signIn();
   await openContent(page, ARTICLE);
-  await scrollText(page, 5000);
+  await scrollTextTo(page, getButton(page, 'Ask about this'));
   await expectCompletion(account, ARTICLE.id);
 
   await page.getByTestId('connected-rail').getByRole('button', { name: BOOK.title }).click();
@@ -37,6 +37,17 @@ test('a link opens another item', async ({ page, signIn }) => {
 
   await page.getByRole('link', { name: BOOK.title }).click();
   await expect(getHeading(page, BOOK.title)).toBeVisible();
+});
+
+test('the contents list puts a section below the header', async ({ page, signIn }) => {
+  await signIn();
+  await openContent(page, ARTICLE);
+  await getButton(page, 'Contents').click();
+  await getButton(page, 'The four virtues').click();
+
+  const getHeadingY = async () => (await getHeading(page, 'The four virtues').boundingBox())?.y;
+  await expect.poll(getHeadingY).toBeLessThan(100);
+  expect(await getHeadingY()).toBeGreaterThan(56);
 });
 
 test('a long article renders only nearby sections and resumes', async ({

@@ -1,6 +1,13 @@
 import { expect, test } from '../support/fixtures';
 import { getButton, listSegments, longPress } from '../support/playback';
-import { BOOK, getChapterButton, getHeading, openContent, scrollText } from '../support/reading';
+import {
+  BOOK,
+  getChapterButton,
+  getHeading,
+  openContent,
+  scrollText,
+  scrollTextTo,
+} from '../support/reading';
 
 test('free lens and reader', async ({ page, signIn, capture }) => {
   await signIn();
@@ -13,7 +20,7 @@ test('free lens and reader', async ({ page, signIn, capture }) => {
   await getButton(page.getByRole('dialog'), 'Close').click();
   await capture('chapter');
 
-  await scrollText(page, 2000);
+  await scrollTextTo(page, getButton(page, 'Next chapter'));
   await capture('chapter-end');
 
   await getButton(page, 'Next chapter').click();
@@ -33,7 +40,7 @@ test('free lens and reader', async ({ page, signIn, capture }) => {
   await capture('book-progress');
 
   await getButton(page, 'Continue').click();
-  await getButton(page, 'Unlock all chapters').scrollIntoViewIfNeeded();
+  await scrollTextTo(page, getButton(page, 'Unlock all chapters'));
   await capture('chapter-end-locked');
 });
 

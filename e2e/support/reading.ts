@@ -25,6 +25,14 @@ export async function scrollText(page: Page, distance: number): Promise<void> {
   await page.mouse.wheel(0, distance);
 }
 
+/** The list grows as its rows are measured, so one scroll may not reach `target`. */
+export async function scrollTextTo(page: Page, target: Locator): Promise<void> {
+  await expect(async () => {
+    await scrollText(page, 3000);
+    await expect(target).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+}
+
 /** Replaces the article's sections with `sections`, given as [title, Markdown]. */
 export async function replaceSections(page: Page, sections: [string, string][]): Promise<void> {
   await page.route(`**/items/${ARTICLE.id}/segments`, async (route) => {

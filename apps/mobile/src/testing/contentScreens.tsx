@@ -28,6 +28,11 @@ export function getSavedPosition(app, itemId) {
   return selectInteraction(app.store.getState(), itemId, 'view');
 }
 
+export function getOpenActivityMs(app, itemId) {
+  const { startMs, endMs } = app.store.getState().activity.openSpans[itemId];
+  return endMs - startMs;
+}
+
 export function listPaywallReasons() {
   return router.navigate.mock.calls
     .filter(([href]) => href.pathname === '/paywall')

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 export const router = {
   push: jest.fn(),
   replace: jest.fn(),
@@ -5,6 +7,7 @@ export const router = {
 };
 export const useLocalSearchParams = jest.fn(() => ({}));
 export const useIsFocused = jest.fn(() => true);
+export const useFocusEffect = (effect) => useEffect(effect, [effect]);
 export const useNavigation = () => ({ setParams: jest.fn() });
 
 afterEach(() => {

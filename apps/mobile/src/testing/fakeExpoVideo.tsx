@@ -7,6 +7,7 @@ class FakeVideoPlayer {
   playing = false;
   currentTime = 0;
   duration = 0;
+  playbackRate = 1;
   listeners = new Set();
 
   constructor(uri) {

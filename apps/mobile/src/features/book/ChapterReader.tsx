@@ -42,6 +42,7 @@ export function ChapterReader({
   const isNarrating = useAppSelector((state) => isActiveStatus(selectItemStatus(state, item.id)));
 
   const session = useReadingSession({
+    itemId: item.id,
     blocks,
     initialProgress:
       saved.segmentId === chapter.id

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { scrollText } from '@/testing/contentScreens';
+import { getOpenActivityMs, scrollText } from '@/testing/contentScreens';
 import { buildCard } from '@/testing/factories';
 import { scrollToIndex, scrollToOffset } from '@/testing/flashListMock';
 import { buildSegment } from '@/testing/playerFixtures';
@@ -24,7 +24,7 @@ const blocks = Array.from({ length: 12 }, (_, index) => ({
 const onSaveProgress = jest.fn();
 
 function Reader({ initialProgress }) {
-  const session = useReadingSession({ blocks, initialProgress, onSaveProgress });
+  const session = useReadingSession({ itemId: 'item-1', blocks, initialProgress, onSaveProgress });
   return (
     <TextBlockList
       card={buildCard()}
@@ -74,6 +74,14 @@ test('a programmatic scroll is not saved on unmount', () => {
   scrollText(1_000);
   unmount();
   expect(onSaveProgress).not.toHaveBeenCalled();
+});
+
+test('the time until a scroll counts towards the daily goal', () => {
+  const app = createTestStore();
+  renderWithProviders(<Reader initialProgress={0} />, app);
+  advanceSeconds(8);
+  scrollText(100);
+  expect(getOpenActivityMs(app, 'item-1')).toBe(8_000);
 });
 
 test('a finished text opens at its start and stays finished', () => {

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { useReadingTime } from '@/features/activity/useReadingTime';
 import { useIsForeground } from '@/features/connectivity/hooks';
 
 import {
@@ -19,6 +20,7 @@ const PROGRAMMATIC_SCROLL_WINDOW_MS = 1_000;
 const MIN_PROGRESS_CHANGE = 0.002;
 
 interface ReadingSessionOptions {
+  itemId: string;
   blocks: readonly TextBlock[];
   /** Where the text opens, from 0 to 1. A finished text opens at its start. */
   initialProgress: number;
@@ -37,11 +39,12 @@ export type ReadingSession = ReturnType<typeof useReadingSession>;
  * therefore completes nothing unless the user stays there.
  */
 export function useReadingSession(options: ReadingSessionOptions) {
-  const { blocks, initialProgress, onSaveProgress, topInset = 0, onScroll } = options;
+  const { itemId, blocks, initialProgress, onSaveProgress, topInset = 0, onScroll } = options;
   const listRef = useRef<FlashListRef<TextBlock>>(null);
   const progress = useSharedValue(0);
   const isFocused = useIsFocused();
   const isReading = useIsForeground() && isFocused;
+  const recordInteraction = useReadingTime(itemId);
   const [isLoaded, setIsLoaded] = useState(false);
   const [scrollTarget, setScrollTarget] = useState(() => findResumeTarget(blocks, initialProgress));
   const savedProgressRef = useRef(initialProgress < 1 ? initialProgress : 0);
@@ -65,6 +68,7 @@ export function useReadingSession(options: ReadingSessionOptions) {
   }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    recordInteraction();
     const value = measureProgress();
     progress.set(value ?? 0);
     onScroll?.(event.nativeEvent.contentOffset.y);
@@ -108,10 +112,11 @@ async function scrollToTarget(
   topInset: number,
 ) {
   const { index, blockFraction, viewportFraction } = target;
-  // The block has a measured height only once the list has scrolled to it.
-  await list.scrollToIndex({ index, viewPosition: viewportFraction, animated: false });
-  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
   const viewportOffset = Math.max(topInset, viewportFraction * list.getWindowSize().height);
+  await list.scrollToIndex({ index, viewOffset: -viewportOffset, animated: false });
+  if (blockFraction === 0) return;
+  // The block has a measured height only now that the list has scrolled to it.
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
   const offset = list.getFirstItemOffset() + y + blockFraction * height - viewportOffset;
   list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
 }

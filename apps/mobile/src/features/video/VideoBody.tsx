@@ -42,7 +42,7 @@ export function VideoBody(props: VideoBodyProps) {
     <View>
       <View style={styles.details}>
         <View style={styles.flexible}>
-          <ContentTypeBadge type="video" detail={joinDetails(formatItemLength(item), topicName)} />
+          <ContentTypeBadge type="video" detail={formatItemLength(item)} />
         </View>
         {actions}
       </View>
@@ -50,11 +50,9 @@ export function VideoBody(props: VideoBodyProps) {
         <AppText role="heading" variant="titleMedium">
           {item.title}
         </AppText>
-        {item.creator ? (
-          <AppText variant="bodySmall" weight="bold" color="videoForeground">
-            {item.creator}
-          </AppText>
-        ) : null}
+        <AppText variant="bodySmall" weight="bold" color="videoForeground">
+          {joinDetails(item.creator, topicName)}
+        </AppText>
       </View>
       <SummaryCard summary={item.summary} />
       <Breakdown

@@ -5,6 +5,7 @@ import { playItem } from '@/features/player/playbackThunks';
 import { recordProgress } from '@/features/sync/interactionThunks';
 import { selectIsActive } from '@/features/sync/selectors';
 import {
+  getOpenActivityMs,
   getSavedPosition,
   listPaywallReasons,
   pressButton,
@@ -102,6 +103,13 @@ describe('playback', () => {
     fireEvent(screen.getByTestId('video-view'), 'firstFrameRender');
     await pressButton('Full screen');
     expect(enterFullscreen).toHaveBeenCalledTimes(1);
+  });
+
+  test('clock time counts towards the daily goal and a seek does not', async () => {
+    await startVideo();
+    getPlayer().playbackRate = 2;
+    [100, 101].forEach(emitTime);
+    expect(getOpenActivityMs(app, video.id)).toBe(500);
   });
 
   test('an item without media requests none', async () => {

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Item } from '@/api/generated/schema';
+import { recordActivity } from '@/features/activity/recordActivity';
 import { mediaApi } from '@/features/player/mediaApi';
 import { pausePlayback } from '@/features/player/playbackThunks';
 import { selectIsPlaying, selectSavedPosition } from '@/features/player/playerSelectors';
@@ -30,6 +31,9 @@ function createVideoController(item: Item, isPreview: boolean): AppThunk<VideoCo
       isLinkExpired: ({ expiresAt }) =>
         Date.parse(expiresAt) <= Date.parse(getActionTime(getState())),
       onPlay: () => dispatch(pausePlayback()),
+      onWatch(elapsedSec) {
+        if (!isPreview) dispatch(recordActivity(item.id, elapsedSec));
+      },
       onSavePosition(positionSec, durationSec) {
         if (isPreview) return;
         dispatch(recordProgress(item, { progress: positionSec / durationSec, positionSec }));

@@ -10,6 +10,8 @@ import { clampPosition, isAtEnd } from '@/features/player/tracks';
 const SAVE_INTERVAL_SEC = 15;
 /** A second error this close to the position of a renewal is not caused by the URL. */
 const RENEWAL_DISTANCE_SEC = 5;
+/** A larger step between two time updates is a seek in the full-screen controls. */
+const MAX_TICK_SEC = 3;
 const PLAYBACK_FAILURE: ApiFailure = {
   kind: 'server',
   code: null,
@@ -32,6 +34,8 @@ export interface VideoControllerOptions {
   fetchLink: () => Promise<MediaLink>;
   isLinkExpired: (link: MediaLink) => boolean;
   onPlay: () => void;
+  /** Reports clock time spent watching, which excludes seeks, pauses and buffering. */
+  onWatch: (elapsedSec: number) => void;
   onSavePosition: (positionSec: number, durationSec: number) => void;
 }
 
@@ -173,6 +177,10 @@ export class VideoController implements MediaClock {
 
   private handleTimeUpdate(positionSec: number): void {
     if (!this.player || positionSec === this.positionSec) return;
+    const elapsedSec = (positionSec - this.positionSec) / this.player.playbackRate;
+    if (this.state.status === 'playing' && elapsedSec > 0 && elapsedSec <= MAX_TICK_SEC) {
+      this.options.onWatch(elapsedSec);
+    }
     this.positionSec = positionSec;
     if (Math.abs(positionSec - this.savedPositionSec) >= SAVE_INTERVAL_SEC) this.savePosition();
     this.notifyListeners();

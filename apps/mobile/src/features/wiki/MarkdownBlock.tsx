@@ -8,6 +8,7 @@ import Markdown, {
 } from 'react-native-markdown-display';
 
 import { AppText } from '@/components/AppText';
+import { SegmentHighlightsContext } from '@/features/reading/HighlightScope';
 import { useReadingTextStyle } from '@/features/reading/useReadingTextStyle';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
@@ -38,11 +39,17 @@ const RULES: RenderRules = {
       {children}
     </ListItem>
   ),
-  table: (node) => <MarkdownTable key={node.key} node={node} />,
+  // A cell such as "9" is no passage, and would be marked wherever it occurs in the section.
+  table: (node) => (
+    <SegmentHighlightsContext key={node.key} value={null}>
+      <MarkdownTable node={node} />
+    </SegmentHighlightsContext>
+  ),
   fence: (node) => <CodeBlock key={node.key} code={node.content} />,
   code_block: (node) => <CodeBlock key={node.key} code={node.content} />,
   // Articles are text only, so that opening one sends no request to another host.
   image: () => null,
+  // The text on each side of a hard break is a Paragraph of its own.
   hardbreak: () => null,
 };
 

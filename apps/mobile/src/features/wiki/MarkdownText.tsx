@@ -9,8 +9,6 @@ import { createThemedStyles, fontFamilies } from '@/theme';
 export const MONOSPACE_FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 export const TABLE_TEXT_SCALE = 0.82;
 
-const TEXT_BY_BREAK_TYPE: Partial<Record<string, string>> = { softbreak: ' ', hardbreak: '\n' };
-
 type InlineStyles = Partial<Record<string, TextRun['style']>>;
 
 /** Flattens the inline nodes under `node`. A link that must not be opened becomes plain text. */
@@ -24,7 +22,7 @@ function buildRuns(node: ASTNode, styles: InlineStyles, parent: Omit<TextRun, 't
   if (node.children.length > 0) {
     return node.children.flatMap((child) => buildRuns(child, styles, run));
   }
-  return [{ ...run, text: TEXT_BY_BREAK_TYPE[node.type] ?? node.content ?? '' }];
+  return [{ ...run, text: node.type === 'softbreak' ? ' ' : node.content }];
 }
 
 /** The inline content of a paragraph, a heading, a list item or a table cell. */

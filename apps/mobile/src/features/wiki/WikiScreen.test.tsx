@@ -65,6 +65,9 @@ test.each([
   ['a numbered list', '3. Three\n4. Four', '4.'],
   ['a table', '| Piece | Value |\n| --- | --- |\n| Rook | |', 'Rook'],
   ['code with a blank line', '```\nfirst()\n\nsecond()\n```', 'first()\n\nsecond()'],
+  ['a wrapped line', 'One\ntwo', 'One two'],
+  ['a hard break in a link', '[One\\\ntwo](https://example.com)', 'two'],
+  ['an empty link', 'Text[](https://example.com)', 'Text'],
   ['text beside an image', '![alt](https://example.com/a.png) Caption', 'Caption'],
 ])('renders %s', async (_name, markdown, expectedText) => {
   await renderArticle(markdown);

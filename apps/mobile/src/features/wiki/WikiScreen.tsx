@@ -32,6 +32,7 @@ export function WikiScreen({ content }: { content: ItemContent }) {
   const blocks = useArticleBlocks(content);
   const { recordProgress } = useItemActions(item);
   const session = useReadingSession({
+    itemId: item.id,
     blocks,
     initialProgress: useItemProgress(item.id).progress,
     onSaveProgress: (progress) => recordProgress({ progress }),
