@@ -44,7 +44,8 @@ _DEFINITION_PATTERN = re.compile(
 )
 _NAMING_PATTERN = re.compile(r"\b(?:called|known as) ((?:[^\s,.;]+ ?){1,4})")
 _SMALL_TALK_PATTERN = re.compile(
-    r"\b(?:I|[Ww]e['’](?:re|ll)|[Ll]et['’]s|our focus|you know|kind of)\b|^(?:Great|Of course),"
+    r"\b(?:I|[Ww]e['’](?:re|ll)|[Ll]et['’]s|our focus|you know|kind of)\b"
+    r"|^(?:Great,|Of course,|Next time )"
 )
 _SYNONYM_GROUPS = [set(extract_terms(line)) for line in SYNONYM_TEXT.splitlines()]
 _SYNONYMS = {

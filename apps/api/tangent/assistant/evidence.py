@@ -14,8 +14,8 @@ from tangent.assistant.questions import (
 )
 from tangent.assistant.relevance import compute_confidence, filter_related_hits, select_sources
 from tangent.assistant.scoring import compute_coverage
-from tangent.catalog.topics import TOPIC_NAMES
 from tangent.catalog.types import ItemType
+from tangent.search.documents import is_topic_name
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import MAX_QUERY_TERMS, Hit, rank_items
 from tangent.search.spelling import correct_words
@@ -28,7 +28,6 @@ _MIN_CORRECTED_WORD_LENGTH = 5
 # A shorter unknown word is often a real word, so its correction must be a subject of some item.
 _UNAMBIGUOUS_WORD_LENGTH = 9
 _MIN_SUBJECT_FREQUENCY = 4
-_TOPIC_TERM_SETS = [select_specific_terms(extract_terms(name)) for name in TOPIC_NAMES.values()]
 _LEAD_SOURCE_COUNT = 3
 _FOCUS_SCORE_STEP = 0.08
 _UNFOCUSED_SCORE = 0.7
@@ -144,7 +143,9 @@ def _is_subject(reader: IndexReader, word: str, term: str) -> bool:
 
 def _search_catalog(reader: IndexReader, question: Question, terms: list[str]) -> Evidence:
     """Return evidence whose passages come from the first few hits, which hold the lead."""
-    ranked = rank_items(reader, terms)
+    ranked = rank_items(reader, terms, item_type=question.item_type)
+    if question.item_type and not ranked:
+        ranked = rank_items(reader, terms)
     if topic_evidence := _browse_topic(reader, question, terms, ranked):
         return topic_evidence
     sources = [(hit, hit.score / ranked[0].score) for hit in ranked[:_LEAD_SOURCE_COUNT]]
@@ -180,7 +181,7 @@ def _browse_topic(
 ) -> Evidence | None:
     """For the name of a topic, return what its items are about instead of uses of the word."""
     topic_terms = select_specific_terms(terms)
-    if topic_terms not in _TOPIC_TERM_SETS or any(hit.title_coverage == 1 for hit in ranked):
+    if not is_topic_name(terms) or any(hit.title_coverage == 1 for hit in ranked):
         return None
     hits = [hit for hit in ranked if topic_terms <= hit.metadata_terms]
     sources = [(hit, 1) for hit in select_sources(hits)]

@@ -16,6 +16,7 @@ from tangent.search.postings import IndexReader
 from tangent.search.ranking import Hit, load_sentences
 from tangent.text.terms import extract_terms
 
+_LOOSE_REFERENCE_PENALTY = 1.0
 _LONG_CONTEXT_PENALTY = 0.7
 _MIN_FULL_READ_SCORE = 0.8
 _MIN_SUBJECT_COVERAGE = 0.5
@@ -125,8 +126,10 @@ def _build_passage(
         return None
     is_loose = has_loose_reference(quotation[0], hit.title_terms.union(idf_by_term))
     # The question itself explains "it" in "Zeno founded it", and the fact should come first.
+    penalty = 0.0
     if is_loose and question.answer_type not in FACT_TYPES:
         quotation = build_quotation(scored.id, sentences, len(quotation)) or quotation
+        penalty = _LOOSE_REFERENCE_PENALTY
     text = " ".join(quotation)
     return Passage(
         id=scored.id,
@@ -138,7 +141,9 @@ def _build_passage(
         terms=scored.terms if len(quotation) == 1 else frozenset(extract_terms(text)),
         has_loose_reference=is_loose,
         features=scored.features,
-        score=scored.score - _LONG_CONTEXT_PENALTY * (len(quotation) > MAX_CONTEXT_SENTENCES),
+        score=scored.score
+        - penalty
+        - _LONG_CONTEXT_PENALTY * (len(quotation) > MAX_CONTEXT_SENTENCES),
         matched_terms=scored.matched_terms,
         coverage=compute_coverage(idf_by_term, scored.matched_terms | hit.metadata_terms),
     )

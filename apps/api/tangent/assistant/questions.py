@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 from itertools import pairwise
 
+from tangent.catalog.types import ItemType
 from tangent.text.terms import GENERIC_TERMS, convert_word_to_term, split_words
 
 
@@ -46,7 +47,7 @@ _INSTRUCTION_PATTERN = re.compile(
     r"|(?:key|main|big|central) (?:ideas?|points?|takeaways?|lessons?|message|argument)"
     r"|(?:an? )?(?:quick |short |brief )?(?:overview|summary|introduction|intro|explanation"
     r"|definition|basics|examples?) (?:of|to)|(?:learning )?roadmap|takeaways?|an example"
-    r"|(?:learn|know|say|teach)(?: us| me)?(?: more)? about|difference between"
+    r"|(?:learn|know|say|teach)(?: us| me)?(?: more)? about|dif+e?rences? between"
     r"|(?:best|good|easiest) ways? to|(?:tips?|advice) (?:for|on|to|about)"
     r"|(?:kinds?|sorts?|types?) of|actually|exactly|basically"
     r"|(?:books?|podcasts?|episodes?|videos?|articles?) (?:about|on)"
@@ -55,6 +56,7 @@ _INSTRUCTION_PATTERN = re.compile(
 )
 # "How does X work", "what does X mean" and "why does X matter" are all about X.
 _TRAILING_VERB_PATTERN = re.compile(r"^((?:how|what|why) (?:do|does|did) .+) (?:work|mean|matter)$")
+_FORMAT_PATTERN = re.compile(r"(?<!this )(?<!the )\b(book|podcast|video)s? (?:about|on)\b")
 _REFERENCE_PATTERN = re.compile(
     r"\b(?:it|its|it's|he|him|his|she|her|they|them|their|these|those|this)\b|\b(?:that|there)$"
     r"|\b(?:is|was|does|did|do|about|of) that\b|^(?:and|but|so|what about|how about|what else)\b"
@@ -68,6 +70,8 @@ class Question:
     # Every pair of adjacent words, as terms or stop words.
     word_pairs: frozenset[tuple[str, str]]
     answer_type: AnswerType
+    # The format asked for, as in "a book about habits".
+    item_type: ItemType | None
     # Whether the question points at something said earlier, as "who founded it?" does.
     has_reference: bool
 
@@ -80,10 +84,12 @@ def parse_question(text: str) -> Question:
         for answer_type, pattern in _ANSWER_TYPE_PATTERNS.items()
         if re.search(pattern, normalized)
     )
+    format_match = _FORMAT_PATTERN.search(normalized)
     return Question(
         search_words=list(dict.fromkeys(filter(convert_word_to_term, subject.split()))),
         word_pairs=frozenset(build_word_pairs(normalized.split())),
         answer_type=next(answer_types, AnswerType.DESCRIPTION),
+        item_type=ItemType(format_match[1]) if format_match else None,
         has_reference=_REFERENCE_PATTERN.search(normalized) is not None,
     )
 

@@ -9,6 +9,7 @@ from tangent.text.sentences import count_words, is_self_contained
 from tangent.text.terms import extract_terms
 
 MAX_CONTEXT_SENTENCES = 2
+_MIN_WORD_COUNT = 4
 _MAX_WORD_COUNT = 110
 
 _STATEMENT_END_PATTERN = re.compile(r"""[.!]["'”’)\]]*$""")
@@ -27,11 +28,14 @@ _DEFINITE_SUBJECT_PATTERN = re.compile(
 _EARLY_PRONOUN_PATTERN = re.compile(
     r"(?:[\w’'-]+ ){1,5}?\w+(?:s|ed) (?:it|them)\b|(?:[\w-]+ ){0,3}[\w-]+, (?:it|they)\b|\w+ they\b"
 )
+_DEMONSTRATIVE_PATTERN = re.compile(
+    r"\bthat (?:this|these) (?!is|was|are|were|really)|\bthe (?:first|last|other) two\b"
+)
 
 
 def has_loose_reference(text: str, known_terms: Set[str]) -> bool:
     """Return whether `text` opens with a pronoun or a definite phrase that nothing explains."""
-    if _EARLY_PRONOUN_PATTERN.match(text):
+    if _EARLY_PRONOUN_PATTERN.match(text) or _DEMONSTRATIVE_PATTERN.search(text):
         return True
     subject = _DEFINITE_SUBJECT_PATTERN.search(text)
     return subject is not None and known_terms.isdisjoint(extract_terms(subject[0]))
@@ -50,6 +54,8 @@ def build_quotation(
     An opening connective ("However, ...") is removed from the first sentence returned.
     """
     sentence = sentences[sentence_id]
+    if count_words(sentence.text) < _MIN_WORD_COUNT:
+        return None
     texts: list[str] = []
     for offset in range(MAX_CONTEXT_SENTENCES + 1):
         current = sentences.get(sentence_id - offset)

@@ -112,6 +112,7 @@ def _is_deeper_point(evidence: Evidence, passage: Passage) -> bool:
         and passage.coverage >= _MIN_POINT_COVERAGE
         and len(passage.terms) >= _MIN_POINT_TERM_COUNT
         and not passage.has_loose_reference
+        and not passage.features.is_small_talk
         and not (repeats_definition and passage.item_id == lead.item_id)
     )
 
@@ -124,7 +125,8 @@ def _is_first_point(evidence: Evidence, passage: Passage) -> bool:
             return False
         follows_lead = 0 < passage.id - evidence.passages[0].id <= MAX_CONTEXT_SENTENCES
         is_same_section = passage.sentence.segment_id == evidence.passages[0].sentence.segment_id
-        is_complete = specific_terms <= passage.terms and not passage.has_loose_reference
+        expected_terms = specific_terms | evidence.passages[0].matched_terms
+        is_complete = expected_terms <= passage.terms and not passage.has_loose_reference
         return is_complete or (follows_lead and is_same_section)
     is_addressed = passage.is_summary or not specific_terms.isdisjoint(passage.matched_terms)
     return is_addressed and _is_deeper_point(evidence, passage)
@@ -143,7 +145,6 @@ def _compute_merit(passage: Passage) -> float:
         + 1.0 * features.subject_summary
         + 1.4 * features.has_position
         + 1.0 * passage.is_summary
-        - 3.0 * features.is_small_talk
         # The text of a key moment is a caption for its title.
         - 1.5 * (passage.sentence.segment_kind == SegmentKind.KEY_MOMENT)
         - 0.08 * max(count_words(passage.text) - _PREFERRED_WORD_COUNT, 0)

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from tangent.assistant import quota
 from tangent.assistant.answers import join_claims, list_item_ids
 from tangent.assistant.models import AiMessage, AiThread, Allowance, Answer, MessageRole
-from tangent.assistant.presentation import NO_MATCH_NOTE, MessagePresenter
+from tangent.assistant.presentation import MessagePresenter
 from tangent.assistant.replies import Reply, generate_reply
 from tangent.assistant.schemas import AskRequest, AskResponse
 from tangent.assistant.threads import find_base_message, get_thread
@@ -103,7 +103,7 @@ def _build_reply_message(reply: Reply) -> AiMessage:
         message.roadmap_title = title
     else:
         invitation = "try one of these" if reply.suggestions else "check back soon"
-        message.text = f"{NO_MATCH_NOTE} on that. Put it another way, or {invitation}."
+        message.text = f"We couldn’t find enough about that. Put it another way, or {invitation}."
     return message
 
 

@@ -2,7 +2,7 @@
 
 import re
 from bisect import bisect_right
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -11,7 +11,7 @@ from tangent.catalog.topics import TOPIC_NAMES
 from tangent.catalog.types import ItemType, SegmentKind
 from tangent.text.markdown import convert_markdown_to_text
 from tangent.text.sentences import split_sentences
-from tangent.text.terms import extract_terms, split_words
+from tangent.text.terms import GENERIC_TERMS, extract_terms, split_words
 
 PROSE_KINDS = {SegmentKind.SECTION, SegmentKind.CHAPTER}
 
@@ -26,6 +26,7 @@ _KIND_ORDER = (
     SegmentKind.INSIGHT,
     SegmentKind.TAKEAWAY,
 )
+_TOPIC_TERM_SETS = [set(extract_terms(name)) - GENERIC_TERMS for name in TOPIC_NAMES.values()]
 _KEY_KINDS = {SegmentKind.CHAPTER_HIGHLIGHT, SegmentKind.INSIGHT, SegmentKind.TAKEAWAY}
 _OUTLINE_KINDS = {SegmentKind.KEY_MOMENT, SegmentKind.BREAKDOWN}
 _QUOTED_PATTERN = re.compile(r"“?([^“”]+)”?")
@@ -64,6 +65,10 @@ class Document:
 def extract_title_terms(title: str) -> list[str]:
     """Return the terms of `title`. A title of stop words only ("It", "Who We Are") is one term."""
     return extract_terms(title) or list(filter(None, ["".join(split_words(title))]))
+
+
+def is_topic_name(terms: Iterable[str]) -> bool:
+    return set(terms) - GENERIC_TERMS in _TOPIC_TERM_SETS
 
 
 def build_document(item: ContentItem, segments: Sequence[Segment]) -> Document:

@@ -10,7 +10,7 @@ from scipy.sparse import csr_array
 from sqlalchemy import Row, bindparam, select
 
 from tangent.catalog.types import ItemType
-from tangent.search.documents import Sentence, extract_title_terms
+from tangent.search.documents import Sentence, extract_title_terms, is_topic_name
 from tangent.search.models import (
     ITEM_TYPE_CODES,
     LAYOUT_DTYPE,
@@ -35,6 +35,8 @@ _NEIGHBOR_COUNT = 5
 _SELF_AFFINITY = 1e-6
 _SENTENCE_WEIGHT = 0.7
 _TITLE_WEIGHT = 0.15
+# For the name of a topic, its items come before those that only use the word.
+_TOPIC_BONUS = 5.0
 _EPSILON = 1e-9
 
 _SELECT_DOCUMENTS = select(
@@ -94,6 +96,8 @@ def rank_items(
     hits = _build_hits(reader, rows, entries, bm25_scores)
     similarities = _compute_similarities([row.signature for row in rows])
     scores = _compute_scores(hits, similarities)
+    if is_topic_name(terms):
+        scores += [_TOPIC_BONUS * bool(hit.metadata_terms) for hit in hits]
     for hit, score, similarity in zip(hits, scores, similarities[scores.argmax()], strict=True):
         hit.score, hit.similarity_to_best = float(score), float(similarity)
     return sorted(hits, key=lambda hit: (-hit.score, -hit.item_number))

@@ -12,6 +12,7 @@ someone something such than that the their theirs them themselves then there the
 this those though through thus to too toward towards uh um under until up upon us very via was we
 were what whatever when where whereas whether which while who whom whose why will with within
 without would yeah yes yet you your yours yourself yourselves
+arent cant didnt doesnt dont hows im isnt ive thats whats wheres whos
 """
 
 STOP_WORDS = frozenset(_STOP_WORD_TEXT.split())

@@ -33,6 +33,12 @@ def test_item_named_after_the_subject_gets_a_card_without_a_transcript(learner, 
     ]
 
 
+def test_requested_format_is_used(learner, catalog):
+    assert ask(learner, "Recommend a book about stoicism")["message"]["itemIds"] == [
+        catalog.book_id
+    ]
+
+
 def test_citations_give_second_and_chapter(learner, catalog):
     citations = {citation["itemId"]: citation for citation in ask(learner)["message"]["citations"]}
     assert citations[catalog.podcast_id]["startSec"] == 95

@@ -45,6 +45,12 @@ def test_filters_by_type(learner, stoicism):
     assert search_titles(learner, "stoic", type="book") == ["Meditations"]
 
 
+def test_items_of_a_topic_precede_mentions_of_its_name(learner, add_item):
+    add_item(title="Walden", summary="Business, business and more business.")
+    add_item(title="Prices", topics=["business"], summary="Markets balance supply and demand.")
+    assert search_titles(learner, "Business") == ["Prices", "Walden"]
+
+
 def test_finds_creator(learner, add_item):
     add_item(title="Walden", creator="Henry David Thoreau")
     assert search_titles(learner, "thoreau") == ["Walden"]
