@@ -186,6 +186,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.String(), nullable=False),
         sa.Column("started_at", sa.DateTime(), nullable=False),
         sa.Column("ended_at", sa.DateTime(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
         sa.Column("item_id", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -198,7 +199,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("activity_spans", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_activity_spans_user_id_date"), ["user_id", "date"], unique=False
+            batch_op.f("ix_activity_spans_user_id_date_duration_ms"),
+            ["user_id", "date", "duration_ms"],
+            unique=False,
         )
 
     op.create_table(

@@ -11,11 +11,13 @@ class ActivitySpan(Base):
     """An interval spent listening, watching or reading. A user's spans never overlap."""
 
     __tablename__ = "activity_spans"
-    __table_args__ = (Index(None, "user_id", "date"),)
+    # The index also covers the streak's query.
+    __table_args__ = (Index(None, "user_id", "date", "duration_ms"),)
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     started_at: Mapped[dt.datetime] = mapped_column(primary_key=True)
     ended_at: Mapped[dt.datetime]
+    duration_ms: Mapped[int]
     # The calendar date on the recording device.
     date: Mapped[dt.date]
     item_id: Mapped[str] = mapped_column(ForeignKey("content_items.id"))

@@ -2,17 +2,15 @@
 
 import datetime as dt
 from collections.abc import Iterable
-from itertools import groupby
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from tangent.activity.models import ActivitySpan
 from tangent.activity.schemas import MAX_SPAN_DURATION, ActivitySpanRecord, ActivitySpanRequest
 from tangent.library.revisions import require_available_item
 
-MIN_ACTIVE_DAY_DURATION = dt.timedelta(minutes=1)
-STREAK_BATCH_SIZE = 500
+MIN_ACTIVE_DAY_MS = 60_000
 
 SPAN_QUERY = select(
     ActivitySpan.item_id, ActivitySpan.date, ActivitySpan.started_at, ActivitySpan.ended_at
@@ -30,8 +28,9 @@ def record_span(session: Session, user_id: str, request: ActivitySpanRequest) ->
     rows = [*session.execute(SPAN_QUERY.where(*conditions)), request]
     spans = _merge_spans(map(ActivitySpanRecord.model_validate, rows))
     session.execute(delete(ActivitySpan).where(*conditions))
-    if spans:
-        session.execute(insert(ActivitySpan), [dict(span, user_id=user_id) for span in spans])
+    for span in spans:
+        duration_ms = (span.ended_at - span.started_at) // dt.timedelta(milliseconds=1)
+        session.add(ActivitySpan(user_id=user_id, duration_ms=duration_ms, **dict(span)))
 
 
 def _merge_spans(spans: Iterable[ActivitySpanRecord]) -> list[ActivitySpanRecord]:
@@ -67,16 +66,13 @@ def list_spans(session: Session, user_id: str, since: dt.date) -> list[ActivityS
 def count_streak_days(session: Session, user_id: str, last_date: dt.date) -> int:
     """Return the number of consecutive active days that end on `last_date`."""
     query = (
-        select(ActivitySpan.date, ActivitySpan.started_at, ActivitySpan.ended_at)
+        select(ActivitySpan.date)
         .where(ActivitySpan.user_id == user_id, ActivitySpan.date <= last_date)
-        .order_by(ActivitySpan.date.desc())
-        .execution_options(yield_per=STREAK_BATCH_SIZE)
+        .group_by(ActivitySpan.date)
+        .having(func.sum(ActivitySpan.duration_ms) >= MIN_ACTIVE_DAY_MS)
     )
+    active_dates = set(session.scalars(query))
     day_count = 0
-    with session.execute(query) as rows:
-        for date, spans in groupby(rows, key=lambda row: row.date):
-            duration = sum((span.ended_at - span.started_at for span in spans), dt.timedelta())
-            if (last_date - date).days != day_count or duration < MIN_ACTIVE_DAY_DURATION:
-                break
-            day_count += 1
+    while last_date - dt.timedelta(days=day_count) in active_dates:
+        day_count += 1
     return day_count

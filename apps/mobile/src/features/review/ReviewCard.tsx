@@ -3,22 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import type { Card, SavedHighlight } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
 import { CoverThumbnail } from '@/components/CoverArt';
-import { CoverBackdrop } from '@/components/CoverBackdrop';
 import { getLocalDate } from '@/features/activity/localDate';
 import { useToday } from '@/features/activity/useToday';
 import { formatHighlightLocation, formatHighlightQuote } from '@/features/highlights/highlightText';
+import { MAX_SHORT_QUOTE_LENGTH, QuoteFrame } from '@/features/highlights/QuoteFrame';
 import { joinDetails } from '@/formatting';
-import { createThemedStyles, gradients, radii, spacing, type TextVariant } from '@/theme';
+import { gradients, radii, spacing, type TextVariant } from '@/theme';
 
 import { formatRelativeDate } from './reviewText';
 
 export const REVIEW_CARD_HEIGHT = 300;
-const ASPECT_RATIO = 1.2;
-/** Longer text runs over the artwork's motif, which is then dimmed. */
-const MAX_SHORT_TEXT_LENGTH = 70;
 
 function getQuoteVariant(characterCount: number): TextVariant {
-  if (characterCount <= MAX_SHORT_TEXT_LENGTH) return 'titleLarge';
+  if (characterCount <= MAX_SHORT_QUOTE_LENGTH) return 'titleLarge';
   return characterCount <= 180 ? 'titleMedium' : 'titleSmall';
 }
 
@@ -31,7 +28,6 @@ interface ReviewCardProps {
 
 /** The whole quote and its note, over the item's artwork. */
 export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps) {
-  const styles = useStyles();
   const savedDate = formatRelativeDate(getLocalDate(highlight.createdAt), useToday());
   const quote = formatHighlightQuote(highlight);
 
@@ -39,11 +35,12 @@ export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps)
     <View style={styles.stack}>
       {followingCount > 1 && <View style={[styles.followingCard, styles.thirdCard]} />}
       {followingCount > 0 && <View style={styles.followingCard} />}
-      <View testID="review-card" style={styles.card}>
-        <CoverBackdrop hasText item={card} aspectRatio={ASPECT_RATIO} />
-        {(quote.length > MAX_SHORT_TEXT_LENGTH || highlight.note) && (
-          <View style={[StyleSheet.absoluteFill, styles.overlay]} />
-        )}
+      <QuoteFrame
+        testID="review-card"
+        card={card}
+        minHeight={REVIEW_CARD_HEIGHT}
+        isDimmed={quote.length > MAX_SHORT_QUOTE_LENGTH || Boolean(highlight.note)}
+      >
         <View aria-live="polite" style={styles.text}>
           <AppText variant="overline" color="premiumBackground">
             You saved this {savedDate}
@@ -70,12 +67,12 @@ export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps)
             </AppText>
           </View>
         </View>
-      </View>
+      </QuoteFrame>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   stack: { paddingBottom: 14 },
   followingCard: {
     position: 'absolute',
@@ -92,18 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: spacing.xxl,
     backgroundColor: gradients.premium[0],
   },
-  card: {
-    minHeight: REVIEW_CARD_HEIGHT,
-    justifyContent: 'space-between',
-    gap: spacing.xl,
-    padding: 20,
-    paddingBottom: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.inverseBackground,
-    overflow: 'hidden',
-  },
-  overlay: { backgroundColor: colors.inverseBackground, opacity: 0.55 },
   text: { gap: spacing.gap },
   source: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   sourceText: { flexShrink: 1 },
-}));
+});
