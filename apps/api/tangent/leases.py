@@ -12,6 +12,7 @@ from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from tangent.clock import get_current_time
 from tangent.database import Base, begin_write, generate_id
+from tangent.errors import UnavailableError
 from tangent.runtime import Runtime
 
 LEASE_DURATION = timedelta(seconds=30)
@@ -41,6 +42,10 @@ class LeaseLostError(Exception):
     """The job was deleted or queued again, or another process took it over."""
 
 
+# A busy database fails one renewal, and the next one tries again.
+_RENEWAL_ERRORS = (LeaseLostError, OperationalError, UnavailableError)
+
+
 class Lease(Generic[JobT]):
     def __init__(self, runtime: Runtime, job: JobT):
         self.runtime = runtime
@@ -64,7 +69,7 @@ class Lease(Generic[JobT]):
 
         def renew_lease() -> None:
             while not is_finished.wait(_RENEWAL_INTERVAL_SEC):
-                with suppress(LeaseLostError, OperationalError), self.open_transaction():
+                with suppress(*_RENEWAL_ERRORS), self.open_transaction():
                     pass
 
         threading.Thread(target=renew_lease, daemon=True).start()

@@ -14,7 +14,7 @@ router = Router("catalog")
 
 
 @router.get("/topics")
-def list_topics(context: UserContext) -> TopicList:
+def list_topics(context: PublicContext) -> TopicList:
     """List the topics that a user can pick."""
     return TopicList(items=[Topic(id=key, name=name) for key, name in TOPIC_NAMES.items()])
 

@@ -115,9 +115,12 @@ def set_status(runtime: Runtime, item_id: str, status: ItemStatus) -> None:
 @click.argument("item_id")
 @pass_runtime
 def publish_stored_item(runtime: Runtime, item_id: str) -> None:
-    """Publish an item, for the first time or again."""
+    """Publish an item, for the first time or again, and print what it is missing."""
     with _change_item(runtime, item_id) as (session, item):
         publish_item(session, item)
+    with _open_context(runtime) as context:
+        for note in views.build_admin_item(context, item).notes:
+            click.echo(f"  {note.message}")
 
 
 @items_group.command("withdraw")
@@ -169,8 +172,11 @@ def narrate_item(runtime: Runtime, item_id: str) -> None:
 @pass_runtime
 def upload_narration(runtime: Runtime, item_id: str, chapter_id: str, file: BinaryIO) -> None:
     """Make the recording FILE a chapter's narration."""
-    with _change_item(runtime, item_id) as (session, item):
+    with runtime.open_session() as session:
+        item = get_item(session, item_id)
         narration.store_recording(runtime, session, item, chapter_id, file)
+        session.commit()
+    _confirm_change(item)
 
 
 @items_group.command("remove-narration")
@@ -254,6 +260,10 @@ def _change_item(runtime: Runtime, item_id: str) -> Iterator[tuple[Session, Cont
     with runtime.open_transaction() as session:
         item = get_item(session, item_id)
         yield session, item
+    _confirm_change(item)
+
+
+def _confirm_change(item: ContentItem) -> None:
     click.echo(f"Saved {item.title} ({item.status}).")
 
 

@@ -44,7 +44,7 @@ class ItemSource(Base):
     __tablename__ = "item_sources"
 
     item_id: Mapped[ItemKey]
-    # The importer's remarks for the editor, such as a transcript that failed to download.
+    # The importer's and the generator's remarks for the editor, such as a failed download.
     notes: Mapped[list[str]] = mapped_column(JSON)
     # A `SourceContent` as JSON.
     content: Mapped[str]

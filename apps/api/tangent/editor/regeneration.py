@@ -12,7 +12,7 @@ from tangent.catalog.publishing import build_segments
 from tangent.catalog.service import get_item
 from tangent.catalog.types import ItemStatus, SegmentKind
 from tangent.editor import parts
-from tangent.editor.intake import has_source_content, load_source_content
+from tangent.editor.intake import has_source_content, load_source_content, replace_generator_notes
 from tangent.editor.job_queue import ItemJobLease, complete_job, enqueue_job, run_queued_jobs
 from tangent.editor.models import GeneratedPart, ItemEdit, ItemJob, ItemJobStatus, ItemTask
 from tangent.editor.schemas import EditPolicy, GenerationRequest
@@ -39,7 +39,9 @@ def request_generation(session: Session, item: ContentItem, request: GenerationR
     if not set(selected_parts) <= set(item_parts):
         raise InvalidRequestError("invalid_request", f"parts: expected {', '.join(item_parts)}")
 
-    edited_parts = [p for p in parts.list_edited_parts(session, item) if p in selected_parts]
+    edited_parts = [
+        part for part in parts.list_edited_parts(session, item) if part in selected_parts
+    ]
     if edited_parts and request.edits is None:
         names = ", ".join(parts.PART_NAMES[part] for part in edited_parts)
         raise ConflictError("has_edits", f"These have been edited: {names}. Keep or discard them?")
@@ -73,6 +75,7 @@ def _apply_content(
         if parts.PARTS_BY_KIND.get(kind) in part_values:
             drafts = [draft for draft in content.segments if draft.kind is kind]
             _replace_segments(session, item, kind, drafts)
+    replace_generator_notes(session, item, content.notes)
     replaced_parts = [GeneratedPart(value) for value in part_values]
     session.execute(
         delete(ItemEdit).where(ItemEdit.item_id == item.id, ItemEdit.part.in_(replaced_parts))

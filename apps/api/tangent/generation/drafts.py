@@ -6,25 +6,14 @@ from dataclasses import replace
 
 from tangent.catalog.drafts import ItemDraft, SegmentDraft
 from tangent.catalog.types import ItemType, SegmentKind
-from tangent.generation.types import (
-    ContentGenerator,
-    ProgressCallback,
-    SourceContent,
-    ignore_progress,
-)
+from tangent.generation.types import GeneratedContent, SourceContent
 from tangent.text.sentences import count_words
 
 WORDS_PER_MINUTE = 230
 
 
-def generate_item_draft(
-    draft: ItemDraft,
-    source: SourceContent,
-    generator: ContentGenerator,
-    report_progress: ProgressCallback = ignore_progress,
-) -> ItemDraft:
+def complete_draft(draft: ItemDraft, source: SourceContent, content: GeneratedContent) -> ItemDraft:
     """Return a copy of `draft` with its hook, summary, topics, reading time and all segments."""
-    content = generator.generate_content(source, report_progress)
     segments = [*content.segments, *build_source_segments(source)]
     return replace(
         draft,

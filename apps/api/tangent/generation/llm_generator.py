@@ -22,6 +22,11 @@ from tangent.llm import LlmClient
 from tangent.text.markdown import convert_markdown_to_text
 from tangent.text.sentences import count_words
 
+FALLBACK_NOTE = (
+    "The model couldn't write every part, so some text is quoted from the source instead. "
+    "Regenerate to try again."
+)
+
 
 class LlmGenerator:
     """Rewrites the extractive result piece by piece. A piece that the model fails on is kept."""
@@ -45,6 +50,8 @@ class LlmGenerator:
         on_request = partial(report_progress, "Writing the summary", 0.9)
         if overview := writer.write_output(OverviewText, source.title, text, on_request):
             _apply_overview(content, overview, source.type)
+        if writer.has_failed:
+            content.notes.append(FALLBACK_NOTE)
         return content
 
 
@@ -96,6 +103,7 @@ def _rewrite_chapters(
                 for text in output.highlights
             )
         else:
+            writer.has_failed |= output is not None
             highlights.extend(h for h in old_highlights if h.chapter_order == order)
     content.segments = [*_filter_segments(content, SegmentKind.TAKEAWAY), *chapters, *highlights]
     return [chapter.body for chapter in chapters]

@@ -39,6 +39,8 @@ class LlmWriter:
         input_tokens = context_tokens - _MAX_REPLY_TOKENS - _INSTRUCTION_TOKENS
         self._max_chunk_length = input_tokens * _CHARACTERS_PER_TOKEN
         self._failure_count = 0
+        # Whether any output was missing or unusable.
+        self.has_failed = False
 
     def write_output(
         self, output_type: type[OutputT], title: str, text: str, on_request: Callable[[], None]
@@ -55,6 +57,7 @@ class LlmWriter:
             output = self._request_output(output_type, title, text, on_request)
         except LlmError as error:
             self._failure_count += 1
+            self.has_failed = True
             _logger.warning("llm_generation_failed", output=output_type.__name__, error=str(error))
             return None
         self._failure_count = 0

@@ -1,7 +1,7 @@
 """The input, output and interface of a content generator."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Protocol
 
 from pydantic import BaseModel
@@ -54,6 +54,8 @@ class GeneratedContent:
     summary: str
     topics: list[str]
     segments: list[SegmentDraft]
+    # Remarks for the editor.
+    notes: list[str] = field(default_factory=list)
 
 
 def ignore_progress(label: str, fraction: float) -> None:

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session
 
+from tangent.billing.access import had_premium_access
 from tangent.catalog.access import require_segment_access
 from tangent.catalog.models import ContentItem, Segment
 from tangent.catalog.types import SegmentKind
@@ -62,8 +63,7 @@ def _attach_passage(context: UserContext, highlight: Highlight, request: Highlig
         if segment.item_id != request.item_id:
             raise InvalidRequestError("invalid_request", "segmentId belongs to another item.")
         if request.text:
-            premium_end = context.user.entitlement.expires_at
-            had_premium = premium_end is not None and created_at < premium_end
+            had_premium = had_premium_access(context.user.entitlement, created_at)
             require_segment_access(segment, has_premium=had_premium)
         is_chapter = segment.kind is SegmentKind.CHAPTER
         highlight.segment_id = segment.id

@@ -4,6 +4,7 @@ from datetime import datetime
 
 from sqlalchemy import select
 
+from tangent.billing.access import had_premium_access
 from tangent.errors import PaymentRequiredError
 from tangent.http.context import UserContext
 from tangent.review.models import HighlightReview
@@ -29,8 +30,6 @@ def save_review(context: UserContext, request: ReviewRequest) -> ReviewRecord:
 
 
 def _require_early_access(context: UserContext, action_time: datetime) -> None:
-    """Test the entitlement at `action_time`, because a queued review can arrive after expiry."""
-    premium_end = context.user.entitlement.expires_at
-    had_premium = premium_end is not None and action_time < premium_end
+    had_premium = had_premium_access(context.user.entitlement, action_time)
     if not had_premium or FEATURE_ID not in context.settings.early_access_features:
         raise PaymentRequiredError("early_access", "Daily review is in early access.")

@@ -1,7 +1,9 @@
-"""The transcript and chapters that accompany a recording."""
+"""The transcript, chapters and poster frame that accompany a recording."""
 
 import time
 from collections import Counter
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from typing import TypeVar
 from urllib.parse import urlsplit
@@ -16,6 +18,7 @@ from tangent.sources.parsers.documents import (
     Episode,
     Transcript,
 )
+from tangent.sources.parsers.recordings import probe_recording
 from tangent.sources.storage import JobFiles
 
 CompanionT = TypeVar("CompanionT", Transcript, ChapterList)
@@ -39,18 +42,18 @@ class HostCircuitBreaker:
         self._failure_counts: Counter[str] = Counter()
         self._suspensions: dict[str, tuple[float, str]] = {}
 
-    def fetch_document(self, fetcher: SourceFetcher, url: str) -> Document:
+    @contextmanager
+    def guard_request(self, url: str) -> Iterator[None]:
         host = urlsplit(url).netloc
         resume_time, reason = self._suspensions.get(host, (0, ""))
         if time.monotonic() < resume_time:
             raise SourceError(reason)
         try:
-            content, _ = fetch_content(fetcher, FetchRequest(url))
+            yield
         except SourceError as error:
             self._record_failure(host, error)
             raise
         del self._failure_counts[host]
-        return parse_document(content)
 
     def _record_failure(self, host: str, error: SourceError) -> None:
         self._failure_counts[host] += isinstance(error, HostUnreachableError)
@@ -68,7 +71,7 @@ def fetch_episode_companions(
     reasons = []
     for link in episode.transcript_links[:_MAX_TRANSCRIPT_LINK_COUNT]:
         try:
-            companions.transcript = _require(breaker.fetch_document(fetcher, link.url), Transcript)
+            companions.transcript = _fetch_companion(fetcher, breaker, link.url, Transcript)
             break
         except SourceError as error:
             reasons.append(error.message)
@@ -76,7 +79,7 @@ def fetch_episode_companions(
         companions.notes.append(f"The publisher's transcript couldn't be used. {reasons[0]}")
     if episode.chapters_url:
         try:
-            chapters = _require(breaker.fetch_document(fetcher, episode.chapters_url), ChapterList)
+            chapters = _fetch_companion(fetcher, breaker, episode.chapters_url, ChapterList)
             companions.markers = chapters.markers or episode.markers
         except SourceError as error:
             if not episode.markers:
@@ -86,6 +89,19 @@ def fetch_episode_companions(
     return companions
 
 
+def fetch_poster_frame(
+    fetcher: SourceFetcher, breaker: HostCircuitBreaker, media_url: str, files: JobFiles
+) -> str | None:
+    """Download the video, keep only its poster frame, and return that frame's `cover_url`."""
+    path = files.create_input_path("file", "download")
+    try:
+        with breaker.guard_request(media_url), path.open("wb") as file:
+            fetcher.fetch(FetchRequest(media_url, allows_recording=True), file)
+        return files.save_cover(probe_recording(path, path.name).cover_image)
+    finally:
+        files.delete_inputs()
+
+
 def load_attached_companions(
     fetcher: SourceFetcher, files: JobFiles, transcript_url: str | None
 ) -> Companions:
@@ -93,18 +109,26 @@ def load_attached_companions(
     companions = Companions()
     try:
         if path := files.find_input_path("transcript"):
-            companions.transcript = _require(parse_file(path, path.name), Transcript)
+            companions.transcript = _require_type(parse_file(path, path.name), Transcript)
         elif transcript_url:
             content, _ = fetch_content(fetcher, FetchRequest(transcript_url))
-            companions.transcript = _require(parse_document(content), Transcript)
+            companions.transcript = _require_type(parse_document(content), Transcript)
         if path := files.find_input_path("chapters"):
-            companions.markers = _require(parse_file(path, path.name), ChapterList).markers
+            companions.markers = _require_type(parse_file(path, path.name), ChapterList).markers
     except SourceError as error:
         raise SourceError(f"An attachment couldn't be used. {error.message}") from error
     return companions
 
 
-def _require(document: Document, expected_type: type[CompanionT]) -> CompanionT:
+def _fetch_companion(
+    fetcher: SourceFetcher, breaker: HostCircuitBreaker, url: str, expected_type: type[CompanionT]
+) -> CompanionT:
+    with breaker.guard_request(url):
+        content, _ = fetch_content(fetcher, FetchRequest(url))
+    return _require_type(parse_document(content), expected_type)
+
+
+def _require_type(document: Document, expected_type: type[CompanionT]) -> CompanionT:
     if isinstance(document, expected_type):
         return document
     if expected_type is Transcript:

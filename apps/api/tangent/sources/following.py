@@ -12,11 +12,7 @@ from tangent.errors import InvalidRequestError, NotFoundError
 from tangent.events.models import EventName
 from tangent.events.service import publish_event
 from tangent.runtime import Runtime
-from tangent.sources.episodes import (
-    enqueue_episodes,
-    find_episode_item_ids,
-    update_imported_episode,
-)
+from tangent.sources.episodes import EpisodeMatch, enqueue_episodes, match_episodes
 from tangent.sources.errors import SourceError
 from tangent.sources.fetching import CacheValidators, FetchRequest, fetch_content
 from tangent.sources.identity import IdentifiedEpisode, identify_episodes
@@ -25,6 +21,8 @@ from tangent.sources.parsers.detection import parse_document
 from tangent.sources.parsers.documents import Feed
 
 REFRESH_INTERVAL = timedelta(hours=1)
+# For this long after an episode's import, each check tries to fetch its missing transcript.
+TRANSCRIPT_RETRY_PERIOD = timedelta(days=7)
 
 
 def follow_feed(session: Session, job: ImportJob, episodes: Sequence[IdentifiedEpisode]) -> None:
@@ -66,7 +64,7 @@ def refresh_due_feeds(runtime: Runtime) -> None:
 
 
 def refresh_feed(runtime: Runtime, feed: FollowedFeed) -> list[ImportJob]:
-    """Fetch `feed` with a conditional request and return the jobs of its new episodes."""
+    """Fetch `feed` with a conditional request and return the jobs that it causes."""
     # Scheduling first keeps a feed that causes an unexpected error from being fetched in a loop.
     _record_check(runtime, feed.id)
     request = FetchRequest(feed.url, CacheValidators(feed.etag, feed.last_modified))
@@ -83,10 +81,12 @@ def refresh_feed(runtime: Runtime, feed: FollowedFeed) -> list[ImportJob]:
         stored_feed = session.get(FollowedFeed, feed.id)
         if stored_feed is None:
             return []
-        stored_feed.etag = result.validators.etag
-        stored_feed.last_modified = result.validators.last_modified
+        jobs = _enqueue_changes(session, stored_feed, episodes)
+        # A job can end without its transcript, so the check after it reads the whole feed again.
+        validators = CacheValidators() if jobs else result.validators
+        stored_feed.etag, stored_feed.last_modified = validators.etag, validators.last_modified
         publish_event(session, EventName.IMPORT, {"feedId": feed.id})
-        return _enqueue_new_episodes(session, stored_feed, episodes)
+        return jobs
 
 
 def _record_check(runtime: Runtime, feed_id: str, error: SourceError | None = None) -> None:
@@ -100,17 +100,18 @@ def _record_check(runtime: Runtime, feed_id: str, error: SourceError | None = No
                 publish_event(session, EventName.IMPORT, {"feedId": feed_id})
 
 
-def _enqueue_new_episodes(
+def _enqueue_changes(
     session: Session, feed: FollowedFeed, episodes: Sequence[IdentifiedEpisode]
 ) -> list[ImportJob]:
     seen_keys = set(feed.seen_keys)
-    changed_episodes = [episode for episode in episodes if not seen_keys.issuperset(episode.keys)]
-    new_episodes = []
-    item_ids = find_episode_item_ids(session, changed_episodes)
-    for episode, item_id in zip(changed_episodes, item_ids, strict=True):
-        if item_id:
-            update_imported_episode(session, item_id, episode)
-        elif seen_keys.isdisjoint(episode.keys):
-            new_episodes.append(episode)
-    feed.seen_keys = sorted(seen_keys.union(*(episode.keys for episode in changed_episodes)))
-    return enqueue_episodes(session, new_episodes, ItemStatus.DRAFT)
+    retry_cutoff_time = get_current_time() - TRANSCRIPT_RETRY_PERIOD
+
+    def needs_import(match: EpisodeMatch) -> bool:
+        if match.item is None:
+            return seen_keys.isdisjoint(match.identified.keys)
+        has_changed = not seen_keys.issuperset(match.identified.keys)
+        return has_changed or (not match.is_imported and match.item.created_at > retry_cutoff_time)
+
+    matches = list(filter(needs_import, match_episodes(session, episodes)))
+    feed.seen_keys = sorted(seen_keys.union(*(episode.keys for episode in episodes)))
+    return enqueue_episodes(session, matches, ItemStatus.DRAFT)

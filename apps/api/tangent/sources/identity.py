@@ -54,18 +54,24 @@ def _list_episode_keys(episode: Episode) -> list[str]:
 
 
 def load_item_ids(session: Session, keys: Sequence[str]) -> dict[str, str]:
-    """Return the item id for each of `keys` that is known, in the order of `keys`."""
+    """Return the item id for each of `keys` that is known."""
     item_ids: dict[str, str] = {}
     for start in range(0, len(keys), _KEYS_PER_QUERY):
         condition = SourceKey.key.in_(keys[start : start + _KEYS_PER_QUERY])
         item_ids |= {
             row.key: row.item_id for row in session.scalars(select(SourceKey).where(condition))
         }
-    return {key: item_ids[key] for key in keys if key in item_ids}
+    return item_ids
+
+
+def find_item_ids(session: Session, key_lists: Sequence[Sequence[str]]) -> list[str | None]:
+    """Return, for each list, the item id of its first known key."""
+    item_ids = load_item_ids(session, [key for keys in key_lists for key in keys])
+    return [next(filter(None, map(item_ids.get, keys)), None) for keys in key_lists]
 
 
 def find_item_id(session: Session, keys: Sequence[str]) -> str | None:
-    return next(iter(load_item_ids(session, keys).values()), None)
+    return find_item_ids(session, [keys])[0]
 
 
 def store_keys(session: Session, item_id: str, keys: Sequence[str]) -> None:

@@ -3,7 +3,6 @@
 import time
 from collections.abc import Sequence
 from contextlib import ExitStack
-from datetime import UTC, datetime
 from pathlib import Path
 
 import click
@@ -15,7 +14,7 @@ from tangent.generation.types import ProgressCallback
 from tangent.runtime import Runtime
 from tangent.sources import following, service
 from tangent.sources.commands import EXISTING_FILE, item_type_option
-from tangent.sources.episodes import load_feed_episodes
+from tangent.sources.episodes import get_sort_date, load_feed_episodes
 from tangent.sources.leases import claim_job
 from tangent.sources.models import ImportJob, ImportStatus
 from tangent.sources.parsers.detection import check_file_size
@@ -26,7 +25,6 @@ from tangent.sources.storage import InputRole
 
 _BAR_FORMAT = "{percentage:3.0f}%|{bar:30}| {elapsed} {desc}"
 _POLL_INTERVAL_SEC = 0.1
-_UNKNOWN_DATE = datetime.min.replace(tzinfo=UTC)
 
 
 @click.command("import")
@@ -130,7 +128,7 @@ def _choose_episode_indexes(job: ImportJob, match: str, latest: int | None) -> l
         for index, episode in enumerate(episodes)
         if match.casefold() in episode.title.casefold()
     ]
-    indexes.sort(key=lambda index: episodes[index].published_at or _UNKNOWN_DATE, reverse=True)
+    indexes.sort(key=lambda index: get_sort_date(episodes[index]), reverse=True)
     return indexes[:latest]
 
 

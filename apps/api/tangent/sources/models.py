@@ -51,7 +51,7 @@ class ImportJob(LeasedJob):
     failure_reason: Mapped[str | None]
     notes: Mapped[list[str]] = mapped_column(JSON, default=list)
     item_id: Mapped[str | None] = mapped_column(ForeignKey("content_items.id", ondelete="CASCADE"))
-    # True when `item_id` is an item that an earlier import created.
+    # True when an earlier import created `item_id` and this one added nothing to it.
     is_duplicate: Mapped[bool] = mapped_column(default=False)
 
 

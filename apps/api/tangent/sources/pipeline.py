@@ -4,26 +4,31 @@ Only the last step writes content, in one transaction, so an interrupted run lea
 """
 
 from contextlib import suppress
+from functools import partial
 from pathlib import Path
 
 import structlog
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tangent.catalog.drafts import ItemDraft
-from tangent.catalog.types import ItemStatus
-from tangent.editor.intake import store_imported_item
-from tangent.generation.drafts import generate_item_draft
+from tangent.catalog.models import ContentItem
+from tangent.catalog.service import get_item
+from tangent.catalog.types import ItemStatus, ItemType
+from tangent.editor.intake import attach_transcript, store_imported_item
+from tangent.generation.drafts import complete_draft
 from tangent.leases import MAX_ATTEMPT_COUNT, LeaseLostError
 from tangent.runtime import Runtime
 from tangent.sources import conversion
 from tangent.sources.companions import (
     HostCircuitBreaker,
     fetch_episode_companions,
+    fetch_poster_frame,
     load_attached_companions,
 )
 from tangent.sources.conversion import PreparedSource
 from tangent.sources.downloading import download_document
-from tangent.sources.episodes import apply_item_status
+from tangent.sources.episodes import HAS_TRANSCRIPT, apply_item_status
 from tangent.sources.errors import SourceError
 from tangent.sources.identity import IdentifiedEpisode, find_item_id, identify_episodes, store_keys
 from tangent.sources.leases import ImportLease
@@ -78,13 +83,13 @@ class ImportPipeline:
         if self._job.attempt_count > MAX_ATTEMPT_COUNT:
             raise SourceError("The server stopped several times during this import.")
         if self._job.episode:
-            self._generate_item(self._prepare_episode())
+            self._import_item(self._prepare_episode())
             return
         document, path = self._read_document()
         if isinstance(document, Feed):
             self._offer_episodes(document)
         else:
-            self._generate_item(self._prepare_document(document, path))
+            self._import_item(self._prepare_document(document, path))
         self._files.delete_inputs()
 
     def _read_document(self) -> tuple[Document, Path]:
@@ -111,11 +116,21 @@ class ImportPipeline:
 
     def _prepare_episode(self) -> PreparedSource:
         identified = IdentifiedEpisode.model_validate(self._job.episode)
-        if identified.episode.transcript_links or identified.episode.chapters_url:
+        episode = identified.episode
+        if episode.transcript_links or episode.chapters_url:
             self._lease.report_step(_COMPANION_STEP, "Fetching the transcript", is_slow=True)
         breaker = self._runtime.get_instance(HostCircuitBreaker)
-        companions = fetch_episode_companions(self._fetcher, breaker, identified.episode)
-        return conversion.prepare_episode(identified, companions)
+        companions = fetch_episode_companions(self._fetcher, breaker, episode)
+        source = conversion.prepare_episode(identified, companions)
+        needs_poster = episode.type is ItemType.VIDEO and episode.inherits_cover
+        if needs_poster and not self._is_imported(source):
+            self._lease.report_step(_COMPANION_STEP, "Taking a poster frame", is_slow=True)
+            try:
+                url = fetch_poster_frame(self._fetcher, breaker, episode.media_url, self._files)
+                source.draft.cover_url = url or episode.cover_url
+            except SourceError as error:
+                source.notes.append(f"No poster frame could be taken. {error.message}")
+        return source
 
     def _prepare_document(
         self, document: Book | Article | Recording | Transcript | ChapterList, path: Path
@@ -134,40 +149,37 @@ class ImportPipeline:
         title = derive_title(job.file_name or get_url_file_name(job.url or ""))
         return conversion.prepare_transcript(document, companions, title, job.url)
 
-    def _generate_item(self, source: PreparedSource) -> None:
+    def _import_item(self, source: PreparedSource) -> None:
         self._job.title, self._job.type = source.draft.title, source.draft.type
-        with self._runtime.open_session() as session:
-            is_imported = find_item_id(session, source.keys) is not None
-        draft = source.draft
-        if not is_imported:
-            generator = self._runtime.services.content_generator
-            draft = generate_item_draft(draft, source.content, generator, self._report_generation)
+        draft = None if self._is_imported(source) else self._generate_draft(source)
         self._lease.report_step(_STORAGE_STEP, "Saving")
-        if self._store_item(source, draft).is_duplicate:
-            self._files.delete_outputs()
-
-    def _report_generation(self, label: str, fraction: float) -> None:
-        uses_model = self._runtime.settings.llm_base_url is not None
-        self._lease.report_step(_GENERATION_STEP, label, fraction, is_slow=uses_model)
-
-    def _store_item(self, source: PreparedSource, draft: ItemDraft) -> ImportJob:
         with self._lease.open_transaction() as (session, job):
             # Another process may have imported the same source during generation.
             item_id = find_item_id(session, source.keys)
-            job.is_duplicate = item_id is not None
             if item_id is None:
-                is_draft = job.item_status is ItemStatus.DRAFT
-                status = ItemStatus.DRAFT if is_draft else ItemStatus.REVIEW
-                item = store_imported_item(
-                    session, draft, source.content, status, notes=source.notes
-                )
-                item_id, job.notes = item.id, source.notes
-            store_keys(session, item_id, source.keys)
-            apply_item_status(session, item_id, job.item_status)
-            job.item_id, job.title, job.type = item_id, draft.title, draft.type
+                item = _store_new_item(session, job, source, draft)
+            else:
+                item = get_item(session, item_id)
+                _update_stored_item(session, job, source, item)
+            store_keys(session, item.id, source.keys)
+            apply_item_status(session, item, job.item_status)
+            job.item_id, job.title, job.type = item.id, source.draft.title, item.type
             job.episode = None
             _end_run(session, job, ImportStatus.DONE)
-        return job
+        if item_id is not None:
+            self._files.delete_outputs()
+
+    def _is_imported(self, source: PreparedSource) -> bool:
+        with self._runtime.open_session() as session:
+            return find_item_id(session, source.keys) is not None
+
+    def _generate_draft(self, source: PreparedSource) -> ItemDraft:
+        uses_model = self._runtime.settings.llm_base_url is not None
+        report_progress = partial(self._lease.report_step, _GENERATION_STEP, is_slow=uses_model)
+        generator = self._runtime.services.content_generator
+        content = generator.generate_content(source.content, report_progress)
+        source.notes.extend(content.notes)
+        return complete_draft(source.draft, source.content, content)
 
     def _describe_failure(self, error: Exception) -> str:
         if isinstance(error, SourceError):
@@ -182,6 +194,29 @@ class ImportPipeline:
             self._files.delete_outputs()
             job.title, job.type, job.failure_reason = self._job.title, self._job.type, reason
             _end_run(session, job, ImportStatus.FAILED)
+
+
+def _store_new_item(
+    session: Session, job: ImportJob, source: PreparedSource, draft: ItemDraft | None
+) -> ContentItem:
+    """`draft` is None when generation was skipped for an item that has been deleted since."""
+    if draft is None:
+        raise SourceError("An earlier import of this was deleted just now. Try again.")
+    status = ItemStatus.DRAFT if job.item_status is ItemStatus.DRAFT else ItemStatus.REVIEW
+    job.notes = source.notes
+    return store_imported_item(session, draft, source.content, status, notes=source.notes)
+
+
+def _update_stored_item(
+    session: Session, job: ImportJob, source: PreparedSource, item: ContentItem
+) -> None:
+    """The only change that a second import makes is to add a transcript that the first lacked."""
+    has_transcript = session.scalar(select(HAS_TRANSCRIPT).where(ContentItem.id == item.id))
+    job.is_duplicate = has_transcript or not source.content.transcript
+    if not job.is_duplicate:
+        item.duration_sec = item.duration_sec or source.draft.duration_sec
+        attach_transcript(session, item, source.content, source.notes)
+        job.notes = ["The transcript was added to the earlier import.", *source.notes]
 
 
 def _end_run(session: Session, job: ImportJob, status: ImportStatus) -> None:

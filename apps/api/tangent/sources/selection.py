@@ -5,7 +5,7 @@ from collections.abc import Collection
 from sqlalchemy.orm import Session
 
 from tangent.errors import InvalidRequestError
-from tangent.sources.episodes import enqueue_episodes, find_episode_item_ids, load_feed_episodes
+from tangent.sources.episodes import enqueue_episodes, load_feed_episodes, match_episodes
 from tangent.sources.following import follow_feed
 from tangent.sources.models import ImportJob, ImportStatus
 from tangent.sources.schemas import FeedEpisode, FeedEpisodeList, FeedEpisodeQuery
@@ -15,14 +15,14 @@ EPISODE_PAGE_SIZE = 100
 
 
 def list_episodes(session: Session, job: ImportJob, query: FeedEpisodeQuery) -> FeedEpisodeList:
-    matches = [
+    results = [
         (index, identified)
         for index, identified in enumerate(load_feed_episodes(job))
         if query.q.casefold() in identified.episode.title.casefold()
     ]
     end = query.cursor + EPISODE_PAGE_SIZE
-    page = matches[query.cursor : end]
-    item_ids = find_episode_item_ids(session, [identified for _, identified in page])
+    page = results[query.cursor : end]
+    matches = match_episodes(session, [identified for _, identified in page])
     items = [
         FeedEpisode(
             index=index,
@@ -30,15 +30,13 @@ def list_episodes(session: Session, job: ImportJob, query: FeedEpisodeQuery) -> 
             title=identified.episode.title,
             duration_sec=identified.episode.duration_sec,
             published_at=identified.episode.published_at,
-            has_transcript=any(
-                link.format != "text" for link in identified.episode.transcript_links
-            ),
-            is_imported=item_id is not None,
+            has_transcript=identified.episode.has_timed_transcript,
+            is_imported=match.is_imported,
         )
-        for (index, identified), item_id in zip(page, item_ids, strict=True)
+        for (index, identified), match in zip(page, matches, strict=True)
     ]
-    next_cursor = str(end) if end < len(matches) else None
-    return FeedEpisodeList(items=items, next_cursor=next_cursor, total_count=len(matches))
+    next_cursor = str(end) if end < len(results) else None
+    return FeedEpisodeList(items=items, next_cursor=next_cursor, total_count=len(results))
 
 
 def select_episodes(
@@ -53,4 +51,4 @@ def select_episodes(
     job.status, job.feed_episodes = ImportStatus.DONE, None
     publish_job_event(session, job)
     selected_episodes = [episodes[index] for index in sorted(set(indexes))]
-    return enqueue_episodes(session, selected_episodes, job.item_status)
+    return enqueue_episodes(session, match_episodes(session, selected_episodes), job.item_status)

@@ -6,7 +6,7 @@ from tangent.catalog.drafts import ItemDraft
 from tangent.catalog.types import ItemStatus
 from tangent.database import generate_id
 from tangent.editor.intake import store_imported_item
-from tangent.generation.drafts import generate_item_draft
+from tangent.generation.drafts import complete_draft
 from tangent.generation.extractive import ExtractiveGenerator
 from tests.editor.support import ScriptedGenerator, SilentSynthesizer
 from tests.generation.samples import build_book, build_recording
@@ -33,7 +33,7 @@ def import_item(runtime):
 
     def store_source(source, status=ItemStatus.REVIEW, notes=()):
         draft = ItemDraft(source.type, source.title, generate_id())
-        draft = generate_item_draft(draft, source, ExtractiveGenerator())
+        draft = complete_draft(draft, source, ExtractiveGenerator().generate_content(source))
         with runtime.open_transaction() as session:
             return store_imported_item(session, draft, source, status, notes).id
 

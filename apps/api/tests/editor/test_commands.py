@@ -3,7 +3,10 @@ import json
 import pytest
 
 from tangent.generation.audio import create_silence, encode_aac
+from tangent.generation.llm_generator import FALLBACK_NOTE
+from tangent.sources.parsers.recordings import probe_recording
 from tests.editor.support import fetch_item, fetch_segments
+from tests.generation.samples import build_article
 
 
 @pytest.fixture
@@ -108,3 +111,38 @@ def test_related_prints_connected_items(run_items, podcast_id, add_item):
     expected_id = add_item(title="Telescope, galaxy, comet and orbit", topics=["science"])
 
     assert run_items("related", podcast_id).split()[0] == expected_id
+
+
+def test_publish_prints_what_the_item_is_missing(run_items, book_id):
+    assert "No narration for 3 of 3 chapters." in run_items("publish", book_id)
+
+
+def test_narration_is_probed_without_the_write_lock(
+    run_items, editor, book_id, tmp_path, monkeypatch
+):
+    encode_aac(create_silence(1), tmp_path / "recording.m4a")
+    chapter_id = fetch_segments(editor, book_id, "chapter")[0]["id"]
+
+    def edit_and_probe(*arguments):
+        editor.patch(f"/admin/items/{book_id}", json={"title": "Edited meanwhile"})
+        return probe_recording(*arguments)
+
+    monkeypatch.setattr("tangent.editor.narration.probe_recording", edit_and_probe)
+
+    run_items("upload-narration", book_id, chapter_id, str(tmp_path / "recording.m4a"))
+
+    assert fetch_item(editor, book_id)["title"] == "Edited meanwhile"
+
+
+def test_fallback_note_lasts_until_a_generation_without_it(
+    run_items, editor, generator, import_item
+):
+    item_id = import_item(build_article(), notes=["From the import."])
+    messages = []
+
+    for notes in ([FALLBACK_NOTE], []):
+        generator.on_content = lambda content, notes=notes: content.notes.extend(notes)
+        run_items("generate", item_id)
+        messages.append([note["message"] for note in fetch_item(editor, item_id)["notes"]])
+
+    assert messages == [["From the import.", FALLBACK_NOTE], ["From the import."]]

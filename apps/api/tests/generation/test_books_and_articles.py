@@ -3,7 +3,7 @@ import re
 import pytest
 
 from tangent.catalog.drafts import ItemDraft
-from tangent.generation.drafts import generate_item_draft
+from tangent.generation.drafts import complete_draft
 from tangent.generation.extractive import ExtractiveGenerator
 from tangent.generation.quotation import quote_text
 from tangent.generation.types import TextSection
@@ -78,9 +78,7 @@ def test_article_hook_is_its_definition_without_asides():
 def test_article_draft_keeps_its_markdown_sections():
     source = build_article()
 
-    draft = generate_item_draft(
-        ItemDraft(source.type, "Comet", "ref"), source, ExtractiveGenerator()
-    )
+    draft = complete_draft(ItemDraft(source.type, "Comet", "ref"), source, generate_content(source))
 
     assert [(s.title, s.level, s.body) for s in draft.segments] == [
         (section.title, section.level, section.body) for section in source.sections

@@ -1,7 +1,10 @@
+from dataclasses import replace
+
 import pytest
 
 from tangent.generation.extractive import ExtractiveGenerator
 from tangent.generation.factory import create_content_generator
+from tangent.generation.llm_generator import FALLBACK_NOTE
 from tangent.generation.llm_writer import MAX_CONSECUTIVE_FAILURES, split_into_chunks
 from tangent.generation.types import PublisherChapter
 from tests.generation.samples import build_article, build_book, build_recording, filter_kind
@@ -72,6 +75,10 @@ def test_model_keeps_publisher_chapter_titles(generate_content):
     assert filter_kind(generate_content(source), "key_moment")[0].title == "Theirs"
 
 
+def test_complete_model_output_has_no_note(generate_content):
+    assert generate_content(build_book()).notes == []
+
+
 def test_model_writes_a_lens(generate_content):
     content = generate_content(build_book())
 
@@ -110,9 +117,10 @@ def test_chapter_of_the_wrong_length_stays_extractive(generate_content, server, 
     server.replies["ChapterText"] = {"summary": "word " * word_count, "highlights": ["One."]}
     expected = ExtractiveGenerator().generate_content(build_book())
 
-    assert filter_kind(generate_content(build_book()), "chapter") == filter_kind(
-        expected, "chapter"
-    )
+    content = generate_content(build_book())
+
+    assert filter_kind(content, "chapter") == filter_kind(expected, "chapter")
+    assert content.notes == [FALLBACK_NOTE]
 
 
 def test_invalid_overview_does_not_discard_the_other_parts(generate_content, server):
@@ -126,8 +134,9 @@ def test_invalid_overview_does_not_discard_the_other_parts(generate_content, ser
 
 def test_outage_gives_the_extractive_result_after_a_few_requests(generate_content, server):
     server.status = 503
+    expected = ExtractiveGenerator().generate_content(build_book())
 
-    assert generate_content(build_book()) == ExtractiveGenerator().generate_content(build_book())
+    assert generate_content(build_book()) == replace(expected, notes=[FALLBACK_NOTE])
     assert len(server.requests) == MAX_CONSECUTIVE_FAILURES
 
 

@@ -15,6 +15,7 @@ PUBLIC_ROUTES = {
     "GET /health",
     "GET /logo.png",
     "GET /shared/{token}",
+    "GET /topics",
     "POST /auth/code/request",
     "POST /auth/code/verify",
 }

@@ -38,6 +38,10 @@ def build_feed(*entries, title="Night School"):
     )
 
 
+def build_transcript_tag(url):
+    return f'<podcast:transcript url="{url}" type="text/vtt"/>'
+
+
 def build_captions(*texts):
     """Return WebVTT with one three-second cue for each text."""
     cues = (f"{3 * index}.000 --> {3 * index + 3}.000\n{text}" for index, text in enumerate(texts))

@@ -5,16 +5,14 @@ import pytest
 from tests.sources.builders import (
     CASES_DIRECTORY,
     FEED_URL,
+    FIXTURES_URL,
     build_captions,
     build_entry,
     build_feed,
+    build_transcript_tag,
 )
 
 DATE = "<pubDate>Mon, 04 Mar 2024 09:00:00 GMT</pubDate>"
-
-
-def build_transcript_tag(url):
-    return f'<podcast:transcript url="{url}" type="text/vtt"/>'
 
 
 def list_segments(editor, item, kind):
@@ -158,3 +156,47 @@ def test_linked_chapters_become_key_moments(console, editor, fetcher):
         (0, "Moon"),
         (60, "Sun"),
     ]
+
+
+def test_latest_episode_becomes_the_newest_item(console, fetcher):
+    later_date = DATE.replace("2024", "2025")
+    fetcher.responses[FEED_URL] = build_feed(build_entry(2, later_date), build_entry(1, DATE))
+
+    console.import_episodes(FEED_URL, [0, 1])
+
+    assert [item.title for item in console.list_items()] == ["Lesson 1", "Lesson 2"]
+
+
+def build_video_feed(url, extra=""):
+    entry = build_entry(1, extra, url=url).replace("audio/mpeg", "video/mp4")
+    return build_feed('<itunes:image href="https://example.com/show.jpg"/>', entry)
+
+
+def test_video_without_an_image_gets_a_poster_frame_and_still_streams(console, fetcher):
+    url = f"{FIXTURES_URL}/the-waggle-dance.mp4"
+    fetcher.responses[FEED_URL] = build_video_feed(url)
+
+    console.import_episodes(FEED_URL, [0])
+
+    (item,) = console.list_items()
+    assert (item.media_url, console.list_files()) == (url, ["cover.jpg"])
+    assert item.cover_url.endswith("/cover.jpg")
+
+
+def test_video_with_its_own_image_is_not_downloaded(console, fetcher):
+    image_tag = '<itunes:image href="https://example.com/1.jpg"/>'
+    fetcher.responses[FEED_URL] = build_video_feed("https://example.com/1.mp4", image_tag)
+
+    console.import_episodes(FEED_URL, [0])
+
+    assert [request.url for request in fetcher.requests] == [FEED_URL]
+
+
+def test_unreachable_video_keeps_the_image_of_its_show(console, editor, fetcher):
+    fetcher.responses[FEED_URL] = build_video_feed("https://example.com/1.mp4")
+
+    console.import_episodes(FEED_URL, [0])
+
+    item = editor.get(f"/admin/items/{console.list_items()[0].id}").json
+    assert item["coverUrl"] == "https://example.com/show.jpg"
+    assert item["notes"][0]["message"].startswith("No poster frame")

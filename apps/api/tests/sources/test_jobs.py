@@ -1,7 +1,9 @@
 """Failure, interruption, cancellation and progress of import jobs."""
 
 import sqlite3
+import threading
 from contextlib import closing
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -9,7 +11,9 @@ import time_machine
 from sqlalchemy import select
 
 from tangent.clock import get_current_time
+from tangent.errors import UnavailableError
 from tangent.events.models import Event, EventName
+from tangent.generation.extractive import ExtractiveGenerator
 from tangent.sources import leases, pipeline
 from tangent.sources.jobs import delete_old_imports, run_queued_imports
 from tangent.sources.leases import claim_job
@@ -145,3 +149,40 @@ def test_cleanup_deletes_finished_jobs_and_keeps_failed_ones(console, editor, ru
 
     assert editor.get(f"/admin/imports/{job_id}").status_code == 404
     assert console.list_files() == ["file-notes.txt"]
+
+
+def test_lease_renewal_continues_after_a_busy_database(runtime, job_id, monkeypatch):
+    monkeypatch.setattr("tangent.leases._RENEWAL_INTERVAL_SEC", 0.001)
+    lease = claim_job(runtime)
+    attempts = threading.Semaphore(0)
+
+    def fail_renewal():
+        attempts.release()
+        raise UnavailableError("database_unavailable", "Busy")
+
+    monkeypatch.setattr(lease, "open_transaction", fail_renewal)
+
+    with lease.keep_alive():
+        assert [attempts.acquire(timeout=5) for _ in range(2)] == [True, True]
+
+
+def test_duplicate_of_an_item_deleted_meanwhile_stores_nothing(console, job_id, monkeypatch):
+    monkeypatch.setattr(ImportPipeline, "_is_imported", lambda *_: True)
+
+    run_queued_imports(console.runtime)
+
+    assert (console.list_items(), console.list_jobs()[0]["status"]) == ([], "failed")
+
+
+def test_generator_notes_reach_the_editor(console, job_id, editor, monkeypatch):
+    generate_content = ExtractiveGenerator.generate_content
+    monkeypatch.setattr(
+        ExtractiveGenerator,
+        "generate_content",
+        lambda *arguments: replace(generate_content(*arguments), notes=["Check this."]),
+    )
+
+    run_queued_imports(console.runtime)
+
+    notes = editor.get(f"/admin/items/{console.list_items()[0].id}").json["notes"]
+    assert "Check this." in [note["message"] for note in notes]

@@ -63,6 +63,8 @@ class Episode:
     published_at: datetime | None = None
     page_url: str | None = None
     cover_url: str | None = None
+    # True when `cover_url` is the show's, because the entry has no image.
+    inherits_cover: bool = False
     copyright: str | None = None
     categories: list[str] = field(default_factory=list)
     # In order of preference.
@@ -70,6 +72,10 @@ class Episode:
     chapters_url: str | None = None
     # Podlove chapters, or the timestamps of the show notes.
     markers: list[ChapterMarker] = field(default_factory=list)
+
+    @property
+    def has_timed_transcript(self) -> bool:
+        return any(link.format != "text" for link in self.transcript_links)
 
 
 @dataclass(frozen=True, slots=True)

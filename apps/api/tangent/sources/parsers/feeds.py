@@ -66,6 +66,7 @@ def _parse_episode(entry: FeedElement, show: _Show) -> Episode | None:
         for chapter in entry.find_all("psc:chapter")
     )
     dates = (parse_date(get_text(element)) for element in entry.find_all(*_DATE_NAMES))
+    cover_url = entry.find_url(*_COVER_NAMES)
     return Episode(
         type=item_type,
         title=entry.find_text(*_TITLE_NAMES) or "Untitled episode",
@@ -76,7 +77,8 @@ def _parse_episode(entry: FeedElement, show: _Show) -> Episode | None:
         duration_sec=_find_duration(entry),
         published_at=next(filter(None, dates), None),
         page_url=entry.find_url("link") or show.page_url,
-        cover_url=entry.find_url(*_COVER_NAMES) or show.cover_url,
+        cover_url=cover_url or show.cover_url,
+        inherits_cover=cover_url is None,
         copyright=show.copyright,
         categories=list(dict.fromkeys(_list_categories(entry) + show.categories)),
         transcript_links=list_transcript_links(entry, show.language),
