@@ -16,7 +16,6 @@ _SPONSOR = re.compile(
 )
 _PROMOTION = re.compile(
     r"https?://|www\.|\w\.(?:com|org|net|fm|io|co|tv|dev|ly|me)\b|\bdot com\b|(?<!\w)@\w|\w@\w"
-    r""
     r"|^\[.*\]\.?$|\b(?:stay tuned|wherever you (?:get|find|listen))\b"
     r"|^\W*\d{1,2}:\d\d|\b(?:podcast (?:player|app) of|your (?:favorite )?podcast (?:player|app))"
     r"|\b(?:patreon|(?:our|my) patrons|show ?notes|privacy (?:policy|information)"

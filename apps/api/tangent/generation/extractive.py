@@ -3,14 +3,17 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from tangent.catalog.access import FREE_SEGMENT_COUNTS
 from tangent.catalog.drafts import SegmentDraft
 from tangent.catalog.types import ItemType
-from tangent.generation.analysis import Sentence, analyze_prose
+from tangent.generation.analysis import Sentence, analyze_prose, compute_term_weights
 from tangent.generation.boilerplate import extract_content_sentences
+from tangent.generation.chapter_titles import format_chapter_titles, is_descriptive_title
 from tangent.generation.lens import build_lens_segments
 from tangent.generation.outline import PART_KINDS, outline_recording
 from tangent.generation.quotation import quote_passages, quote_text
 from tangent.generation.recording import build_recording_segments
+from tangent.generation.selection import Passage, select_claims
 from tangent.generation.summary import (
     MAX_SUMMARY_WORDS,
     describe_contents,
@@ -38,6 +41,8 @@ from tangent.text.sentences import count_words, split_sentences
 _MIN_DESCRIPTION_WORDS = 15
 # With less source text, quoting it for the summary would leave too little for the segments.
 _MIN_RESERVING_WORDS = 600
+_MIN_CONTENTS_TITLE_COUNT = 3
+_CONTENTS_CLAIM_COUNT = 2
 
 
 @dataclass(frozen=True, slots=True)
@@ -77,16 +82,20 @@ def _generate_article(source: SourceContent) -> GeneratedContent:
 def _generate_lens(source: SourceContent) -> GeneratedContent:
     chapters = [analyze_prose(section.body) for section in source.sections]
     sentences = [sentence for chapter in chapters for sentence in chapter]
-    overview = _build_overview(source, sentences, [s.title for s in source.sections if s.title])
-    segments = build_lens_segments(source.sections, chapters, overview.reserved_sentences)
+    titles = format_chapter_titles([section.title for section in source.sections])
+    overview = _build_overview(source, sentences, list(filter(is_descriptive_title, titles)))
+    segments = build_lens_segments(titles, chapters, overview.reserved_sentences)
     return _assemble_content(source, sentences, overview, segments)
 
 
 def _generate_recording(source: SourceContent) -> GeneratedContent:
     parts = outline_recording(source)
     sentences = [sentence for part in parts for sentence in part.sentences]
-    overview = _build_overview(source, sentences, [part.title for part in parts])
-    segments = build_recording_segments(parts, PART_KINDS[source.type], overview.reserved_sentences)
+    kind = PART_KINDS[source.type]
+    # Every user sees the summary, so it names only the parts that are free.
+    free_titles = [part.title for part in parts[: FREE_SEGMENT_COUNTS[kind]]]
+    overview = _build_overview(source, sentences, free_titles)
+    segments = build_recording_segments(parts, kind, overview.reserved_sentences)
     return _assemble_content(source, sentences, overview, segments)
 
 
@@ -102,12 +111,25 @@ def _build_overview(
         quoted_sentences.update([hook] if hook else [])
     if count_words(summary) < _MIN_DESCRIPTION_WORDS:
         unused_sentences = [s for s in sentences if s not in quoted_sentences]
-        passages = summarize_sentences(unused_sentences, MAX_SUMMARY_WORDS)
-        summary = quote_passages(passages) or summary or describe_contents(part_titles)
+        source_summary, passages = _summarize_source(source.type, unused_sentences, part_titles)
+        summary = source_summary or summary or describe_contents(part_titles)
         quoted_sentences.update(sentence for passage in passages for sentence in passage)
     if sum(sentence.word_count for sentence in sentences) < _MIN_RESERVING_WORDS:
         quoted_sentences.clear()
     return _Overview(teaser_text or shorten_teaser(summary), summary, quoted_sentences)
+
+
+def _summarize_source(
+    item_type: ItemType, sentences: Sequence[Sentence], part_titles: Sequence[str]
+) -> tuple[str, list[Passage]]:
+    """Return a summary and the passages that it quotes."""
+    # A few sentences cannot cover a whole book, but its chapter titles can.
+    if item_type is ItemType.BOOK and len(part_titles) >= _MIN_CONTENTS_TITLE_COUNT:
+        claims = select_claims([sentences], compute_term_weights(sentences), _CONTENTS_CLAIM_COUNT)
+        passages = [[claim] for claim in claims]
+        return f"{describe_contents(part_titles)} {quote_passages(passages)}".strip(), passages
+    passages = summarize_sentences(sentences, MAX_SUMMARY_WORDS)
+    return quote_passages(passages), passages
 
 
 def _assemble_content(

@@ -13,7 +13,6 @@ from tangent.generation.analysis import (
 )
 from tangent.generation.quotation import quote_passages, quote_text
 from tangent.generation.selection import Passage, select_claims, select_passages
-from tangent.generation.types import TextSection
 
 MIN_CHAPTER_WORDS = 150
 MAX_CHAPTER_WORDS = 300
@@ -26,11 +25,11 @@ _MAX_SOURCE_SHARE = 0.8
 
 
 def build_lens_segments(
-    sections: Sequence[TextSection],
+    titles: Sequence[str],
     chapters: Sequence[Sequence[Sentence]],
     excluded: Collection[Sentence],
 ) -> list[SegmentDraft]:
-    """Return the lens of a book. `chapters` holds the sentences of each of `sections`."""
+    """Return the lens of a book. `chapters` holds the sentences of each of `titles`."""
     book_weights = compute_term_weights(s for chapter in chapters for s in chapter)
     takeaways = select_claims(chapters, book_weights, TAKEAWAY_COUNT, excluded)
     used_sentences = {*excluded, *takeaways}
@@ -40,8 +39,8 @@ def build_lens_segments(
         chapter = chapters[order]
         highlights = select_claims([chapter], weights, HIGHLIGHTS_PER_CHAPTER, used_sentences)
         passages = _condense_chapter(chapter, weights, used_sentences, highlights)
-        title = sections[order].title or f"Chapter {order + 1}"
-        segments.append(SegmentDraft(SegmentKind.CHAPTER, quote_passages(passages, "\n\n"), title))
+        body = quote_passages(passages, "\n\n")
+        segments.append(SegmentDraft(SegmentKind.CHAPTER, body, titles[order]))
         highlight_segments.extend(
             SegmentDraft(SegmentKind.CHAPTER_HIGHLIGHT, quote_text(s.text), chapter_order=order)
             for s in chapter

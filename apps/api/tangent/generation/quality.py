@@ -34,6 +34,8 @@ _GENERALITY_FACTORS = _compile_factors(
     (r"(?i)\b(?:really|pretty|stuff|probably|maybe|might|like|talk|I think|haven['’]t)\b", 0.7),
     (r"(?i)\b(?:going to|gonna|we['’](?:ll|re|ve)|today|now|yesterday|example|instance)\b", 0.5),
     (r"(?<=[a-z,] )[A-Z][a-z]+", 0.85),
+    # Old books use these of whole peoples, which must not be presented as a book's lesson.
+    (r"(?i)\b(?:savages?|barbarians?|heathens?|negro(?:es)?|(?:lower|inferior) races?)\b", 0.1),
     (r"\d+", 0.85),
     (r"[;:(—!]", 0.8),
     (r",|\b[Tt]he\b", 0.88),

@@ -61,9 +61,10 @@ def join_opening_sentences(candidates: Sequence[str]) -> str:
 
 
 def describe_contents(part_titles: Sequence[str]) -> str:
-    """Return a sentence that lists the first parts, for a source with nothing to quote."""
+    """Return a sentence that lists the first parts."""
     titles = [title for title in part_titles if not is_non_content_title(title)]
-    return f"Covers: {'; '.join(titles[:_MAX_LISTED_TITLES])}." if titles else ""
+    ending = "; and more." if len(titles) > _MAX_LISTED_TITLES else "."
+    return f"Covers: {'; '.join(titles[:_MAX_LISTED_TITLES])}{ending}" if titles else ""
 
 
 def summarize_sentences(sentences: Sequence[Sentence], max_words: int) -> list[Passage]:

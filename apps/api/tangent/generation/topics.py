@@ -17,6 +17,8 @@ _REFERENCE_WORD_COUNT = 2000
 # Shared among the topics that the categories name: a show in many categories says little.
 _CATEGORY_SCORE = 1.0
 _HOW_TO_SCORE = 0.4
+# A full text scores many times more than a description, so the bonus is a share of its best score.
+_HOW_TO_FULL_TEXT_RATIO = 0.6
 # A further topic needs this score, and this share of the best topic's score.
 _MIN_FURTHER_SCORE = 0.6
 _MIN_FURTHER_RATIO = 0.55
@@ -54,7 +56,8 @@ def classify_topics(
     for topic in category_topics:
         scores[topic] += _CATEGORY_SCORE / len(category_topics)
     if title.lower().startswith("how to "):
-        scores["self-improvement"] += _HOW_TO_SCORE
+        full_text_bonus = _HOW_TO_FULL_TEXT_RATIO * max(scores.values()) if full_text else 0
+        scores["self-improvement"] += max(_HOW_TO_SCORE, full_text_bonus)
     best_topic, *further_topics = sorted(scores, key=lambda topic: -scores[topic])[:MAX_TOPIC_COUNT]
     if scores[best_topic] == 0:
         return [DEFAULT_TOPIC]

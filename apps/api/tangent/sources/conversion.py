@@ -2,6 +2,7 @@
 
 import hashlib
 import math
+import re
 from dataclasses import dataclass, field
 from pathlib import Path
 from urllib.parse import urlsplit
@@ -15,6 +16,8 @@ from tangent.sources.parsers.documents import Article, Book, Recording, Transcri
 from tangent.sources.storage import JobFiles
 
 MAX_TITLE_LENGTH = 300
+# Library catalogues qualify some authors by a period: "active 6th century B.C. Sunzi".
+_AUTHOR_PERIOD = re.compile(r"^(?:active|approximately|fl\.) .*?(?:century|\d{3,4})(?: B\.C\.)? ")
 
 
 @dataclass(slots=True)
@@ -67,7 +70,8 @@ def prepare_transcript(
 def prepare_book(book: Book, files: JobFiles, url: str | None) -> PreparedSource:
     key = build_key("book", *(chapter.text for chapter in book.chapters))
     draft = _build_draft(ItemType.BOOK, book.title, key, url)
-    draft.creator, draft.cover_url = book.author, files.save_cover(book.cover_image)
+    draft.creator = book.author and _AUTHOR_PERIOD.sub("", book.author)
+    draft.cover_url = files.save_cover(book.cover_image)
     content = SourceContent(
         type=draft.type,
         title=draft.title,
@@ -120,7 +124,7 @@ def _build_timed_content(
     return SourceContent(
         type=draft.type,
         title=draft.title,
-        description=description,
+        description=description.replace(" -- ", " — "),
         transcript=[
             TranscriptLine(start_sec=line.start_sec, text=line.text, speaker=line.speaker)
             for line in (transcript.lines if transcript else ())

@@ -1,4 +1,5 @@
 from typing import get_args
+from urllib.parse import unquote
 
 from flask import request
 
@@ -63,8 +64,9 @@ def import_link(context: EditorContext, body: LinkImportRequest) -> ImportRecord
 )
 def import_upload(context: EditorContext, form: UploadImportForm) -> ImportRecord:
     """`file` is the source. `transcript` and `chapters` are optional and go with a recording."""
+    # React Native percent-encodes the file names of a multipart body.
     uploads = {
-        field: (file.filename or "", file.stream)
+        field: (unquote(file.filename or ""), file.stream)
         for field in UPLOAD_FIELDS
         if (file := request.files.get(field))
     }

@@ -107,3 +107,27 @@ def test_article_text_is_never_taken_for_boilerplate():
     content = generate_content(source)
 
     assert (content.teaser_text, content.summary) == (definition, definition)
+
+
+def test_book_without_a_description_is_summarized_by_its_chapter_titles():
+    summary = generate_content(build_book()).summary
+
+    assert summary.startswith("Covers: Astronomy; Baking; Sailing. “")
+
+
+def test_numbered_chapters_are_not_listed_in_the_summary():
+    source = build_book()
+    for section, numeral in zip(source.sections, ("I", "II", "III"), strict=True):
+        section.title = f"Book {numeral}"
+
+    assert generate_content(source).summary.startswith("“")
+
+
+def test_takeaway_avoids_a_derogatory_claim():
+    expected = "The patient baker is a more experienced and wiser cook."
+    derogatory = "The civilized man is a more experienced and wiser savage."
+    source = build_book()
+    source.description = " ".join(build_sentences("sailing", 2))
+    source.sections = [TextSection(title="One", body=f"{derogatory} {expected}")]
+
+    assert filter_kind(generate_content(source), "takeaway")[0].body == quote_text(expected)

@@ -124,3 +124,12 @@ def test_sentence_split_across_lines_is_joined():
     ]
 
     assert [(s.start_sec, s.text) for s in analyze_transcript(lines)] == [(1, "A sentence ends.")]
+
+
+def test_summary_of_chapter_titles_names_no_locked_key_moment():
+    titles = ["Moon", "Sun", "Coast", "Forecast"]
+    chapters = [PublisherChapter(start_sec=60 * n, title=title) for n, title in enumerate(titles)]
+
+    content = ExtractiveGenerator().generate_content(build_recording([], chapters=chapters))
+
+    assert content.summary == "Covers: Moon; Sun; Coast."

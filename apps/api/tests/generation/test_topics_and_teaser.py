@@ -79,3 +79,9 @@ def test_subject_matter_is_not_taken_for_a_credit():
     sentence = "Insulin is produced by the pancreas, thanks to its beta cells."
 
     assert build_teaser("Sugar", sentence) == sentence
+
+
+def test_how_to_title_counts_against_a_full_text():
+    full_text = "Read poetry, visit a museum and hear an orchestra. " * 20
+
+    assert "self-improvement" in classify_topics("How to spend an evening", "", (), full_text)

@@ -200,3 +200,12 @@ def test_unreachable_video_keeps_the_image_of_its_show(console, editor, fetcher)
     item = editor.get(f"/admin/items/{console.list_items()[0].id}").json
     assert item["coverUrl"] == "https://example.com/show.jpg"
     assert item["notes"][0]["message"].startswith("No poster frame")
+
+
+def test_double_hyphen_of_a_description_becomes_a_dash(console, fetcher):
+    description = "<description>Tides follow the moon -- and also the sun.</description>"
+    fetcher.responses[FEED_URL] = build_feed(build_entry(1, description))
+
+    console.import_episodes(FEED_URL, [0])
+
+    assert console.list_items()[0].teaser_text == "Tides follow the moon — and also the sun."

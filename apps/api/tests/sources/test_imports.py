@@ -185,3 +185,18 @@ def test_missing_wiki_page_is_reported_by_the_action_api(console, fetcher):
     job = console.import_link("https://en.wikipedia.org/wiki/AC/DC")
 
     assert "page is missing" in job["failureReason"]
+
+
+def test_author_is_stored_without_the_period_of_a_library_catalogue(console):
+    chapters = "".join(f"\n\n\nCHAPTER {number}\n\n{PROSE * 5}" for number in (1, 2))
+    text = f"Title: Lamps\nAuthor: active 6th century B.C. Sunzi{chapters}"
+
+    console.upload("lamps.txt", text.encode(), type="book")
+
+    assert console.list_items()[0].creator == "Sunzi"
+
+
+def test_percent_encoded_file_name_is_decoded_for_the_title(console):
+    job = console.upload("Caf%C3%A9%20talk.vtt", build_captions("Tides follow the moon.").encode())
+
+    assert job["title"] == "Café talk"
