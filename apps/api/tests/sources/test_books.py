@@ -165,3 +165,9 @@ def test_editor_can_import_short_markdown_as_a_book():
     book = parse_text(join_sections("# The Lamp", "## Oil", "## Wick"), item_type=ItemType.BOOK)
 
     assert list_titles(book) == ["Oil", "Wick"]
+
+
+def test_text_with_header_fields_and_no_headings_keeps_its_body():
+    book = parse_text(f"Title: Lamps\nAuthor: Ada\n\n{PROSE * 5}", item_type=ItemType.BOOK)
+
+    assert [chapter.text for chapter in book.chapters] == [(PROSE * 5).strip()]

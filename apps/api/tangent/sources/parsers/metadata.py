@@ -11,6 +11,10 @@ _FIELD = re.compile(
 )
 
 
+def starts_with_header_field(text: str) -> bool:
+    return _FIELD.match(text) is not None
+
+
 def find_header_fields(text: str) -> dict[str, str]:
     """Return the fields by lower-case name, from front matter, headings or plain lines."""
     fields: dict[str, str] = {}

@@ -1,7 +1,7 @@
 """Plain-text books, whose headings are recognized by their shape."""
 
 import re
-from itertools import pairwise, takewhile
+from itertools import dropwhile, pairwise, takewhile
 from typing import NamedTuple
 
 from tangent.sources.parsers.book_structure import (
@@ -16,7 +16,7 @@ from tangent.sources.parsers.book_structure import (
     select_chapters,
 )
 from tangent.sources.parsers.documents import Book
-from tangent.sources.parsers.metadata import find_header_fields
+from tangent.sources.parsers.metadata import find_header_fields, starts_with_header_field
 from tangent.sources.parsers.text import normalize_text
 
 _PARAGRAPH = re.compile(r"(\n*)((?:[^\n]+\n?)+)")
@@ -43,8 +43,10 @@ def parse_text_book(text: str, default_title: str) -> Book:
     if "title" not in fields and (byline := _BYLINE.match(text[:500].lstrip())):
         fields = {"title": normalize_text(byline[1]), "author": normalize_text(byline[2])}
     title = fields.get("title", default_title)
+    # A leading field would pass for a front matter heading and take the text after it along.
+    body = dropwhile(lambda item: starts_with_header_field(item.text), _split_paragraphs(text))
     # The licence has numbered sections of its own, which would pass for the book's headings.
-    paragraphs = takewhile(lambda item: not LICENSE_END.match(item.text), _split_paragraphs(text))
+    paragraphs = takewhile(lambda item: not LICENSE_END.match(item.text), body)
     divisions = _mark_contents_entries(_split_at_headings(list(paragraphs)))
     return Book(title, fields.get("author"), select_chapters(divisions, title))
 
