@@ -17,7 +17,7 @@ import { formatCount } from '@/formatting';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { radii, spacing } from '@/theme';
 
-import { useReviewRefresh, useReviewSession } from './hooks';
+import { useReviewSession, type useReviewRefresh } from './hooks';
 import { REVIEW_CARD_HEIGHT } from './ReviewCard';
 import { ReviewStep } from './ReviewStep';
 import { formatRelativeDate } from './reviewText';
@@ -26,11 +26,11 @@ import { selectIsReviewLoaded } from './selectors';
 const CHART_HEIGHT = 76;
 
 /** The review of a user with access, in each of its states. */
-export function ReviewContent() {
+export function ReviewContent({ query }: { query: ReturnType<typeof useReviewRefresh> }) {
   const dispatch = useAppDispatch();
   const today = useToday();
   const isOnline = useIsOnline();
-  const { isError, isFetching, refetch } = useReviewRefresh();
+  const { isError, isFetching, refetch } = query;
   const isLoaded = useAppSelector(selectIsReviewLoaded);
   const { dueHighlights, reviewedCount, nextDate } = useReviewSession();
   const [highlight] = dueHighlights;

@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
 
-import { useReviewSession } from './hooks';
+import { useReviewRefresh, useReviewSession } from './hooks';
 import { ReviewContent } from './ReviewContent';
 import { ReviewIntroduction } from './ReviewIntroduction';
 import { selectIsReviewLoaded, selectReviewAccess } from './selectors';
@@ -18,10 +18,13 @@ export function ReviewScreen() {
   const access = useAppSelector(selectReviewAccess);
   const isLoaded = useAppSelector(selectIsReviewLoaded);
   const { dueHighlights, reviewedCount } = useReviewSession();
+  const query = useReviewRefresh();
   const isInProgress = access === 'granted' && isLoaded && dueHighlights.length > 0;
 
   return (
     <Screen
+      // Remounting resets the scroll position, so each highlight starts at its first line.
+      key={dueHighlights[0]?.id}
       isScrollable
       contentStyle={styles.content}
       header={
@@ -38,7 +41,7 @@ export function ReviewScreen() {
         />
       }
     >
-      {access === 'granted' && <ReviewContent />}
+      {access === 'granted' && <ReviewContent query={query} />}
       {access === 'needsPremium' && <ReviewIntroduction />}
       {access === 'withheld' && (
         <EmptyState

@@ -53,7 +53,7 @@ export function ReviewStep({ highlight, followingCount }: ReviewStepProps) {
           icon={Repeat}
           label="Show again"
           onPress={() => dispatch(recordReview(highlight.id, false))}
-          style={styles.button}
+          style={styles.showAgainButton}
         />
         <RaisedButton
           icon={Check}
@@ -70,4 +70,6 @@ const styles = StyleSheet.create({
   step: { gap: spacing.gap },
   buttons: { flexDirection: 'row', gap: spacing.gap },
   button: { flex: 1 },
+  // Keeps the label on one line on a 320-point screen.
+  showAgainButton: { flex: 1, minWidth: 164 },
 });
