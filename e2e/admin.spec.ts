@@ -11,10 +11,11 @@ import {
   importLink,
   JOB_TIMEOUT,
   openReview,
+  test,
 } from './support/admin';
 import { askQuestion, getLatestExchange, getSearchInput } from './support/assistant';
 import { scrollToFeedEnd } from './support/feed';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { getButton, getPositionSec } from './support/playback';
 
 interface ImportedItem {

@@ -8,8 +8,9 @@ import {
   importLink,
   JOB_TIMEOUT,
   openReview,
+  test,
 } from '../support/admin';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { getButton } from '../support/playback';
 
 test('console states', async ({ page, signIn, capture, device, apiServer }) => {
@@ -34,7 +35,7 @@ test('console states', async ({ page, signIn, capture, device, apiServer }) => {
 
   await device.setAirplaneMode(true);
   await device.restart('/admin');
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await capture('admin-offline');
 });
 
@@ -133,6 +134,17 @@ test('preview and unpublish', async ({ page, signIn, capture }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Unpublish').click();
   await capture('admin-unpublish');
+});
+
+test('loading and missing item', async ({ page, signIn, capture, apiServer }) => {
+  await signIn({ role: 'editor' });
+  await page.goto('/admin/item/unknown');
+  await expect(getButton(page, 'Back to the console')).toBeVisible();
+  await capture('admin-missing-item');
+
+  await page.route(`${apiServer.url}/admin/items?*`, () => {});
+  await getButton(page, 'Back to the console').click();
+  await capture('admin-loading');
 });
 
 test('a learner', async ({ page, signIn, capture }) => {

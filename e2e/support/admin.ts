@@ -5,10 +5,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { ImportRecord, ItemType } from '../../apps/mobile/src/api/generated/schema';
 import type { Account } from './account';
 import type { ApiServer } from './apiServer';
+import { test as base } from './fixtures';
 import { getButton } from './playback';
 
 /** An import includes generation and, for a book, speech synthesis. */
 export const JOB_TIMEOUT = { timeout: 60_000 };
+
+/** Another set of worker fixtures gets another worker, so these imports reach no other spec. */
+export const test = base.extend<object, { hasOwnServer: boolean }>({
+  hasOwnServer: [true, { scope: 'worker' }],
+});
 
 export function getFixtureUrl(server: ApiServer, name: string): string {
   return `${server.url}/dev/fixtures/${name}`;

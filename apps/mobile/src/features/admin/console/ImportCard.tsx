@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Rss from 'lucide-react-native/icons/rss';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ImportLimits, ItemType } from '@/api/generated/schema';
 import { CONTENT_TYPE_IDS, CONTENT_TYPES } from '@/components/contentTypes';
@@ -30,6 +30,9 @@ const TYPE_LABELS: Record<ItemType, string> = {
   wiki: 'Wiki',
 };
 
+/** Below this window width the four chips fit on one line only without icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 interface ImportCardProps {
   limits: ImportLimits | undefined;
   onQueued: () => void;
@@ -39,6 +42,7 @@ export function ImportCard({ limits, onQueued }: ImportCardProps) {
   const form = useImportForm(limits);
   const { fields, isPending, changeFields } = form;
   const pickFile = usePickFile((file) => changeFields({ file }));
+  const hasTypeIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const submitImport = () => form.submitImport(onQueued);
 
   return (
@@ -57,7 +61,7 @@ export function ImportCard({ limits, onQueued }: ImportCardProps) {
           <FilterChip
             key={type}
             label={TYPE_LABELS[type]}
-            icon={CONTENT_TYPES[type].icon}
+            icon={hasTypeIcons ? CONTENT_TYPES[type].icon : undefined}
             iconColor={CONTENT_TYPES[type].foreground}
             isSelected={type === fields.type}
             onPress={() => changeFields({ type })}
