@@ -21,7 +21,7 @@ export function QueryPlaceholder({ query, isCompact }: QueryPlaceholderProps) {
       <EmptyState
         isCompact={isCompact}
         icon={CircleSlash}
-        title="Not available"
+        title="Couldn’t open this"
         message={message}
         action={isCompact ? undefined : { label: 'Back to the console', onPress: returnToConsole }}
       />

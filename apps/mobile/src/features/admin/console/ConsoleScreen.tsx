@@ -60,7 +60,7 @@ export function ConsoleScreen() {
   const { startJob, editConflictSheet } = useItemJobs();
 
   const header = (
-    <View style={[styles.header, tab !== 'queue' && styles.headerAboveCard]}>
+    <View style={[styles.header, (tab !== 'queue' || !sections) && styles.headerAboveCard]}>
       {/* Hidden rather than unmounted, so a pasted link and a running upload survive. */}
       <View style={isFiltering && styles.hidden}>
         <ImportCard limits={list.limits} onQueued={() => setTab('queue')} />
