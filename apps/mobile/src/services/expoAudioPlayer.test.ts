@@ -1,11 +1,17 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { ExpoAudioPlayer, STALL_TIMEOUT_MS } from './expoAudioPlayer';
+import { subscribeToHeadphonesDisconnect } from './headphones';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({
-  Asset: { loadAsync: async () => [{ localUri: 'file:///icon.png' }] },
+  // An Android release build identifies a bundled image by its resource name.
+  Asset: {
+    fromModule: () => ({ uri: 'assets_icon', localUri: 'assets_icon' }),
+    fromURI: (uri) => ({ downloadAsync: async () => ({ localUri: `file:///cache/${uri}` }) }),
+  },
 }));
+jest.mock('./headphones');
 
 const source = {
   uri: 'https://media.test/episode.m4a',
@@ -77,10 +83,10 @@ test('shows the title, artwork and skip buttons on the lock screen', async () =>
   });
 });
 
-test('uses the app icon for a source without artwork', async () => {
+test('uses a file URL of the app icon for a source without artwork', async () => {
   await startLoading({ metadata: { title: 'Episode' } });
   const [, metadata] = nativePlayer.setActiveForLockScreen.mock.lastCall;
-  expect(metadata.artworkUrl).toBe('file:///icon.png');
+  expect(metadata.artworkUrl).toBe('file:///cache/assets_icon');
 });
 
 test('plays only after the source has loaded and an exact seek has finished', async () => {
@@ -151,6 +157,15 @@ test('reports a call as a pause and restores the speed after it', async () => {
 
   expect(listStates()).toEqual(['paused', 'playing']);
   expect(nativePlayer.setPlaybackRate).toHaveBeenCalledWith(1.5, 'high');
+});
+
+test('pauses when the headphones disconnect', async () => {
+  await startPlaying();
+  const [reportDisconnect] = subscribeToHeadphonesDisconnect.mock.lastCall;
+  reportDisconnect();
+  await emitStatus({ playing: false });
+  expect(nativePlayer.paused).toBe(true);
+  expect(listStates()).toEqual(['paused']);
 });
 
 test('reports buffering only while playback is requested', async () => {

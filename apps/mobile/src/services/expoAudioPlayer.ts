@@ -7,6 +7,7 @@ import {
 } from 'expo-audio';
 
 import type { AudioPlayer, AudioSource, AudioStatus } from './audioPlayer';
+import { subscribeToHeadphonesDisconnect } from './headphones';
 
 /** iOS reports no error for a stream that stops delivering data. */
 export const STALL_TIMEOUT_MS = 30_000;
@@ -24,8 +25,11 @@ interface Session {
 }
 
 async function getDefaultArtworkUrl(): Promise<string | undefined> {
-  const [asset] = await Asset.loadAsync(require('../../assets/icon.png'));
-  return asset?.localUri ?? undefined;
+  // In an Android release build the module's `localUri` is a resource name, which expo-audio
+  // rejects. Loading by URI copies the resource to a file.
+  const { uri } = Asset.fromModule(require('../../assets/icon.png'));
+  const { localUri } = await Asset.fromURI(uri).downloadAsync();
+  return localUri ?? undefined;
 }
 
 /** Reuses one native player, because only a single player has lock screen support. */
@@ -90,6 +94,7 @@ export class ExpoAudioPlayer implements AudioPlayer {
       // Otherwise iOS deactivates the session on pause and suspends the app between two chapters.
       this.player = createAudioPlayer(null, { keepAudioSessionActive: true });
       this.player.addListener('playbackStatusUpdate', (status) => this.handleStatus(status));
+      subscribeToHeadphonesDisconnect(() => this.pause());
     }
     return this.player;
   }

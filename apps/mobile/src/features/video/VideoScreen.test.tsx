@@ -4,6 +4,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { playItem } from '@/features/player/playbackThunks';
 import { recordProgress } from '@/features/sync/interactionThunks';
 import { selectIsActive } from '@/features/sync/selectors';
+import { subscribeToHeadphonesDisconnect } from '@/services/headphones';
 import {
   getOpenActivityMs,
   getSavedPosition,
@@ -24,6 +25,7 @@ import {
 import { VideoScreen } from './VideoScreen';
 
 jest.mock('expo-router', () => require('@/testing/expoRouterMock'));
+jest.mock('@/services/headphones');
 
 const video = buildCard({ id: 'video', type: 'video', durationSec: 200, hasMedia: true });
 const segmentList = buildSegmentList(
@@ -56,6 +58,13 @@ beforeEach(() => {
 });
 
 describe('playback', () => {
+  test('pauses when the headphones disconnect', async () => {
+    await startVideo();
+    const [reportDisconnect] = subscribeToHeadphonesDisconnect.mock.lastCall;
+    act(reportDisconnect);
+    expect(getPlayer().playing).toBe(false);
+  });
+
   test('opening the screen loads no video and leaves the audio playing', async () => {
     await app.store.dispatch(playItem(episode));
     await renderVideo();

@@ -9,6 +9,7 @@ import { selectIsPlaying, selectSavedPosition } from '@/features/player/playerSe
 import { getResumeSec } from '@/features/player/tracks';
 import { getActionTime } from '@/features/sync/clockSlice';
 import { recordProgress } from '@/features/sync/interactionThunks';
+import { subscribeToHeadphonesDisconnect } from '@/services/headphones';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { AppThunk } from '@/store/types';
 
@@ -52,6 +53,7 @@ export function useVideoController(item: Item, { isPreview = false } = {}): Vide
   useEffect(() => {
     if (isAudioPlaying || !isFocused) controller.pause();
   }, [controller, isAudioPlaying, isFocused]);
+  useEffect(() => subscribeToHeadphonesDisconnect(controller.pause), [controller]);
 
   return controller;
 }
