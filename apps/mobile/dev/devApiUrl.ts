@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { parseApiUrl } from '@/api/apiUrl';
@@ -9,9 +8,9 @@ const DEV_API_PORT = 8000;
 
 /** Defaults to the dev server on the computer that served the bundle. */
 export function getDevApiUrl(): string {
-  const isBrowser = Platform.OS === 'web';
-  const testApiUrl = isBrowser ? localStorage.getItem(API_URL_KEY) : null;
-  const bundleHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
-  const defaultApiUrl = `http://${new URL(`http://${bundleHost}`).hostname}:${DEV_API_PORT}`;
+  const testApiUrl = Platform.OS === 'web' ? localStorage.getItem(API_URL_KEY) : null;
+  // On a phone, @expo/metro-runtime sets `location` to the bundler's URL. `expoConfig.hostUri`
+  // would be undefined in a development build.
+  const defaultApiUrl = `http://${location.hostname}:${DEV_API_PORT}`;
   return parseApiUrl(testApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? defaultApiUrl);
 }

@@ -35,7 +35,7 @@ export function TabBar({ tabs, accessory, state, navigation, insets }: TabBarPro
       {accessory}
       <View
         role="tablist"
-        style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+        style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
       >
         {tabs.map(({ routeName, label, icon }) => {
           const isSelected = state.routes[state.index]?.name === routeName;

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import type { CoverStyle } from './coverStyle';
+import { PALETTES } from './palettes';
 import { renderArtwork, type ArtworkLayout } from './renderArtwork';
 
 interface ArtworkProps {
@@ -15,6 +16,9 @@ interface ArtworkProps {
  */
 export function Artwork({ coverStyle, layout }: ArtworkProps) {
   const uri = `data:image/svg+xml;base64,${btoa(renderArtwork(coverStyle, layout))}`;
+  // Keeps a title legible until the image is decoded. It would fill a folded corner's cut-out.
+  const backgroundColor =
+    layout.decoration === 'foldedCorner' ? undefined : PALETTES[coverStyle.paletteName].start;
   return (
     <Image
       source={{ uri }}
@@ -23,7 +27,7 @@ export function Artwork({ coverStyle, layout }: ArtworkProps) {
       cachePolicy="memory"
       contentFit="cover"
       contentPosition="top right"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { backgroundColor }]}
     />
   );
 }

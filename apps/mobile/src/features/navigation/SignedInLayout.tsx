@@ -31,7 +31,8 @@ function BackgroundEffects() {
 export function SignedInLayout() {
   return (
     <DownloadedCoversProvider>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* By default iOS 26 goes back on any rightward swipe, which includes a seek bar drag. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(tabs)" />
         {/* The screen below a transparent modal stays laid out, so it keeps its positions. */}
         <Stack.Screen
