@@ -16,7 +16,7 @@ import {
 import { askQuestion, getLatestExchange, getSearchInput } from './support/assistant';
 import { scrollToFeedEnd } from './support/feed';
 import { expect } from './support/fixtures';
-import { getButton, getPositionSec } from './support/playback';
+import { dragBetween, getButton, getPositionSec } from './support/playback';
 
 interface ImportedItem {
   type: ItemType;
@@ -25,7 +25,6 @@ interface ImportedItem {
   question: string;
 }
 
-const DRAG_ANIMATION_MS = 400;
 const FEED_FILTERS = { podcast: 'Listen', book: 'Read', video: 'Watch', wiki: 'Know' };
 const BOOK = { title: 'The Sourdough Notebook', fileName: 'the-sourdough-notebook.md' };
 
@@ -196,13 +195,7 @@ test.describe('an imported book', () => {
     const handles = page.getByRole('button', { name: /^Reorder/ });
     // Away from the edges, where dragging also scrolls.
     await handles.nth(1).evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
-    const target = (await handles.nth(1).boundingBox())!;
-    await handles.first().hover();
-    await page.mouse.down();
-    await page.waitForTimeout(DRAG_ANIMATION_MS);
-    await page.mouse.move(target.x + 20, target.y + target.height / 2, { steps: 20 });
-    await page.waitForTimeout(DRAG_ANIMATION_MS);
-    await page.mouse.up();
+    await dragBetween(page, handles.first(), handles.nth(1));
     await expect.poll(listTakeawayIds).toEqual([secondId, firstId, ...otherIds]);
   });
 

@@ -7,8 +7,6 @@ export const EPISODE = { id: 'what-is-in-your-control', title: 'What is in your 
 export const OTHER_EPISODE_IDS = ['the-price-of-blue', 'how-long-does-a-habit-take'];
 
 const LONG_PRESS_MS = 600;
-/** A sortable row cancels a drag that moves before the frame in which it activates. */
-const DRAG_ACTIVATION_MS = 300;
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true }).filter({ visible: true });
@@ -70,7 +68,6 @@ export async function dragBetween(page: Page, source: Locator, target: Locator):
   const { x = 0, y = 0, width = 0, height = 0 } = (await target.boundingBox()) ?? {};
   await source.hover();
   await page.mouse.down();
-  await page.waitForTimeout(DRAG_ACTIVATION_MS);
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 30 });
   await page.mouse.up();
 }

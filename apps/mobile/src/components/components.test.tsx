@@ -6,10 +6,7 @@ import { buildCard } from '@/testing/factories';
 import { ContentRow } from './ContentRow';
 import { LinearProgress } from './LinearProgress';
 import { RaisedButton } from './RaisedButton';
-import { ReorderableList } from './ReorderableList';
 import { Sheet } from './Sheet';
-
-jest.mock('react-native-sortables', () => require('@/testing/sortablesMock'));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -51,25 +48,4 @@ test("Android's back button closes a sheet and not the screen", () => {
   const handleBackPress = addListener.mock.lastCall[1];
   expect(handleBackPress()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(1);
-});
-
-test.each([
-  ['b', 'moveUp', [[['b', 'a', 'c']]]],
-  ['b', 'moveDown', [[['a', 'c', 'b']]]],
-  ['a', 'moveUp', []],
-])('a screen reader reorders %s with %s', (item, actionName, expectedCalls) => {
-  const onReorder = jest.fn();
-  render(
-    <ReorderableList
-      items={['a', 'b', 'c']}
-      getKey={String}
-      getLabel={String}
-      renderItem={() => null}
-      onReorder={onReorder}
-    />,
-  );
-  fireEvent(screen.getByLabelText(`Reorder ${item}`), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-  expect(onReorder.mock.calls).toEqual(expectedCalls);
 });

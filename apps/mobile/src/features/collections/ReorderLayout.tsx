@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { PillButton } from '@/components/PillButton';
-import { ReorderableList } from '@/components/ReorderableList';
+import { DragScrollView } from '@/components/reorder/DragScrollView';
+import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { spacing } from '@/theme';
@@ -15,7 +15,6 @@ type ReorderLayoutProps<Item> = ComponentProps<typeof ReorderableList<Item>> & {
 
 /** A whole screen for reordering. Each move is saved when it is made. */
 export function ReorderLayout<Item>({ title, onDone, ...listProps }: ReorderLayoutProps<Item>) {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
     <Screen
       header={
@@ -27,9 +26,9 @@ export function ReorderLayout<Item>({ title, onDone, ...listProps }: ReorderLayo
         />
       }
     >
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <ReorderableList {...listProps} scrollRef={scrollRef} />
-      </Animated.ScrollView>
+      <DragScrollView contentContainerStyle={styles.content}>
+        <ReorderableList {...listProps} />
+      </DragScrollView>
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
 import type { Card } from '@/api/generated/schema';
 import { ContentRow } from '@/components/ContentRow';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { ReorderableList } from '@/components/ReorderableList';
+import { DragScrollView } from '@/components/reorder/DragScrollView';
+import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeading } from '@/components/SectionHeading';
@@ -28,7 +28,6 @@ export function QueueScreen() {
   const dispatch = useAppDispatch();
   const currentCard = useAppSelector((state) => selectTrack(state)?.card);
   const queue = useAppSelector(selectQueue);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   function clearQueue() {
     dispatch(queueChanged([]));
@@ -46,7 +45,7 @@ export function QueueScreen() {
   );
   return (
     <Screen header={header}>
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <DragScrollView contentContainerStyle={styles.content}>
         {currentCard && <NowPlayingCard card={currentCard} />}
         {queue.length > 0 ? (
           <>
@@ -57,7 +56,6 @@ export function QueueScreen() {
               getLabel={(card) => card.title}
               renderItem={(card) => <QueueRow card={card} />}
               onReorder={(cards) => dispatch(queueChanged(cards))}
-              scrollRef={scrollRef}
             />
           </>
         ) : (
@@ -68,7 +66,7 @@ export function QueueScreen() {
             message="Choose “Add to queue” in the menu of an episode or a book lens to line it up."
           />
         )}
-      </Animated.ScrollView>
+      </DragScrollView>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import type { AdminItem, GeneratedPart } from '@/api/generated/schema';
+import { DragScrollView } from '@/components/reorder/DragScrollView';
 import { spacing } from '@/theme';
 
 import { isJobActive } from '../api/useAdminPolling';
@@ -18,7 +18,7 @@ import { SegmentSheet, type SegmentTarget } from './SegmentSheet';
 type EditTarget = 'title' | 'topics' | 'teaserText' | 'summary' | SegmentTarget;
 
 export function ItemEditor({ item, banner }: { item: AdminItem; banner: ReactNode }) {
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = useRef<ScrollView>(null);
   const [target, setTarget] = useState<EditTarget | null>(null);
   const { regenerate, startJob, editConflictSheet } = useItemJobs();
   const isGenerating = item.jobs.some((job) => job.task === 'generate' && isJobActive(job));
@@ -32,7 +32,7 @@ export function ItemEditor({ item, banner }: { item: AdminItem; banner: ReactNod
 
   return (
     <>
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <DragScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         {banner}
         <ReviewHeading
           item={item}
@@ -47,7 +47,7 @@ export function ItemEditor({ item, banner }: { item: AdminItem; banner: ReactNod
           onEdit={() => setTarget('summary')}
           onRegenerate={canRegenerate ? () => regenerateParts(['summary']) : undefined}
         />
-        <ReviewTabs item={item} scrollRef={scrollRef} onEdit={setTarget} />
+        <ReviewTabs item={item} onEdit={setTarget} />
         <GeneratedTextCard
           name="hook"
           text={item.teaserText}
@@ -59,7 +59,7 @@ export function ItemEditor({ item, banner }: { item: AdminItem; banner: ReactNod
           item={item}
           onRegenerate={canRegenerate ? () => regenerateParts() : undefined}
         />
-      </Animated.ScrollView>
+      </DragScrollView>
       {target && <TargetSheet item={item} target={target} onClose={() => setTarget(null)} />}
       {editConflictSheet}
     </>

@@ -13,7 +13,6 @@ jest.mock('expo-router', () => ({
   useFocusEffect: jest.fn(),
   useLocalSearchParams: () => ({ id: 'item-1' }),
 }));
-jest.mock('react-native-sortables', () => require('@/testing/sortablesMock'));
 
 const ITEM_URL = '/admin/items/item-1';
 

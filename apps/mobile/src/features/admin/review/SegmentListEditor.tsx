@@ -1,13 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
 
 import type { AdminItem, AdminSegment, SegmentKind } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
 import { ListGroup } from '@/components/ListGroup';
-import { ReorderableList } from '@/components/ReorderableList';
+import { ReorderableList } from '@/components/reorder/ReorderableList';
 import { TextButton } from '@/components/TextButton';
 import { spacing } from '@/theme';
 
@@ -24,11 +22,10 @@ const EXPANSION_ROW_COUNT = 30;
 export interface SegmentListEditorProps {
   item: AdminItem;
   kind: SegmentKind;
-  scrollRef: AnimatedRef<Animated.ScrollView>;
   onEdit: (target: SegmentTarget) => void;
 }
 
-export function SegmentListEditor({ item, kind, scrollRef, onEdit }: SegmentListEditorProps) {
+export function SegmentListEditor({ item, kind, onEdit }: SegmentListEditorProps) {
   const [reorderSegments] = useReorderSegmentsMutation();
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_ROW_COUNT);
   const { name, isReorderable } = SEGMENT_KINDS[kind];
@@ -64,7 +61,6 @@ export function SegmentListEditor({ item, kind, scrollRef, onEdit }: SegmentList
           getLabel={getSegmentLabel}
           renderItem={renderRow}
           onReorder={saveOrder}
-          scrollRef={scrollRef}
         />
       ) : (
         <ListGroup>{visibleSegments.map(renderRow)}</ListGroup>
