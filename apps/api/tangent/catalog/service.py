@@ -16,7 +16,7 @@ from tangent.catalog.types import ItemStatus, SegmentKind
 from tangent.errors import NotFoundError
 from tangent.http.context import PublicContext
 
-MAX_RELATED_ITEM_COUNT = 12
+MAX_RELATED_ITEMS_PER_TYPE = 4
 
 CATALOG_REVISION_QUERY = select(func.max(ContentItem.revision))
 
@@ -97,11 +97,18 @@ def _find_transcript_lock_sec(segments: list[ItemSegment]) -> float | None:
 
 
 def list_related_cards(context: PublicContext, item: ContentItem) -> list[Card]:
-    rows = context.session.execute(
-        CARD_QUERY.join(Relation, Relation.to_item_id == ContentItem.id)
+    """The limit is per type, so that a long podcast feed cannot displace the books and videos."""
+    rank = func.row_number().over(partition_by=ContentItem.type, order_by=Relation.weight.desc())
+    ranked = (
+        CARD_QUERY.add_columns(Relation.weight, rank.label("rank"))
+        .join(Relation, Relation.to_item_id == ContentItem.id)
         .where(Relation.from_item_id == item.id, ContentItem.withdrawn_at.is_(None))
-        .order_by(Relation.weight.desc())
-        .limit(MAX_RELATED_ITEM_COUNT)
+        .subquery()
+    )
+    rows = context.session.execute(
+        select(ranked)
+        .where(ranked.c.rank <= MAX_RELATED_ITEMS_PER_TYPE)
+        .order_by(ranked.c.weight.desc())
     )
     return [build_card(context, row) for row in rows]
 

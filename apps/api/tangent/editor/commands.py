@@ -72,7 +72,7 @@ def list_transcript(runtime: Runtime, item_id: str) -> None:
     """List an item's transcript lines with their segment ids."""
     with runtime.open_session() as session:
         item = get_item(session, item_id)
-        for line in segments.load_kind(session, item, SegmentKind.TRANSCRIPT_LINE):
+        for line in segments.load_segments_of_kind(session, item, SegmentKind.TRANSCRIPT_LINE):
             click.echo(f"{line.id}  {line.start_sec or 0:8.1f}  {line.body}")
 
 

@@ -17,7 +17,7 @@ from tangent.clock import get_current_time
 from tangent.database import begin_write, generate_id
 from tangent.editor.job_queue import ItemJobLease, complete_job, enqueue_job, run_queued_jobs
 from tangent.editor.models import ItemTask, UploadedNarration
-from tangent.editor.segments import get_segment, load_kind
+from tangent.editor.segments import get_segment, load_segments_of_kind
 from tangent.errors import ConflictError, InvalidRequestError
 from tangent.generation.audio import encode_aac
 from tangent.runtime import Runtime
@@ -52,7 +52,9 @@ def narrate_item(lease: ItemJobLease) -> None:
     is_available = lease.runtime.services.speech_synthesizer.is_available()
     while True:
         with lease.open_transaction() as (session, job):
-            chapters = load_kind(session, get_item(session, lease.job.item_id), SegmentKind.CHAPTER)
+            chapters = load_segments_of_kind(
+                session, get_item(session, lease.job.item_id), SegmentKind.CHAPTER
+            )
             pending_chapters = [chapter for chapter in chapters if chapter.media_url is None]
             if not pending_chapters or not is_available:
                 complete_job(session, job)

@@ -18,7 +18,7 @@ from tangent.editor.models import GeneratedPart, ItemEdit, ItemJob, ItemJobStatu
 from tangent.editor.schemas import EditPolicy, GenerationRequest
 from tangent.editor.segments import (
     finish_segment_changes,
-    load_kind,
+    load_segments_of_kind,
     move_reader_highlights,
     set_segment_text,
 )
@@ -89,7 +89,7 @@ def _replace_segments(
     session: Session, item: ContentItem, kind: SegmentKind, drafts: Sequence[SegmentDraft]
 ) -> None:
     """Write `drafts` into the existing rows, which keeps ids, Premium choices and narration."""
-    old_segments = load_kind(session, item, kind)
+    old_segments = load_segments_of_kind(session, item, kind)
     new_segments = build_segments(item, drafts)
     matches = _match_segments(old_segments, new_segments)
     if kind is SegmentKind.CHAPTER:

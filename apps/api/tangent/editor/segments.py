@@ -33,7 +33,7 @@ def get_segment(session: Session, item: ContentItem, segment_id: str) -> Segment
     return segment
 
 
-def load_kind(session: Session, item: ContentItem, kind: SegmentKind) -> list[Segment]:
+def load_segments_of_kind(session: Session, item: ContentItem, kind: SegmentKind) -> list[Segment]:
     query = select(Segment).where(Segment.item_id == item.id, Segment.kind == kind)
     return list(session.scalars(query.order_by(Segment.order)))
 
@@ -43,7 +43,7 @@ def add_segment(session: Session, item: ContentItem, request: NewSegment) -> Non
     kind = request.kind
     if kind not in SEGMENT_KINDS[item.type] or kind is SegmentKind.TRANSCRIPT_LINE:
         raise InvalidRequestError("invalid_request", f"kind: cannot add {kind} to a {item.type}")
-    siblings = load_kind(session, item, kind)
+    siblings = load_segments_of_kind(session, item, kind)
     if len(siblings) >= MAX_SEGMENTS_PER_KIND:
         raise ConflictError("too_many_segments", f"The limit is {MAX_SEGMENTS_PER_KIND} of these.")
     segment = Segment(item_id=item.id, **request.model_dump(by_alias=False))
@@ -51,7 +51,9 @@ def add_segment(session: Session, item: ContentItem, request: NewSegment) -> Non
         segment.level = _SECTION_LEVEL
     if kind is not SegmentKind.CHAPTER_HIGHLIGHT:
         segment.chapter_order = None
-    elif segment.chapter_order not in range(len(load_kind(session, item, SegmentKind.CHAPTER))):
+    elif segment.chapter_order not in range(
+        len(load_segments_of_kind(session, item, SegmentKind.CHAPTER))
+    ):
         raise InvalidRequestError("invalid_request", "chapterOrder: expected an existing chapter")
     _validate_segment(item, segment)
     _number_segments(_sort_by_position(kind, [*siblings, segment]))
@@ -76,7 +78,9 @@ def update_segment(
         segment.premium = changes.premium
     if changes.start_sec is not None and changes.start_sec != segment.start_sec:
         segment.start_sec = changes.start_sec
-        _number_segments(_sort_by_position(segment.kind, load_kind(session, item, segment.kind)))
+        _number_segments(
+            _sort_by_position(segment.kind, load_segments_of_kind(session, item, segment.kind))
+        )
     # Regeneration keeps the Premium choice, so changing only that is not an edit.
     if (segment.title, segment.body, segment.start_sec) != old_content:
         _validate_segment(item, segment)
@@ -87,7 +91,11 @@ def update_segment(
 def delete_segment(session: Session, item: ContentItem, segment_id: str) -> None:
     """Delete a segment, and with a chapter its chapter highlights."""
     segment = get_segment(session, item, segment_id)
-    remaining = [other for other in load_kind(session, item, segment.kind) if other is not segment]
+    remaining = [
+        other
+        for other in load_segments_of_kind(session, item, segment.kind)
+        if other is not segment
+    ]
     session.delete(segment)
     _arrange_segments(session, item, segment.kind, remaining)
 
@@ -95,7 +103,9 @@ def delete_segment(session: Session, item: ContentItem, segment_id: str) -> None
 def reorder_segments(session: Session, item: ContentItem, request: SegmentOrder) -> None:
     if request.kind is SegmentKind.TRANSCRIPT_LINE:
         raise InvalidRequestError("invalid_request", "kind: transcript lines are ordered by time")
-    segments = {segment.id: segment for segment in load_kind(session, item, request.kind)}
+    segments = {
+        segment.id: segment for segment in load_segments_of_kind(session, item, request.kind)
+    }
     if sorted(request.segment_ids) != sorted(segments):
         raise ConflictError("segments_changed", "This list has changed. Reload it and try again.")
     if request.segment_ids != list(segments):
@@ -162,7 +172,7 @@ def _move_chapter_highlights(
     session: Session, item: ContentItem, new_orders: _ChapterOrders
 ) -> None:
     kept_segments = []
-    for segment in load_kind(session, item, SegmentKind.CHAPTER_HIGHLIGHT):
+    for segment in load_segments_of_kind(session, item, SegmentKind.CHAPTER_HIGHLIGHT):
         if segment.chapter_order in new_orders:
             segment.chapter_order = new_orders[segment.chapter_order]
             kept_segments.append(segment)
