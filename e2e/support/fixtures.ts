@@ -5,13 +5,23 @@ import { test as base, expect } from '@playwright/test';
 import { createAccount, type Account, type AccountOptions } from './account';
 import { ApiServer } from './apiServer';
 import { Device } from './device';
-import { getApiPort, REPOSITORY_ROOT } from './settings';
+import { setFontScale, setSafeAreaInsets } from './display';
+import {
+  getApiPort,
+  getFontScale,
+  getScreenshotInsets,
+  REPOSITORY_ROOT,
+  USES_STRESS_CONTENT,
+} from './settings';
+import { serveStressContent } from './stressContent';
 
 /** Longer than the app's longest entrance animation. */
 const ANIMATION_DURATION_MS = 450;
 
 interface TestFixtures {
   device: Device;
+  /** Applies E2E_INSETS, E2E_FONT_SCALE and E2E_STRESS in the screenshots project. */
+  screenshotConditions: void;
   /** Creates an account without signing the device in. */
   createAccount: (options?: AccountOptions) => Promise<Account>;
   /** Creates an account and stores its session on the device. Follow it with `page.goto`. */
@@ -36,6 +46,19 @@ export const test = base.extend<TestFixtures, { apiServer: ApiServer }>({
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       await use(await Device.create(page, apiServer.url));
       expect(uncaughtErrors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  screenshotConditions: [
+    async ({ page, context, apiServer }, use, { project }) => {
+      if (project.name === 'screenshots') {
+        await setSafeAreaInsets(page, getScreenshotInsets());
+        if (getFontScale() !== 1) await setFontScale(page, getFontScale());
+        if (USES_STRESS_CONTENT) await serveStressContent(context, apiServer.url);
+      }
+      await use();
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
     },
     { auto: true },
   ],

@@ -11,9 +11,15 @@ import { getDevApiUrl } from './devApiUrl';
 import { FakeBilling } from './fakeBilling';
 import { FakeBillingHost } from './FakeBillingHost';
 import { browserServices } from './standIns/browserServices';
+import { emulateFontScale } from './standIns/emulateFontScale';
 import { polyfillTextInputState } from './standIns/polyfillTextInputState';
+import { FONT_SCALE_KEY } from './storageKeys';
 
-if (Platform.OS === 'web') polyfillTextInputState();
+if (Platform.OS === 'web') {
+  polyfillTextInputState();
+  const fontScale = localStorage.getItem(FONT_SCALE_KEY);
+  if (fontScale) emulateFontScale(Number(fontScale));
+}
 
 const billing = new FakeBilling();
 globalThis.fakeBilling = billing;

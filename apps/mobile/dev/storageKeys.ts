@@ -2,6 +2,8 @@
 
 export const API_URL_KEY = 'dev/apiUrl';
 
+export const FONT_SCALE_KEY = 'dev/fontScale';
+
 export const NOTIFICATIONS_KEY = 'dev/notifications';
 
 /** 'granted' or 'denied'; absent until the app asks. */
