@@ -6,6 +6,8 @@ from typing import TypeVar
 import httpx
 from pydantic import BaseModel, Field, ValidationError
 
+from tangent.settings import Settings
+
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
 
@@ -77,3 +79,11 @@ class LlmClient:
         async with httpx.AsyncClient(timeout=None, verify=self._ssl_context) as client:
             response = await client.post(self._url, json=body, headers=self._headers)
             return response.raise_for_status().content
+
+
+def create_llm_client(settings: Settings) -> LlmClient | None:
+    """Return None when the operator has configured no server."""
+    if settings.llm_base_url is None:
+        return None
+    api_key = settings.llm_api_key.get_secret_value() if settings.llm_api_key else None
+    return LlmClient(settings.llm_base_url, settings.llm_model, api_key)

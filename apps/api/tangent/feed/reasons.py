@@ -7,11 +7,10 @@ import numpy as np
 
 from tangent.catalog.topics import TOPIC_NAMES
 from tangent.feed.index import FeedIndex, Integers
-from tangent.feed.similarity import compute_pair_similarities
+from tangent.feed.similarity import MIN_TEXT_SIMILARITY, compute_pair_similarities
 
 NEW_ITEM_AGE = timedelta(days=7)
 # Shared topics alone do not make one item the reason for another.
-MIN_TEXT_SIMILARITY = 0.06
 
 
 def find_closest_favourites(

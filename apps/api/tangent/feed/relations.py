@@ -1,5 +1,8 @@
 """Computes `Relation` rows: each item's closest items of the other media types."""
 
+from collections import defaultdict
+from collections.abc import Sequence
+
 import numpy as np
 from sqlalchemy import delete, insert, or_, select, update
 from sqlalchemy.orm import Session
@@ -15,12 +18,11 @@ from tangent.feed.index import (
     normalize_weights,
 )
 from tangent.feed.models import ItemVector
-from tangent.feed.similarity import compute_item_similarities
+from tangent.feed.similarity import MIN_TEXT_SIMILARITY, compute_item_similarities
 from tangent.feed.vectors import build_topic_mask, encode_terms
 from tangent.runtime import Runtime
 
 RELATIONS_PER_TYPE = 3
-MIN_TEXT_SIMILARITY = 0.02
 MIN_SIMILARITY = 0.12
 BATCH_SIZE = 100
 
@@ -45,6 +47,7 @@ def _refresh_batch(runtime: Runtime) -> bool:
         rows = session.execute(
             select(
                 ContentItem.number,
+                ContentItem.id,
                 ContentItem.type,
                 ContentItem.revision,
                 ItemVector.terms,
@@ -56,6 +59,7 @@ def _refresh_batch(runtime: Runtime) -> bool:
         ).all()
         if not rows:
             return False
+        linked_numbers = _load_linked_numbers(session, [row.id for row in rows])
         index = runtime.get_instance(FeedIndexCache).get_index(session)
     latest_revision = max(row.revision for row in rows)
     if index.revision < latest_revision:
@@ -63,7 +67,9 @@ def _refresh_batch(runtime: Runtime) -> bool:
 
     pair_weights: dict[tuple[int, int], float] = {}
     for row in rows:
-        closest_items = _find_closest_items(index, row.type, row.terms, row.topic_mask)
+        closest_items = _find_closest_items(
+            index, row.type, row.terms, row.topic_mask, linked_numbers[row.id]
+        )
         for number, weight in closest_items.items():
             pair_weights[row.number, number] = pair_weights[number, row.number] = weight
     with runtime.open_transaction() as session:
@@ -72,8 +78,13 @@ def _refresh_batch(runtime: Runtime) -> bool:
 
 
 def _find_closest_items(
-    index: FeedIndex, item_type: ItemType, encoded_terms: bytes, topic_mask: int
+    index: FeedIndex,
+    item_type: ItemType,
+    encoded_terms: bytes,
+    topic_mask: int,
+    linked_numbers: Sequence[int] = (),
 ) -> dict[int, float]:
+    """`linked_numbers` stay while they are similar enough: they may have chosen this item."""
     terms = decode_terms(encoded_terms)
     weights = normalize_weights(terms["bucket"], terms["weight"], index.inverse_frequencies)
     text_similarities, similarities = compute_item_similarities(
@@ -82,13 +93,25 @@ def _find_closest_items(
     candidates = np.flatnonzero(
         (text_similarities >= MIN_TEXT_SIMILARITY) & (similarities >= MIN_SIMILARITY)
     )
-    closest_items = {}
+    selected_numbers = np.intersect1d(candidates, np.array(linked_numbers, np.intp)).tolist()
     for other_type, code in TYPE_CODES.items():
         if other_type is not item_type:
             numbers = candidates[index.items.type_codes[candidates] == code]
-            for number in numbers[np.argsort(-similarities[numbers])[:RELATIONS_PER_TYPE]]:
-                closest_items[int(number)] = float(similarities[number])
-    return closest_items
+            closest_numbers = numbers[np.argsort(-similarities[numbers])[:RELATIONS_PER_TYPE]]
+            selected_numbers += closest_numbers.tolist()
+    return {number: float(similarities[number]) for number in selected_numbers}
+
+
+def _load_linked_numbers(session: Session, item_ids: list[str]) -> defaultdict[str, list[int]]:
+    rows = session.execute(
+        select(Relation.from_item_id, ContentItem.number)
+        .join(ContentItem, ContentItem.id == Relation.to_item_id)
+        .where(Relation.from_item_id.in_(item_ids))
+    )
+    linked_numbers = defaultdict(list)
+    for item_id, number in rows:
+        linked_numbers[item_id].append(number)
+    return linked_numbers
 
 
 def _store_relations(

@@ -9,6 +9,8 @@ from tangent.feed.vectors import TERM_BUCKET_COUNT
 # An item's vector has length 1. These are the shares of its squared length.
 TEXT_SHARE = 0.7
 TOPIC_SHARE = 0.3
+# Unrelated items reach text similarities below this through common words.
+MIN_TEXT_SIMILARITY = 0.06
 # Each favourite weighs this much of the next more recent one, so that a new like shows at once.
 RECENCY_DECAY = 0.95
 # Only the profile's strongest terms are looked up in the whole catalog.

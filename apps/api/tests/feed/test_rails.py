@@ -2,7 +2,7 @@ import pytest
 
 from tangent.catalog.service import get_item
 from tangent.catalog.types import ItemType
-from tangent.feed.relations import find_related_item_ids, refresh_relations
+from tangent.feed.relations import RELATIONS_PER_TYPE, find_related_item_ids, refresh_relations
 from tests.support import post_interaction, withdraw_stored_item
 
 
@@ -67,3 +67,37 @@ def test_draft_has_connections_before_publication(runtime, add_item):
 
     with runtime.open_session() as session:
         assert find_related_item_ids(runtime, session, get_item(session, draft_id)) == [article_id]
+
+
+def test_edit_keeps_the_connections_that_other_items_chose(runtime, editor, add_item):
+    book_id = add_item(type=ItemType.BOOK, title="A Stoic handbook")
+    article_ids = [add_item(title="Stoicism") for _ in range(RELATIONS_PER_TYPE + 2)]
+    refresh_relations(runtime)
+
+    editor.patch(f"/admin/items/{book_id}", json={"featured": True})
+    refresh_relations(runtime)
+
+    assert all(list_related_ids(editor, article_id) == [book_id] for article_id in article_ids)
+
+
+def test_edit_that_changes_the_subject_ends_a_connection(runtime, editor, add_item):
+    book_id = add_item(type=ItemType.BOOK, title="A Stoic handbook")
+    article_id = add_item(title="Stoicism")
+    refresh_relations(runtime)
+
+    editor.patch(f"/admin/items/{book_id}", json={"title": "Trolley problems"})
+    refresh_relations(runtime)
+
+    assert list_related_ids(editor, article_id) == []
+
+
+def test_one_common_word_does_not_connect_two_long_texts(runtime, learner, add_item):
+    def build_summary(prefix):
+        return " ".join(["garden", *(f"{prefix}{number}" for number in range(20))])
+
+    article_id = add_item(title="Moss", summary=build_summary("a"))
+    add_item(type=ItemType.BOOK, title="Tax", summary=build_summary("b"))
+
+    refresh_relations(runtime)
+
+    assert list_related_ids(learner, article_id) == []
