@@ -71,6 +71,11 @@ function checkAndroidConfiguration({ manifest: { manifest } }) {
     !permissions.includes('android.permission.RECORD_AUDIO'),
     'Android requests the microphone.',
   );
+  assert.equal(
+    manifest.application[0].$['android:supportsRtl'],
+    'false',
+    'Android mirrors the layout in right-to-left locales.',
+  );
 }
 
 const { modResults } = JSON.parse(runExpo('config', '--type', 'introspect', '--json'))._internal;

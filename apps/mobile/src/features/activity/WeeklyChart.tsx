@@ -38,16 +38,18 @@ export function WeeklyChart({ days, today, goalMinutes, height }: WeeklyChartPro
           aria-hidden
           style={[styles.goal, { bottom: getHeight(goalMinutes) + CAPTION_HEIGHT / 2 }]}
         >
-          <Svg height={2} style={styles.goalLine}>
-            <Line
-              x1="0"
-              x2="100%"
-              y1={1}
-              y2={1}
-              stroke={colors.inputOutline}
-              strokeDasharray="3 3"
-            />
-          </Svg>
+          <View style={styles.goalLine}>
+            <Svg width="100%" height={2}>
+              <Line
+                x1="0"
+                x2="100%"
+                y1={1}
+                y2={1}
+                stroke={colors.inputOutline}
+                strokeDasharray="3 3"
+              />
+            </Svg>
+          </View>
           <AppText variant="caption" color="foregroundSubtle" allowFontScaling={false}>
             {goalMinutes} min
           </AppText>
