@@ -116,6 +116,6 @@ def _select_related_item_ids(
         ids_by_type.setdefault(passage.item_type, passage.item_id)
     # An item named after the subject is relevant even when it has nothing to quote.
     for hit in evidence.hits:
-        if hit.title_terms >= select_specific_terms(evidence.terms):
+        if evidence.lead_count == 1 and hit.title_terms >= select_specific_terms(evidence.terms):
             ids_by_type.setdefault(hit.item_type, hit.item_id)
     return list(ids_by_type.values())

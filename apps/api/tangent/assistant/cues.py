@@ -27,12 +27,13 @@ _ANSWER_PATTERNS = {
     ),
     AnswerType.PLACE: re.compile(r"\b(?:in|at|near|from|of) (?:the )?[A-Z]\w+|located"),
     AnswerType.REASON: re.compile(
-        r"\b(?:because|due to|since|caused?|results?|reasons?|so that|in order to|therefore"
-        r"|tends? to)\b|, so "
+        r"\b(?:because|due to|since|caused|results?|reason|so that|in order to|therefore"
+        r"|tends? to|le(?:d|ads?) to|thanks to|owing to|which is why|(?<=\w )through an?)\b|, so "
     ),
     AnswerType.ADVICE: re.compile(
         r"^(?:To|Try|Start|Keep|Make|Choose|Pick|Write|Put|Ask|Set|Avoid|Use|Give|If you)\b"
-        r"|\b(?:you (?:can|should)|helps?|ways? to|start by|works? (?:best|better)|is to)\b"
+        r"|\b(?:you (?:can|should)|helps? (?:you|people|to)|ways? to|start by"
+        r"|works? (?:best|better)|is to)\b"
     ),
 }
 _ASIDE_PATTERN = re.compile(r"\([^()]*\)")
@@ -43,9 +44,11 @@ _DEFINITION_PATTERN = re.compile(
     r"|refers? to|means|defined as)\b"
 )
 _NAMING_PATTERN = re.compile(r"\b(?:called|known as) ((?:[^\s,.;]+ ?){1,4})")
+_NAME_CUE_PATTERN = re.compile(r"called|known as|named|termed|referred to|[\"“]")
+_NAME_REQUEST_TERMS = frozenset(extract_terms("call name term known"))
 _SMALL_TALK_PATTERN = re.compile(
     r"\b(?:I|[Ww]e['’](?:re|ll)|[Ll]et['’]s|our focus|you know|kind of)\b"
-    r"|^(?:Great,|Of course,|Next time )"
+    r"|^(?:Great,|Of course,|Next time |That (?:seems|sounds) |Th(?:e|is) (?:episode|video) )"
 )
 _SYNONYM_GROUPS = [set(extract_terms(line)) for line in SYNONYM_TEXT.splitlines()]
 _SYNONYMS = {
@@ -61,6 +64,14 @@ def contains_expected_answer(text: str, answer_type: AnswerType, question_terms:
         return False
     candidates = (extract_terms(match) for match in pattern.findall(text))
     return any(not terms or terms[-1] not in question_terms for terms in candidates)
+
+
+def contains_attribution(text: str, answer_type: AnswerType, question_terms: Set[str]) -> bool:
+    """Return whether `text` says by whom, or gives a name, when the question asks for that."""
+    if answer_type is AnswerType.PERSON:
+        return " by " in text
+    asks_for_name = not _NAME_REQUEST_TERMS.isdisjoint(question_terms)
+    return asks_for_name and _NAME_CUE_PATTERN.search(text) is not None
 
 
 def compute_definition_overlap(text: str, question_terms: Set[str]) -> float:

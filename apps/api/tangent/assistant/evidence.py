@@ -10,7 +10,9 @@ from tangent.assistant.questions import (
     AnswerType,
     Question,
     parse_question,
+    replace_everyday_words,
     select_specific_terms,
+    split_comparison,
 )
 from tangent.assistant.relevance import compute_confidence, filter_related_hits, select_sources
 from tangent.assistant.scoring import compute_coverage
@@ -24,11 +26,14 @@ from tangent.text.terms import GENERIC_TERMS, WORD_PATTERN, convert_word_to_term
 
 MAX_SUBJECT_WORD_COUNT = 3
 
+_NUMERIC_TYPES = {AnswerType.DATE, AnswerType.QUANTITY}
 _MIN_CORRECTED_WORD_LENGTH = 5
-# A shorter unknown word is often a real word, so its correction must be a subject of some item.
+# A shorter unknown word is often a real word, so its correction must have the same letters
+# ("beter") or be a subject of some item.
 _UNAMBIGUOUS_WORD_LENGTH = 9
 _MIN_SUBJECT_FREQUENCY = 4
 _LEAD_SOURCE_COUNT = 3
+_COMPARED_PASSAGE_COUNT = 6
 _FOCUS_SCORE_STEP = 0.08
 _UNFOCUSED_SCORE = 0.7
 _MIN_REFERENCE_COVERAGE = 0.5
@@ -38,7 +43,7 @@ _MIN_IMPLICIT_COVERAGE = 0.8
 @dataclass(frozen=True, slots=True)
 class Evidence:
     question: Question
-    # The terms that passages were scored against; none for the overview of a topic.
+    # The terms that passages were scored against; none for an overview or a comparison.
     terms: list[str]
     # Every hit that is related to the question, best first.
     hits: list[Hit] = field(default_factory=list)
@@ -47,6 +52,8 @@ class Evidence:
     has_answer: bool = False
     # The focus that the passages were read with, if any.
     focus: Focus | None = None
+    # How many of `passages` open the answer: one for each subject of a comparison.
+    lead_count: int = 1
 
 
 def find_evidence(reader: IndexReader, text: str) -> Evidence:
@@ -56,8 +63,12 @@ def find_evidence(reader: IndexReader, text: str) -> Evidence:
 
 def find_lead_evidence(reader: IndexReader, text: str) -> Evidence:
     """Like `find_evidence`, but read only as much as the lead and `has_answer` depend on."""
-    question = parse_question(text)
-    return _search_catalog(reader, question, _build_terms(reader, question))
+    if comparison := _compare_subjects(reader, text):
+        return comparison
+    evidence = _search_text(reader, text)
+    if not evidence.has_answer and (paraphrase := replace_everyday_words(text)):
+        return _search_text(reader, paraphrase)
+    return evidence
 
 
 def find_focused_evidence(reader: IndexReader, text: str, focus: Focus) -> Evidence:
@@ -67,20 +78,19 @@ def find_focused_evidence(reader: IndexReader, text: str, focus: Focus) -> Evide
     focused = _search_focus(reader, question, terms, focus, _MIN_REFERENCE_COVERAGE)
     if focused.has_answer:
         return focused
-    general = _search_catalog(reader, question, terms)
+    general = find_lead_evidence(reader, text)
     return _add_supporting_passages(reader, general) if _stands_alone(general) else focused
 
 
 def find_follow_up_evidence(reader: IndexReader, text: str, focus: Focus) -> Evidence:
     """Like `find_focused_evidence`, for a question that may also change the subject."""
     question = parse_question(text)
-    terms = _build_terms(reader, question)
-    general = _search_catalog(reader, question, terms)
+    general = find_lead_evidence(reader, text)
     if _names_item(general) and not question.has_reference:
         return _add_supporting_passages(reader, general)
     is_implicit = general.has_answer and not question.has_reference
     min_coverage = _MIN_IMPLICIT_COVERAGE if is_implicit else _MIN_REFERENCE_COVERAGE
-    focused = _search_focus(reader, question, terms, focus, min_coverage)
+    focused = _search_focus(reader, question, _build_terms(reader, question), focus, min_coverage)
     if focused.has_answer or not _stands_alone(general):
         return focused
     return _add_supporting_passages(reader, general)
@@ -114,7 +124,7 @@ def _find_phrase(text: str, terms: set[str]) -> str:
 
 
 def _names_item(evidence: Evidence) -> bool:
-    return evidence.has_answer and evidence.hits[0].title_coverage > 0
+    return evidence.has_answer and (evidence.hits[0].title_coverage > 0 or evidence.lead_count > 1)
 
 
 def _stands_alone(evidence: Evidence) -> bool:
@@ -130,7 +140,9 @@ def _build_terms(reader: IndexReader, question: Question) -> list[str]:
     corrections = {
         word: term
         for word, term in correct_words(reader, words, _MIN_CORRECTED_WORD_LENGTH).items()
-        if len(word) >= _UNAMBIGUOUS_WORD_LENGTH or _is_subject(reader, word, term)
+        if len(word) >= _UNAMBIGUOUS_WORD_LENGTH
+        or set(word) == set(term)
+        or _is_subject(reader, word, term)
     }
     return list(dict.fromkeys(corrections.get(w) or convert_word_to_term(w) for w in words))
 
@@ -141,8 +153,29 @@ def _is_subject(reader: IndexReader, word: str, term: str) -> bool:
     return is_frequent and term[0] == word[0] and term not in GENERIC_TERMS
 
 
-def _search_catalog(reader: IndexReader, question: Question, terms: list[str]) -> Evidence:
+def _compare_subjects(reader: IndexReader, text: str) -> Evidence | None:
+    """If `text` compares two subjects that the catalog covers, return a few passages on each."""
+    sides = [_search_text(reader, subject) for subject in split_comparison(text)]
+    if not sides or not all(side.has_answer for side in sides):
+        return None
+    first, second = (side.passages[:_COMPARED_PASSAGE_COUNT] for side in sides)
+    leads = {passage.id: passage for passage in (first[0], second[0])}
+    passages = leads | {p.id: p for p in (*first, *second) if p.id not in leads}
+    hits = {hit.item_id: hit for side in sides for hit in side.hits}
+    return Evidence(
+        parse_question(text),
+        [],
+        list(hits.values()),
+        list(passages.values()),
+        has_answer=True,
+        lead_count=len(leads),
+    )
+
+
+def _search_text(reader: IndexReader, text: str) -> Evidence:
     """Return evidence whose passages come from the first few hits, which hold the lead."""
+    question = parse_question(text)
+    terms = _build_terms(reader, question)
     ranked = rank_items(reader, terms, item_type=question.item_type)
     if question.item_type and not ranked:
         ranked = rank_items(reader, terms)
@@ -159,7 +192,7 @@ def _search_catalog(reader: IndexReader, question: Question, terms: list[str]) -
         terms,
         hits=[hit for hit in ranked if hit.item_id in item_ids],
         passages=[passage for passage in passages if passage.item_id in item_ids],
-        has_answer=compute_confidence(reader, terms, ranked[0], passages) >= 1,
+        has_answer=compute_confidence(reader, question, terms, ranked[0], passages) >= 1,
     )
 
 
@@ -184,7 +217,7 @@ def _browse_topic(
     if not is_topic_name(terms) or any(hit.title_coverage == 1 for hit in ranked):
         return None
     hits = [hit for hit in ranked if topic_terms <= hit.metadata_terms]
-    sources = [(hit, 1) for hit in select_sources(hits)]
+    sources = [(hit, hit.score / hits[0].score) for hit in select_sources(hits)]
     passages = [
         passage
         for passage in load_passages(reader, question, [], sources, is_brief=True)
@@ -220,7 +253,7 @@ def _search_focus(
         and (passage.item_id in focused_ids or passage.coverage >= _MIN_IMPLICIT_COVERAGE)
     ]
     # A bare "when?" or "who?" has no terms, so only the kind of answer can identify it.
-    needs_fact = not own_terms and question.answer_type in FACT_TYPES
+    needs_fact = question.answer_type in (_NUMERIC_TYPES if own_terms else FACT_TYPES)
     leads = (p for p in passages if p.features.has_expected_answer or not needs_fact)
     lead = next((passage for passage in leads if passage.item_id in focused_ids), None)
     if lead is None:

@@ -37,6 +37,7 @@ class Passage:
     item_type: ItemType
     item_title: str
     terms: frozenset[str]
+    has_context: bool
     has_loose_reference: bool
     features: Features
     score: float
@@ -109,7 +110,8 @@ def _select_sentence_ids(
         headings = np.flatnonzero(hit.layout["is_heading"] & is_visible)
         key_sentences = np.flatnonzero(hit.layout["is_key"] & is_visible)
         groups.append(headings[: _HEADING_COUNT // divisor] + 1)
-        groups.append(key_sentences[-_KEY_SENTENCE_COUNT // divisor :])
+        step = 1 + len(key_sentences) * divisor // (_KEY_SENTENCE_COUNT + 1)
+        groups.append(key_sentences[::step])
     indexes = np.concatenate(groups).tolist()
     return {hit.get_sentence_id(index) for index in indexes if index < len(hit.layout)}
 
@@ -139,6 +141,7 @@ def _build_passage(
         item_type=hit.item_type,
         item_title=hit.title,
         terms=scored.terms if len(quotation) == 1 else frozenset(extract_terms(text)),
+        has_context=len(quotation) > 1,
         has_loose_reference=is_loose,
         features=scored.features,
         score=scored.score

@@ -22,6 +22,11 @@ from tangent.library.models import Interaction, InteractionKind
 
 NO_MATCH_NOTE = "Nothing in the app yet"
 UNAVAILABLE_NOTE = "No longer available"
+INTRODUCTION_NOTE = "What are you curious about?"
+INTRODUCTION_TEXT = (
+    "Ask a question or name a topic. Answers come from the podcasts, books, videos and articles "
+    "in the app, and show you where to find each point."
+)
 
 _UNAVAILABLE_TEXT = "This answer came from sources that were removed or are part of Premium."
 
@@ -74,7 +79,7 @@ class MessagePresenter:
         elif stored.answer:
             message.note, message.text = UNAVAILABLE_NOTE, _UNAVAILABLE_TEXT
         elif stored.role is MessageRole.ASSISTANT:
-            message.note = NO_MATCH_NOTE
+            message.note = INTRODUCTION_NOTE if stored.text == INTRODUCTION_TEXT else NO_MATCH_NOTE
         return message
 
     def build_roadmap(self, stored: AiMessage) -> Roadmap:
@@ -108,12 +113,13 @@ class MessagePresenter:
 
 
 def _fill_answer(message: Message, answer: Answer) -> None:
-    citations: dict[tuple[str, str | None], Citation] = {}
+    citations: dict[tuple[str, str | None, float | None], Citation] = {}
     for claim in answer.claims:
         numbers = set()
         for source in claim.sources:
             citation = Citation(number=len(citations) + 1, **dict(source))
-            numbers.add(citations.setdefault((source.item_id, source.segment_id), citation).number)
+            position = (source.item_id, source.segment_id, source.start_sec)
+            numbers.add(citations.setdefault(position, citation).number)
         message.claims.append(
             AnswerClaim(
                 text=claim.text,

@@ -27,9 +27,12 @@ _DEFINITE_SUBJECT_PATTERN = re.compile(
 )
 _EARLY_PRONOUN_PATTERN = re.compile(
     r"(?:[\w’'-]+ ){1,5}?\w+(?:s|ed) (?:it|them)\b|(?:[\w-]+ ){0,3}[\w-]+, (?:it|they)\b|\w+ they\b"
+    r"|(?:\w+ ){1,4}(?:from|of|with|on|to) (?:it|them)\b"
 )
 _DEMONSTRATIVE_PATTERN = re.compile(
     r"\bthat (?:this|these) (?!is|was|are|were|really)|\bthe (?:first|last|other) two\b"
+    r"|^(?:At last|\w+ the same |\w+ (?:\w+ )?(?:later|earlier),|Which is why)"
+    r"|^(?:\w+ ){1,5}the (?:effect|result|idea|method|process|problem|argument) (?!of|that|to|in)"
 )
 
 
@@ -44,6 +47,11 @@ def has_loose_reference(text: str, known_terms: Set[str]) -> bool:
 def is_statement(sentence: Sentence) -> bool:
     """Return whether `sentence` is complete and declarative, unlike a heading or a caption."""
     return not sentence.is_heading and _STATEMENT_END_PATTERN.search(sentence.text) is not None
+
+
+def is_dependent(sentence: Sentence) -> bool:
+    """Return whether `sentence` needs the one before it, even without its opening connective."""
+    return not is_self_contained(_remove_connective(sentence.text))
 
 
 def build_quotation(

@@ -3,23 +3,25 @@
 from collections.abc import Sequence
 
 from tangent.assistant.passages import Passage
-from tangent.assistant.questions import select_specific_terms
+from tangent.assistant.questions import FACT_TYPES, AnswerType, Question, select_specific_terms
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import Hit
-from tangent.text.terms import WORD_PATTERN, convert_word_to_term
 
 MAX_SOURCE_COUNT = 7
 
 # Rounded from a logistic regression, which docs/assistant.md describes.
-_RELATIVE_BM25_WEIGHT = 1.7
-_ABSOLUTE_BM25_WEIGHT = 1.5
-_TITLE_COVERAGE_WEIGHT = 1.7
-_DEFINITION_WEIGHT = 1.8
-_PHRASE_WEIGHT = 0.5
-_REPETITION_WEIGHT = 0.8
-_NAME_WEIGHT = 1.7
+_RELATIVE_BM25_WEIGHT = 2.2
+_ABSOLUTE_BM25_WEIGHT = 1.2
+_TITLE_COVERAGE_WEIGHT = 1.3
+_REPETITION_WEIGHT = 0.6
+_LEAD_SCORE_WEIGHT = 0.2
+_EXACT_WORD_WEIGHT = 0.5
+_VARIANT_WEIGHT = 1.7
+_SUBJECT_POSITION_WEIGHT = 1.0
+_EARLINESS_WEIGHT = 0.5
+_MISSING_ANSWER_WEIGHT = -0.9
 _SENTENCE_SCORE_FACTOR = 1.15
-_MIN_CONFIDENCE = 4.35
+_MIN_CONFIDENCE = 8.0
 
 _MIN_RELATED_BM25_RATIO = 0.3
 _MIN_RELATED_COVERAGE = 0.45
@@ -30,27 +32,39 @@ _LEADING_SOURCE_COUNT = 4
 
 
 def compute_confidence(
-    reader: IndexReader, terms: Sequence[str], hit: Hit, passages: Sequence[Passage]
+    reader: IndexReader,
+    question: Question,
+    terms: Sequence[str],
+    hit: Hit,
+    passages: Sequence[Passage],
 ) -> float:
     """Return at least 1 when the best `hit` and the ranked `passages` justify an answer."""
+    specific_terms = select_specific_terms(terms)
+    lead, features = passages[0], passages[0].features
+    # "Is tea healthy?" relates two things, and a sentence about only one of them is no answer.
+    if question.expects_yes_or_no and len(specific_terms & lead.terms) < min(
+        len(specific_terms), 2
+    ):
+        return 0
     total_idf = sum(entry.idf for entry in reader.load_postings(terms))
     # BM25 discounts a long item, however well one of its sentences matches.
     sentence_score = _SENTENCE_SCORE_FACTOR * total_idf * hit.sentence_coverage.max(initial=0)
     match_score = max(hit.bm25_score, float(sentence_score))
-    specific_terms = select_specific_terms(terms)
-    lead = passages[0]
-    is_complete = specific_terms <= lead.matched_terms
     mention_count = sum(
         p.item_id == lead.item_id and specific_terms <= p.matched_terms for p in passages
     )
+    expects_cue = question.answer_type in (*FACT_TYPES, AnswerType.ADVICE)
     return (
         _RELATIVE_BM25_WEIGHT * match_score / total_idf
         + _ABSOLUTE_BM25_WEIGHT * match_score / reader.compute_idf(0)
         + _TITLE_COVERAGE_WEIGHT * hit.title_coverage
-        + _DEFINITION_WEIGHT * is_complete * lead.features.defines_subject
-        + _PHRASE_WEIGHT * (len(specific_terms) > 1) * lead.coverage
         + _REPETITION_WEIGHT * (mention_count >= _MIN_MENTION_COUNT)
-        + _NAME_WEIGHT * (specific_terms <= _extract_name_terms(lead.sentence.text))
+        + _LEAD_SCORE_WEIGHT * lead.score
+        + _EXACT_WORD_WEIGHT * features.exact_word_coverage
+        + _VARIANT_WEIGHT * features.variant_coverage
+        + _SUBJECT_POSITION_WEIGHT * features.subject_position
+        + _EARLINESS_WEIGHT * features.earliness
+        + _MISSING_ANSWER_WEIGHT * (expects_cue and not features.has_expected_answer)
     ) / _MIN_CONFIDENCE
 
 
@@ -80,9 +94,3 @@ def _is_related(hit: Hit, best: Hit) -> bool:
         return True
     has_match = hit.sentence_coverage.max(initial=0) >= _MIN_RELATED_COVERAGE or hit.title_coverage
     return bool(has_match) and hit.similarity_to_best >= _MIN_RELATED_SIMILARITY
-
-
-def _extract_name_terms(text: str) -> set[str]:
-    """Return the terms of the capitalized words after the first word."""
-    words = WORD_PATTERN.findall(text)[1:]
-    return {convert_word_to_term(word.lower()) for word in words if word[0].isupper()}

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from tangent.assistant.answers import compose_answer, deepen_answer, shorten_answer
 from tangent.assistant.evidence import find_evidence, find_focused_evidence, find_follow_up_evidence
 from tangent.assistant.models import Answer, Focus, Refinement
-from tangent.assistant.questions import AnswerType, parse_question
+from tangent.assistant.questions import AnswerType, lacks_subject, parse_question
 from tangent.assistant.roadmaps import RoadmapPlan, plan_roadmap
 from tangent.assistant.schemas import AskRequest
 from tangent.assistant.suggestions import ITEM_OVERVIEW_PROMPT, suggest_prompts
@@ -49,6 +49,8 @@ def _answer_question(
     context: UserContext, reader: IndexReader, request: AskRequest, earlier: Answer | None
 ) -> Reply:
     text = request.text or ITEM_OVERVIEW_PROMPT
+    if lacks_subject(text):
+        return Reply(text)
     generator = context.services.answer_generator
     if request.item_id:
         item = get_published_item(context.session, request.item_id)

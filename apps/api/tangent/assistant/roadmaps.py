@@ -1,6 +1,7 @@
 """Planning of roadmaps: relevant items, ordered from overview to depth."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
+from itertools import cycle
 from typing import NamedTuple
 
 from tangent.assistant.evidence import (
@@ -25,15 +26,14 @@ MIN_STEP_COUNT = 3
 _MIN_BM25_RATIO = 0.6
 _MIN_MENTION_COVERAGE = 0.85
 _DEPTH_BY_TYPE = {ItemType.WIKI: 0, ItemType.VIDEO: 1, ItemType.PODCAST: 2, ItemType.BOOK: 3}
-_STAGES = (
-    "Start here",
-    "The basics",
-    "Another angle",
-    "Go deeper",
-    "Branch out",
-    "Make connections",
-    "Go further",
-)
+_OVERVIEW_LABEL = "Start here"
+# The steps of one type take these labels in turn.
+_LABELS_BY_TYPE = {
+    ItemType.WIKI: ("Key idea", "Next idea", "Related idea"),
+    ItemType.VIDEO: ("See it explained", "Another angle", "Keep watching"),
+    ItemType.PODCAST: ("Listen in", "Hear more", "Keep listening"),
+    ItemType.BOOK: ("Go deeper", "Go further", "Read on", "Round it off"),
+}
 
 
 class RoadmapPlan(NamedTuple):
@@ -47,16 +47,18 @@ def plan_roadmap(context: UserContext, reader: IndexReader, topic: str) -> Roadm
     if not evidence.has_answer:
         return None
     hits = select_sources(_select_substantial_hits(reader, evidence))
-    cards = _order_by_depth(hits, load_cards(context, [hit.item_id for hit in hits]))
+    cards_by_id = load_cards(context, [hit.item_id for hit in hits])
+    overview = cards_by_id[_select_overview(hits).item_id]
+    cards = [overview, *(cards_by_id[hit.item_id] for hit in hits if hit.item_id != overview.id)]
     if len(cards) < MIN_STEP_COUNT:
         connected = list_related_cards(context, get_item(context.session, hits[0].item_id))
         cards = [*cards, *(card for card in connected if card not in cards)][:MIN_STEP_COUNT]
     if len(cards) < MIN_STEP_COUNT:
         return None
-    stages = [stage for stage in _STAGES if len(cards) > MIN_STEP_COUNT or stage != _STAGES[1]]
+    cards[1:] = sorted(cards[1:], key=lambda card: _DEPTH_BY_TYPE[card.type])
     steps = [
-        StoredRoadmapStep(step=number, title=f"{stage}: {card.title}", item_ids=[card.id])
-        for number, (stage, card) in enumerate(zip(stages, cards, strict=False), start=1)
+        StoredRoadmapStep(step=number, title=f"{label}: {card.title}", item_ids=[card.id])
+        for number, (label, card) in enumerate(zip(_list_labels(cards), cards, strict=True), 1)
     ]
     return RoadmapPlan(_build_title(name_subject(evidence, topic)), steps)
 
@@ -87,27 +89,21 @@ def _select_substantial_hits(reader: IndexReader, evidence: Evidence) -> list[Hi
     return list(hits_by_id.values())[:MIN_STEP_COUNT]
 
 
-def _order_by_depth(hits: Sequence[Hit], cards_by_id: Mapping[str, Card]) -> list[Card]:
-    """Open with an overview, then order the closest items and the rest from light to heavy."""
-    overview = min(
-        hits[:MIN_STEP_COUNT],
+def _select_overview(hits: Sequence[Hit]) -> Hit:
+    """Prefer a short item that is named after the subject, and then the lightest format."""
+    return min(
+        hits,
         key=lambda hit: (
             hit.item_type is ItemType.BOOK,
-            -hit.title_coverage,
-            -hit.similarity_to_best,
+            hit.title_coverage == 0,
+            _DEPTH_BY_TYPE[hit.item_type],
         ),
     )
-    others = [cards_by_id[hit.item_id] for hit in hits if hit is not overview]
-    closest, rest = others[:MIN_STEP_COUNT], others[MIN_STEP_COUNT:]
-    return [
-        cards_by_id[overview.item_id],
-        *sorted(closest, key=_get_depth),
-        *sorted(rest, key=_get_depth),
-    ]
 
 
-def _get_depth(card: Card) -> tuple[int, int]:
-    return _DEPTH_BY_TYPE[card.type], get_duration_sec(card)
+def _list_labels(cards: Sequence[Card]) -> list[str]:
+    labels_by_type = {item_type: cycle(labels) for item_type, labels in _LABELS_BY_TYPE.items()}
+    return [_OVERVIEW_LABEL, *(next(labels_by_type[card.type]) for card in cards[1:])]
 
 
 def _build_title(subject: str) -> str:

@@ -3,6 +3,8 @@
 import math
 from collections import Counter
 from collections.abc import Collection, Hashable, Iterable, Iterator, Mapping, Set
+from functools import cached_property
+from itertools import chain
 from operator import mul
 from typing import NamedTuple
 
@@ -14,7 +16,7 @@ from tangent.assistant.questions import (
     build_word_pairs,
     select_specific_terms,
 )
-from tangent.assistant.quoting import is_statement
+from tangent.assistant.quoting import is_dependent, is_statement
 from tangent.catalog.types import ItemType
 from tangent.search.documents import PROSE_KINDS, Sentence
 from tangent.search.models import SENTENCE_ID_STRIDE
@@ -28,26 +30,34 @@ _NARRATIVE_OPENING_WEIGHT = 0.4
 _MIN_CUE_COVERAGE = 0.35
 _SUBJECT_TERM_COUNT = 4
 _FULL_LENGTH_TERM_COUNT = 14
+_CENTRAL_TERM_COUNT = 6
 
 
 class Features(NamedTuple):
-    """Properties of one sentence, each from 0 to 1."""
+    """Properties of one sentence, each from 0 to about 1."""
 
     item_score: float
     title_coverage: float
     # Weighted shares of the question's terms, by where they are found.
     term_coverage: float
+    non_title_term_coverage: float
     rare_term_coverage: float
     variant_coverage: float
     previous_sentence_coverage: float
+    # `previous_sentence_coverage`, if the sentence depends on the previous one.
+    antecedent_coverage: float
     heading_coverage: float
     word_pair_coverage: float
     exact_word_coverage: float
+    function_word_coverage: float
     has_expected_answer: float
-    gives_advice: float
+    has_attribution: float
+    gives_advice_or_reason: float
     defines_subject: float
     subject_position: float
     earliness: float
+    # `earliness` over the number of terms: the opening suits a short question.
+    brief_question_earliness: float
     opens_matching_section: float
     # The share of the question in the item's metadata, times `earliness` or for a key sentence.
     subject_earliness: float
@@ -60,22 +70,27 @@ class Features(NamedTuple):
 WEIGHTS = Features(
     item_score=5.5,
     title_coverage=3.2,
-    term_coverage=0.8,
-    rare_term_coverage=4.8,
+    term_coverage=-0.5,
+    non_title_term_coverage=1.5,
+    rare_term_coverage=6.0,
     variant_coverage=3.0,
-    previous_sentence_coverage=2.7,
+    previous_sentence_coverage=2.4,
+    antecedent_coverage=2.0,
     heading_coverage=3.5,
     word_pair_coverage=1.9,
     exact_word_coverage=0.5,
+    function_word_coverage=0.9,
     has_expected_answer=2.2,
-    gives_advice=2.0,
+    has_attribution=1.0,
+    gives_advice_or_reason=2.0,
     defines_subject=2.0,
     subject_position=0.3,
-    earliness=0.7,
+    earliness=0.0,
+    brief_question_earliness=2.7,
     opens_matching_section=2.5,
-    subject_earliness=1.2,
+    subject_earliness=0.6,
     subject_summary=1.5,
-    has_position=0.4,
+    has_position=2.0,
     is_small_talk=-2.0,
     length=0.3,
 )
@@ -115,6 +130,10 @@ class ItemScorer:
             for term, idf in idf_by_term.items()
         }
         self._weights = {term: weight / sum(weights.values()) for term, weight in weights.items()}
+        self._non_title_weights = {
+            term: compute_coverage(idf_by_term, {term})
+            for term in idf_by_term.keys() - hit.metadata_terms
+        }
         self._specific_terms = select_specific_terms(weights)
         counts = Counter(
             term
@@ -149,27 +168,35 @@ class ItemScorer:
         has_answer = (answer_type in FACT_TYPES or term_coverage >= _MIN_CUE_COVERAGE) and (
             cues.contains_expected_answer(sentence.text, answer_type, question_terms)
         )
-        may_define = bool(found) and (has_answer or answer_type is AnswerType.DESCRIPTION)
+        may_define = bool(found) and (
+            answer_type is AnswerType.DESCRIPTION or (has_answer and answer_type in FACT_TYPES)
+        )
         words = split_words(sentence.text) if found else []
+        previous_coverage = self._sum_rare_weights(in_previous)
         features = Features(
             item_score=self._item_score,
             title_coverage=self._hit.title_coverage,
             term_coverage=term_coverage,
+            non_title_term_coverage=sum(self._non_title_weights.get(term, 0) for term in found),
             rare_term_coverage=self._sum_rare_weights(found),
             variant_coverage=self._sum_rare_weights(cues.find_variants(missing, terms)),
-            previous_sentence_coverage=self._sum_rare_weights(in_previous),
+            previous_sentence_coverage=previous_coverage,
+            antecedent_coverage=previous_coverage and previous_coverage * is_dependent(sentence),
             heading_coverage=self._sum_rare_weights(in_heading),
             word_pair_coverage=_compute_share(self._question.word_pairs, build_word_pairs(words)),
             exact_word_coverage=_compute_share(self._question.search_words, words),
+            function_word_coverage=_compute_share(self._question.function_words, words),
             has_expected_answer=has_answer,
-            gives_advice=has_answer and answer_type is AnswerType.ADVICE,
+            has_attribution=cues.contains_attribution(sentence.text, answer_type, question_terms),
+            gives_advice_or_reason=has_answer and answer_type not in FACT_TYPES,
             defines_subject=may_define
             and cues.compute_definition_overlap(sentence.text, question_terms),
             subject_position=self._compute_subject_position(sentence_id),
             earliness=earliness,
+            brief_question_earliness=earliness / max(len(question_terms), 1),
             opens_matching_section=self._match_heading(previous),
             subject_earliness=self._subject_share * earliness,
-            subject_summary=self._subject_share * self._rate_as_summary(sentence, previous),
+            subject_summary=self._subject_share * self._rate_as_summary(sentence, terms),
             has_position=sentence.start_sec is not None or sentence.segment_kind in PROSE_KINDS,
             is_small_talk=sentence.segment_kind not in PROSE_KINDS
             and cues.is_small_talk(sentence.text),
@@ -185,12 +212,19 @@ class ItemScorer:
         terms = self._weights.keys() - self._hit.metadata_terms
         return len(heading_terms & terms) / max(len(heading_terms | terms), 1)
 
-    def _rate_as_summary(self, sentence: Sentence, previous: Sentence | None) -> float:
+    def _rate_as_summary(self, sentence: Sentence, terms: Set[str]) -> float:
         if not sentence.is_key or self._question.answer_type is not AnswerType.DESCRIPTION:
             return 0
-        opens_summary = sentence.segment_id is None and (not previous or bool(previous.segment_id))
-        is_overview = not self._weights and self._hit.item_type is not ItemType.WIKI
-        return 1 if opens_summary and is_overview else 0.4
+        if self._weights or self._hit.item_type is ItemType.WIKI:
+            return 0.4
+        # The overview of a recording or a book opens with its most representative key sentence.
+        return 0.8 + 0.2 * len(terms & self._central_terms)
+
+    @cached_property
+    def _central_terms(self) -> set[str]:
+        counts = Counter(chain(*self._term_lists.values()))
+        frequent = [term for term, _ in counts.most_common() if term not in GENERIC_TERMS]
+        return {*frequent[:_CENTRAL_TERM_COUNT], *self._hit.title_terms}
 
     def _sum_rare_weights(self, terms: Set[str]) -> float:
         return sum(self._rare_weights.get(term, 0) for term in terms)

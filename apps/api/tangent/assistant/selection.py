@@ -18,10 +18,12 @@ MAX_ASPECT_COUNT = 6
 _MAX_ASPECT_LENGTH = 60
 _MIN_POINT_COVERAGE = 0.55
 _MIN_POINT_TERM_COUNT = 4
+_MIN_POINT_WORD_COUNT = 8
 _MIN_SUBJECT_POSITION = 0.45
 _MIN_DEFINITION_OVERLAP = 0.6
 _MAX_OVERLAP = 0.5
 _PREFERRED_WORD_COUNT = 26
+_MAX_FIRST_POINT_WORD_COUNT = 42
 
 
 class _Point:
@@ -48,15 +50,17 @@ class _Point:
 
 def select_passages(evidence: Evidence, earlier: Sequence[Claim], limit: int) -> list[Passage]:
     """Return up to `limit` passages that repeat neither each other nor the `earlier` claims."""
-    selected = [] if earlier else evidence.passages[:1]
+    selected = [] if earlier else evidence.passages[: evidence.lead_count]
     said_terms = [frozenset(extract_terms(claim.text)) for claim in earlier]
     said_terms += [passage.terms for passage in selected]
     used_ids = {source.sentence_id for claim in earlier for source in claim.sources}
     used_ids.update(passage.id for passage in selected)
+    positioned_item_ids = {p.item_id for p in evidence.passages if p.features.has_position}
     candidates = [
         p
         for p in evidence.passages
         if p.id not in used_ids
+        and (p.features.has_position or p.item_id not in positioned_item_ids)
         and (_is_first_point(evidence, p) or (earlier and _is_deeper_point(evidence, p)))
     ]
     points = [_Point(passage, evidence.terms) for passage in candidates]
@@ -111,6 +115,7 @@ def _is_deeper_point(evidence: Evidence, passage: Passage) -> bool:
         is_on_subject
         and passage.coverage >= _MIN_POINT_COVERAGE
         and len(passage.terms) >= _MIN_POINT_TERM_COUNT
+        and count_words(passage.text) >= _MIN_POINT_WORD_COUNT
         and not passage.has_loose_reference
         and not passage.features.is_small_talk
         and not (repeats_definition and passage.item_id == lead.item_id)
@@ -127,9 +132,12 @@ def _is_first_point(evidence: Evidence, passage: Passage) -> bool:
         is_same_section = passage.sentence.segment_id == evidence.passages[0].sentence.segment_id
         expected_terms = specific_terms | evidence.passages[0].matched_terms
         is_complete = expected_terms <= passage.terms and not passage.has_loose_reference
-        return is_complete or (follows_lead and is_same_section)
+        # In a follow-up, a fact from another item is about something else.
+        is_same_subject = not evidence.focus or passage.item_id == evidence.passages[0].item_id
+        return (is_complete and is_same_subject) or (follows_lead and is_same_section)
     is_addressed = passage.is_summary or not specific_terms.isdisjoint(passage.matched_terms)
-    return is_addressed and _is_deeper_point(evidence, passage)
+    is_brief = count_words(passage.text) <= _MAX_FIRST_POINT_WORD_COUNT
+    return is_addressed and is_brief and _is_deeper_point(evidence, passage)
 
 
 def _compute_merit(passage: Passage) -> float:
@@ -143,8 +151,8 @@ def _compute_merit(passage: Passage) -> float:
         + 1.5 * features.has_expected_answer
         + 0.5 * features.defines_subject
         + 1.0 * features.subject_summary
-        + 1.4 * features.has_position
-        + 1.0 * passage.is_summary
+        + 0.5 * passage.is_summary
+        - 1.0 * passage.has_context
         # The text of a key moment is a caption for its title.
         - 1.5 * (passage.sentence.segment_kind == SegmentKind.KEY_MOMENT)
         - 0.08 * max(count_words(passage.text) - _PREFERRED_WORD_COUNT, 0)

@@ -5,7 +5,8 @@ from sqlalchemy import select
 from tangent.assistant import quota
 from tangent.assistant.answers import join_claims, list_item_ids
 from tangent.assistant.models import AiMessage, AiThread, Allowance, Answer, MessageRole
-from tangent.assistant.presentation import MessagePresenter
+from tangent.assistant.presentation import INTRODUCTION_TEXT, MessagePresenter
+from tangent.assistant.questions import lacks_subject
 from tangent.assistant.replies import Reply, generate_reply
 from tangent.assistant.schemas import AskRequest, AskResponse
 from tangent.assistant.threads import find_base_message, get_thread
@@ -101,6 +102,8 @@ def _build_reply_message(reply: Reply) -> AiMessage:
         message.item_ids = [item_id for step in steps for item_id in step.item_ids]
         message.roadmap = [step.model_dump() for step in steps]
         message.roadmap_title = title
+    elif lacks_subject(reply.prompt):
+        message.text = INTRODUCTION_TEXT
     else:
         invitation = "try one of these" if reply.suggestions else "check back soon"
         message.text = f"We couldn’t find enough about that. Put it another way, or {invitation}."

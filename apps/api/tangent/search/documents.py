@@ -57,7 +57,7 @@ class Document:
     item_type: ItemType
     title: str
     title_terms: list[str]
-    # Terms of the creator and the topics.
+    # Terms of the creator and the topics. The first topic is the main one, and occurs twice.
     keyword_terms: list[str]
     sentences: list[Sentence]
 
@@ -72,7 +72,8 @@ def is_topic_name(terms: Iterable[str]) -> bool:
 
 
 def build_document(item: ContentItem, segments: Sequence[Segment]) -> Document:
-    keywords = " ".join([item.creator or "", *(TOPIC_NAMES[topic] for topic in item.topics)])
+    topics = [*item.topics[:1], *item.topics]
+    keywords = " ".join([item.creator or "", *(TOPIC_NAMES[topic] for topic in topics)])
     summary = [Sentence(text, is_key=True) for text in _split_text(item.summary)]
     return Document(
         item_number=item.number,

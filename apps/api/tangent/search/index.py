@@ -27,6 +27,7 @@ from tangent.search.models import (
     SearchDocument,
     SearchSentence,
 )
+from tangent.search.start_times import assign_start_times
 from tangent.text.terms import extract_terms
 
 _TITLE_WEIGHT = 3
@@ -144,7 +145,8 @@ def _store_document(
     block = document.item_number // ITEMS_PER_BLOCK
     connection.exec_driver_sql(_ADD_TO_BLOCK, (block, 1, *lengths))
     if document.sentences:
-        numbered = enumerate(document.sentences, document.item_number * SENTENCE_ID_STRIDE)
+        sentences = assign_start_times(document.sentences, sentence_terms)
+        numbered = enumerate(sentences, document.item_number * SENTENCE_ID_STRIDE)
         connection.exec_driver_sql(_INSERT_SENTENCE, [(id_, *row) for id_, row in numbered])
     return distinct_ids.tolist(), postings
 

@@ -97,7 +97,7 @@ def rank_items(
     similarities = _compute_similarities([row.signature for row in rows])
     scores = _compute_scores(hits, similarities)
     if is_topic_name(terms):
-        scores += [_TOPIC_BONUS * bool(hit.metadata_terms) for hit in hits]
+        scores += [_TOPIC_BONUS * _count_topic_tags(row, entries) for row in rows]
     for hit, score, similarity in zip(hits, scores, similarities[scores.argmax()], strict=True):
         hit.score, hit.similarity_to_best = float(score), float(similarity)
     return sorted(hits, key=lambda hit: (-hit.score, -hit.item_number))
@@ -160,6 +160,12 @@ def _build_hits(
     return hits
 
 
+def _count_topic_tags(row: Row[*tuple[Any, ...]], entries: Sequence[TermPostings]) -> int:
+    """Return 2 if the query names the item's main topic or title, 1 for another topic, or 0."""
+    term_ids = np.frombuffer(row.metadata_term_ids, TERM_ID_DTYPE).tolist()
+    return min(max(int(term_ids.count(entry.term_id)) for entry in entries), 2)
+
+
 def _compute_sentence_coverage(
     layout: NDArray[np.void], term_id_data: bytes, entries: Sequence[TermPostings]
 ) -> NDArray[np.float64]:
@@ -182,8 +188,15 @@ def _compute_similarities(signature_blobs: list[bytes]) -> NDArray[np.float64]:
     _, columns, counts = np.unique(signatures["term_id"], return_inverse=True, return_counts=True)
     weights = np.log1p(signatures["frequency"]) * np.log1p(len(sizes) / counts[columns])
     weights /= np.sqrt(np.bincount(rows, weights**2))[rows]
-    vectors = csr_array((weights, (rows, columns)), shape=(len(sizes), max(len(counts), 1)))
-    similarities: NDArray[np.float64] = (vectors @ vectors.T).toarray()
+    # A term of only one candidate contributes to the diagonal alone, so it needs no column.
+    is_shared = (counts > 1)[columns]
+    shared_columns = (counts > 1).cumsum()[columns[is_shared]]
+    row_starts = rows[is_shared].searchsorted(np.arange(len(sizes) + 1))
+    shape = (len(sizes), shared_columns.max(initial=0) + 1)
+    vectors = csr_array((weights[is_shared], shared_columns, row_starts), shape=shape)
+    # A dense product would start BLAS threads, which is far slower on a busy machine.
+    similarities: NDArray[np.float64] = vectors @ vectors.toarray().T
+    np.fill_diagonal(similarities, 1)
     return similarities
 
 

@@ -15,7 +15,7 @@ class SearchQuery(Schema):
 
 
 class Position(Schema):
-    """A position in an item. Every field is null for the item's summary."""
+    """A position in an item. The item's summary has no segment."""
 
     segment_id: str | None
     segment_kind: SegmentKind | None

@@ -19,9 +19,9 @@ STOP_WORDS = frozenset(_STOP_WORD_TEXT.split())
 
 # Everyday words that are indexed, but rarely name the subject of a query.
 GENERIC_WORD_TEXT = """
-able away back bad become best better build call come deal easy feel find get give go good happen
-help improve keep kind know less like look lot make mean name need new one part people put say see
-seem start stay stop take tell thing think try turn use want way well
+able ancient away back bad become best better build call come deal easy feel find get give go good
+happen help improve keep kind know less like long look lot make mean name need new one part people
+put say see seem start stay stop take tell thing think try turn use want way well
 """
 
 # Each entry is a base form followed by forms that a suffix stemmer cannot reduce to it: irregular
@@ -39,6 +39,7 @@ sell sold, send sent, sing sang sung, sink sank sunk, sleep slept, speak spoke s
 spend spent, stand stood, steal stole stolen, strike struck, take took taken, teach taught,
 tell told, throw threw thrown, tooth teeth, understand understood, wear wore worn, win won,
 woman women, write wrote written,
+anger angry angrier, happy happier happiest, health healthy healthier, wealth wealthy,
 africa african africans, america american americans, anxiety anxious, asia asian asians,
 athens athenian athenians, australia australian australians, britain british, canada canadian,
 china chinese, egypt egyptian egyptians, europe european europeans, france french,
@@ -70,6 +71,15 @@ productivity productive, relativity, university universities
 TERMS_BY_WORD = {
     word: entry.split()[0] for entry in _FAMILY_TEXT.split(",") for word in entry.split()
 }
+
+# Each entry is a subject followed by words that people use for it in conversation.
+EVERYDAY_WORD_TEXT = """
+anxiety worry nervous panic overthinking stressed overwhelmed, anger annoyed irritated furious,
+depression sad unhappy miserable, fear afraid scared, loneliness lonely isolated,
+sleep tired sleepy exhausted fatigue nap, exercise workout gym, diet nutrition,
+distraction procrastinate scrolling doomscrolling, focus concentrate distracted,
+memory memorize memorise, money cash, child kid toddler, film movie, doctor physician
+"""
 
 # Each line holds words that a question and its answer often use for the same thing.
 SYNONYM_TEXT = """

@@ -91,12 +91,41 @@ def test_name_of_a_topic_introduces_its_items(learner):
 
 
 @pytest.mark.parametrize(
-    "text", ["How do I bake sourdough?", "hello", "🚀", "best weather in Paris"]
+    "text", ["How do I bake sourdough?", "🚀", "best weather in Paris", "Is a volcano bad for me?"]
 )
 def test_no_match_is_text_only(learner, text):
     reply = ask(learner, text)
     assert reply["message"]["note"] == "Nothing in the app yet"
     assert (reply["cards"], reply["message"]["citations"]) == ([], [])
+
+
+@pytest.mark.parametrize("text", ["Hi there!", "ok, thanks", "What should I read next?"])
+def test_message_without_a_subject_gets_an_introduction_at_no_cost(learner, text):
+    reply = ask(learner, text, threadId=ask(learner)["threadId"])
+    assert reply["message"]["note"] == "What are you curious about?"
+    assert (len(reply["message"]["suggestions"]), reply["quota"]["questionsRemaining"]) == (3, 4)
+
+
+@pytest.mark.parametrize("text", ["gravity vs sleep", "The difference between gravity and sleep?"])
+def test_comparison_leads_with_each_subject(learner, text):
+    first, second, *_ = list_claim_texts(ask(learner, text))
+    assert first.startswith("Gravity is")
+    assert second.startswith("Sleep is")
+
+
+def test_everyday_word_finds_its_subject(learner):
+    assert [card["title"] for card in ask(learner, "I feel exhausted")["cards"]] == ["Sleep"]
+
+
+def test_insight_cites_the_second_of_its_closest_line(premium, add_item):
+    segments = [
+        SegmentDraft(SegmentKind.TRANSCRIPT_LINE, "Our boat left at dawn.", start_sec=5),
+        SegmentDraft(SegmentKind.TRANSCRIPT_LINE, "It stings its prey, the coral.", start_sec=40),
+        SegmentDraft(SegmentKind.INSIGHT, "Coral is an animal that stings its prey."),
+    ]
+    add_item(title="Coral", type=ItemType.PODCAST, segments=segments)
+    citation = ask(premium, "What is coral?")["message"]["citations"][0]
+    assert (citation["segmentKind"], citation["startSec"]) == ("insight", 40)
 
 
 def test_no_match_suggests_three_answerable_questions(learner):

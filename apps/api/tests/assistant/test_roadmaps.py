@@ -19,6 +19,22 @@ def test_steps_go_from_overview_to_depth(learner, catalog, roadmap_path):
     assert [(s["step"], *s["itemIds"]) for s in steps] == list(enumerate(item_ids, start=1))
 
 
+def test_step_title_gives_the_role_and_the_item(learner, roadmap_path):
+    assert [step["title"] for step in learner.get(roadmap_path).json["steps"]] == [
+        "Start here: Stoicism",
+        "See it explained: Circles",
+        "Listen in: Control",
+        "Go deeper: Meditations",
+    ]
+
+
+def test_topic_starts_with_an_item_whose_main_topic_it_is(learner, add_item):
+    for title, topics in (("Fresco", ["art", "history"]), ("Pottery", ["history", "art"])) * 2:
+        section = SegmentDraft(SegmentKind.SECTION, f"{title} is a craft with many traditions.")
+        add_item(title=title, topics=topics, segments=[section])
+    assert ask(learner, "art", roadmap=True)["message"]["roadmap"][0]["title"].endswith("Fresco")
+
+
 def test_roadmap_has_title_and_total_time(learner, roadmap_path):
     roadmap = learner.get(roadmap_path).json
     assert (roadmap["title"], roadmap["totalDurationSec"]) == ("Stoicism from scratch", 32 * 60)
