@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+
+import { createThemedStyles, radii } from '@/theme';
 
 import { ReorderableRow } from './ReorderableRow';
 import { ROW_GAP } from './rowGeometry';
@@ -23,6 +25,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
 
 function Rows<Item>(props: ReorderableListProps<Item> & { onDrop: () => void }) {
   const { items, getKey, getLabel, renderItem, onReorder, onDrop } = props;
+  const styles = useStyles();
 
   function moveItem(fromIndex: number, toIndex: number) {
     if (toIndex < 0 || toIndex >= items.length) return;
@@ -54,4 +57,13 @@ function Rows<Item>(props: ReorderableListProps<Item> & { onDrop: () => void }) 
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: ROW_GAP } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  list: {
+    gap: ROW_GAP,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.outline,
+    overflow: 'hidden',
+  },
+}));

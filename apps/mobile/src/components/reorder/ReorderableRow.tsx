@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createThemedStyles, durations, MIN_TOUCH_TARGET, radii, spacing } from '@/theme';
+import { createThemedStyles, durations, MIN_TOUCH_TARGET, spacing } from '@/theme';
 
 import { Icon } from '../Icon';
 import { getRowShift } from './rowGeometry';
@@ -73,9 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.md,
-    borderRadius: radii.compactCard,
-    borderWidth: 1,
-    borderColor: colors.outline,
     backgroundColor: colors.cardBackground,
   },
   handle: { width: MIN_TOUCH_TARGET, height: 52, alignItems: 'center', justifyContent: 'center' },

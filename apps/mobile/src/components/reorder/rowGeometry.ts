@@ -1,4 +1,5 @@
-export const ROW_GAP = 6;
+/** The list's background shows through the gap as a divider. */
+export const ROW_GAP = 1;
 
 export interface RowMove {
   fromIndex: number;

@@ -16,12 +16,12 @@ import { reportFailure } from '../reportFailure';
 export function ImportRow({ job }: { job: ImportRecord }) {
   const [retryImport] = useRetryImportMutation();
   const [dismissImport] = useDismissImportMutation();
-  const title = job.title.replace(/^https?:\/\//, '');
+  const { title } = job;
 
   return (
     <ContentRow
       testID="import-row"
-      item={{ ...job, title, type: job.type ?? 'podcast', topics: [] }}
+      item={{ ...job, type: job.type ?? 'podcast', topics: [] }}
       status={<ImportStatusLine job={job} />}
       trailing={
         <View style={styles.actions}>

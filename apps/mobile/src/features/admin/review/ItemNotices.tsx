@@ -31,22 +31,27 @@ export function ItemNotices({ item, onStartJob }: ItemNoticesProps) {
           )}
         </SurfaceCard>
       ))}
-      {notes.map(({ code, message }) => (
-        <SurfaceCard key={message} isCompact tone="warning" style={styles.notice}>
-          <Icon icon={Info} size={18} color="warningForeground" />
-          <AppText variant="bodySmall" color="foregroundStrong" style={styles.content}>
-            {message}
-          </AppText>
-          {code === 'no_narration' && item.canNarrate && (
-            <PillButton label="Narrate" onPress={() => onStartJob('narrate')} />
-          )}
+      {notes.length > 0 && (
+        <SurfaceCard isCompact tone="warning" style={styles.notes}>
+          {notes.map(({ code, message }) => (
+            <View key={message} style={styles.notice}>
+              <Icon icon={Info} size={18} color="warningForeground" />
+              <AppText variant="bodySmall" color="foregroundStrong" style={styles.content}>
+                {message}
+              </AppText>
+              {code === 'no_narration' && item.canNarrate && (
+                <PillButton label="Narrate" onPress={() => onStartJob('narrate')} />
+              )}
+            </View>
+          ))}
         </SurfaceCard>
-      ))}
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  notes: { gap: spacing.sm },
   content: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { AnswerClaim } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,7 @@ import { spacing } from '@/theme';
 import { CitationLink } from './CitationLink';
 import type { Source } from './sources';
 
-/** Keeps a citation on the line of its claim's last word. */
+/** Inside a single-line text, keeps a citation on the line of its claim's last word. */
 const WORD_JOINER = '\u2060';
 
 interface AnswerTextProps {
@@ -33,10 +33,10 @@ export function AnswerText({ claims, sources }: AnswerTextProps) {
     const { card, citation } = sources.find((source) => source.citation?.number === number) ?? {};
     if (!card || !citation) return null;
     return (
-      <Fragment key={number}>
+      <Text key={number} numberOfLines={1}>
         {WORD_JOINER}
         <CitationLink card={card} citation={citation} />
-      </Fragment>
+      </Text>
     );
   }
 

@@ -22,10 +22,12 @@ import { listSources } from './sources';
 interface ReplyProps {
   message: Message;
   cardsById: Map<string, Card>;
+  /** True when the caller renders this answer's RefinementToolbar. */
+  isToolbarPinned: boolean;
 }
 
 /** An answer, a roadmap, or a note that there is neither. */
-export const Reply = memo(function Reply({ message, cardsById }: ReplyProps) {
+export const Reply = memo(function Reply({ message, cardsById, isToolbarPinned }: ReplyProps) {
   if (message.note) return <NoteReply message={message} />;
   if (message.roadmap) {
     const cards = message.itemIds.flatMap((itemId) => cardsById.get(itemId) ?? []);
@@ -46,7 +48,7 @@ export const Reply = memo(function Reply({ message, cardsById }: ReplyProps) {
       <ReplyCaption text={`Answered from ${formatCount(citedItemCount, 'source')}`} />
       <AnswerText claims={message.claims} sources={sources} />
       <SourceList sources={sources} />
-      <RefinementToolbar message={message} />
+      {!isToolbarPinned && <RefinementToolbar message={message} />}
     </>
   );
 });

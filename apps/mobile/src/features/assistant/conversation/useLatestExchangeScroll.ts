@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
  * read from its start. `minHeight` on that exchange makes the offset reachable.
  */
 export function useLatestExchangeScroll(latestKey: string | undefined) {
-  const ref = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [minHeight, setMinHeight] = useState(0);
   const [target, setTarget] = useState<{ key?: string; y: number; isFirst: boolean }>();
@@ -15,7 +15,7 @@ export function useLatestExchangeScroll(latestKey: string | undefined) {
 
   useEffect(() => {
     if (!target || !isMeasured) return;
-    ref.current?.scrollTo({ y: target.y, animated: !target.isFirst && !isMotionReduced });
+    scrollRef.current?.scrollTo({ y: target.y, animated: !target.isFirst && !isMotionReduced });
   }, [target, isMeasured, isMotionReduced]);
 
   // A screen that is covered by another can report an empty layout.
@@ -28,5 +28,5 @@ export function useLatestExchangeScroll(latestKey: string | undefined) {
     setTarget({ key, y: layout.y, isFirst: !target });
   }
 
-  return { scrollViewProps: { ref, onLayout: handleViewportLayout }, minHeight, handleLayout };
+  return { scrollRef, minHeight, handleViewportLayout, handleLayout };
 }
