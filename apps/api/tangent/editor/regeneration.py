@@ -44,7 +44,7 @@ def request_generation(session: Session, item: ContentItem, request: GenerationR
     ]
     if edited_parts and request.edits is None:
         names = ", ".join(parts.PART_NAMES[part] for part in edited_parts)
-        raise ConflictError("has_edits", f"These have been edited: {names}. Keep or discard them?")
+        raise ConflictError("has_edits", f"This item has edits to its {names}.")
     if request.edits is EditPolicy.KEEP:
         selected_parts = [part for part in selected_parts if part not in edited_parts]
     enqueue_job(session, item, ItemTask.GENERATE, selected_parts)

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from typing import IO
+from urllib.parse import urlsplit
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
@@ -15,7 +16,9 @@ from tangent.events.service import publish_event
 from tangent.settings import Settings
 from tangent.sources.conversion import MAX_TITLE_LENGTH
 from tangent.sources.models import ImportJob, ImportStatus
+from tangent.sources.parsers.detection import derive_title
 from tangent.sources.parsers.text import normalize_text
+from tangent.sources.parsers.urls import get_url_file_name
 from tangent.sources.schemas import ImportRecord
 from tangent.sources.storage import InputRole, JobFiles
 
@@ -40,7 +43,7 @@ def enqueue_source(
         id=job_id,
         item_status=item_status,
         type=item_type,
-        title=url or file_name or "Untitled",
+        title=_describe_link(url) if url else file_name or "Untitled",
         created_at=get_current_time(),
         url=url,
         transcript_url=transcript_url,
@@ -50,6 +53,12 @@ def enqueue_source(
     session.add(job)
     publish_job_event(session, job)
     return job
+
+
+def _describe_link(url: str) -> str:
+    """Return the title that a job has until its source is read."""
+    file_name, host = get_url_file_name(url), urlsplit(url).hostname or ""
+    return (f"{derive_title(file_name)} · {host}" if file_name else host)[:MAX_TITLE_LENGTH]
 
 
 def find_job(session: Session, job_id: str) -> ImportJob | None:

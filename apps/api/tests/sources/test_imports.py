@@ -196,6 +196,19 @@ def test_author_is_stored_without_the_period_of_a_library_catalogue(console):
     assert console.list_items()[0].creator == "Sunzi"
 
 
+@pytest.mark.parametrize(
+    ("url", "expected_title"),
+    [
+        ("https://example.com/audio/salt-roads.mp3?token=1", "Salt roads · example.com"),
+        ("https://example.com/", "example.com"),
+    ],
+)
+def test_failed_link_is_titled_by_its_file_name_and_host(console, url, expected_title):
+    job = console.import_link(url)
+
+    assert (job["status"], job["title"]) == ("failed", expected_title)
+
+
 def test_percent_encoded_file_name_is_decoded_for_the_title(console):
     job = console.upload("Caf%C3%A9%20talk.vtt", build_captions("Tides follow the moon.").encode())
 
