@@ -43,7 +43,7 @@ test('feeds', async ({ page, signIn, capture, apiServer }) => {
   await signIn({ role: 'editor' });
   await page.goto('/admin');
   await importLink(page, getFixtureUrl(apiServer, 'shoreline.xml'));
-  await getButton(page, 'Pick episodes of Shoreline').click(JOB_TIMEOUT);
+  await page.getByRole('button', { name: /^Pick episodes of .*Shoreline/ }).click(JOB_TIMEOUT);
   await page.getByRole('checkbox', { name: /two tides/ }).click();
   await page.getByRole('switch', { name: 'Follow this feed' }).click();
   await capture('admin-episodes');
