@@ -10,6 +10,13 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   overline: 'foregroundSubtle',
 };
 
+/** As on iOS and Android, headings grow less than body text, so that their words fit on a line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  titleLarge: 1.3,
+  titleMedium: 1.5,
+};
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -29,6 +36,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         typography[variant],

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing, tones, useTheme, type Tone } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, tones, useTheme, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type LucideIcon } from './Icon';
@@ -18,7 +18,13 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <AppText variant="caption" weight="extraBold" color={foreground} numberOfLines={1}>
+      <AppText
+        variant="caption"
+        weight="extraBold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </View>

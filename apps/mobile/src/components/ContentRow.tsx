@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatItemLength } from '@/formatting';
-import { spacing } from '@/theme';
+import { BREAKPOINTS, spacing, useIsNarrow } from '@/theme';
 
 import { AppText } from './AppText';
 import { CONTENT_TYPES, type ContentType } from './contentTypes';
@@ -15,8 +15,9 @@ import { PillButton } from './PillButton';
 /** "Podcast · 35 min left", with the type in its accent colour. */
 export function ContentTypeCaption({ type, detail }: { type: ContentType; detail?: string }) {
   const { label, foreground } = CONTENT_TYPES[type];
+  const isNarrow = useIsNarrow();
   return (
-    <AppText variant="caption" numberOfLines={1}>
+    <AppText variant="caption" numberOfLines={isNarrow ? 2 : 1}>
       <AppText variant="caption" weight="extraBold" color={foreground}>
         {label}
       </AppText>
@@ -50,6 +51,7 @@ export function ContentRow({
   leading,
   ...rowProps
 }: ContentRowProps) {
+  const hasThumbnail = !useIsNarrow(BREAKPOINTS.veryNarrow);
   if (item.available === false) {
     return (
       <ListRow
@@ -57,7 +59,9 @@ export function ContentRow({
         titleVariant="subtitle"
         titleColor="foregroundSubtle"
         subtitle="No longer available"
-        leading={<IconTile icon={CircleSlash} tone="neutral" size={THUMBNAIL_SIZE} />}
+        leading={
+          hasThumbnail && <IconTile icon={CircleSlash} tone="neutral" size={THUMBNAIL_SIZE} />
+        }
         trailing={
           onRemove && (
             <PillButton
@@ -79,10 +83,14 @@ export function ContentRow({
       titleVariant="subtitle"
       subtitle={status ?? <ContentTypeCaption type={item.type} detail={detail} />}
       leading={
-        <View style={styles.leading}>
-          {leading}
-          <CoverThumbnail item={item} />
-        </View>
+        hasThumbnail ? (
+          <View style={styles.leading}>
+            {leading}
+            <CoverThumbnail item={item} />
+          </View>
+        ) : (
+          leading
+        )
       }
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { durations, spacing, type ColorName, type TextVariant } from '@/theme';
+import { durations, spacing, useIsNarrow, type ColorName, type TextVariant } from '@/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -28,6 +28,7 @@ export interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, titleVariant = 'label', titleColor, subtitle, onPress, onLongPress } = props;
+  const maxLines = useIsNarrow() ? 3 : 2;
   const content = (
     <>
       {props.leading}
@@ -35,13 +36,13 @@ export function ListRow(props: ListRowProps) {
         <AppText
           variant={titleVariant}
           color={titleColor ?? 'foregroundStrong'}
-          numberOfLines={props.maxTitleLines ?? 2}
+          numberOfLines={props.maxTitleLines ?? maxLines}
         >
           {title}
         </AppText>
         {typeof subtitle === 'string'
           ? subtitle !== '' && (
-              <AppText variant="caption" numberOfLines={2}>
+              <AppText variant="caption" numberOfLines={maxLines}>
                 {subtitle}
               </AppText>
             )

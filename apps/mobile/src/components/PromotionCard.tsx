@@ -2,11 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { gradients, radii, spacing } from '@/theme';
+import { gradients, radii, spacing, useIsNarrow } from '@/theme';
 
 import { AppText } from './AppText';
+import type { ButtonProps } from './buttonTypes';
 import type { LucideIcon } from './Icon';
 import { IconTile } from './IconTile';
+import { RaisedButton } from './RaisedButton';
 
 interface PromotionCardProps {
   /** `icon`, `title`, `subtitle` and `trailing` form the first row; `children` follow it. */
@@ -14,6 +16,8 @@ interface PromotionCardProps {
   subtitle?: string;
   icon?: LucideIcon;
   trailing?: ReactNode;
+  /** A button at the end of the first row, or below it in a narrow window. */
+  action?: ButtonProps;
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,9 +27,12 @@ export function PromotionCard({
   subtitle,
   icon,
   trailing,
+  action,
   children,
   style,
 }: PromotionCardProps) {
+  const isNarrow = useIsNarrow();
+  const button = action && <RaisedButton {...action} variant="inverse" size="small" />;
   return (
     <LinearGradient
       colors={gradients.promotion}
@@ -49,8 +56,10 @@ export function PromotionCard({
             ) : null}
           </View>
           {trailing}
+          {!isNarrow && button}
         </View>
       ) : null}
+      {isNarrow && button}
       {children}
     </LinearGradient>
   );

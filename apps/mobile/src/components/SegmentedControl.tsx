@@ -1,12 +1,15 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing, useIsNarrow } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type LucideIcon } from './Icon';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+/** The width of the previous tab that stays in view beside the selected one. */
+const SCROLL_MARGIN = 48;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -29,9 +32,22 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsetsByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(selectedOffset - SCROLL_MARGIN, 0),
+      animated: false,
+    });
+  }, [selectedOffset]);
+
   return (
     <View role="tablist" style={[styles.track, style]}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         bounces={false}
         showsHorizontalScrollIndicator={false}
@@ -49,7 +65,14 @@ export function SegmentedControl<Value extends string | number>({
               haptic="selection"
               hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetsByValue((offsets) => ({ ...offsets, [option.value]: layout.x }))
+              }
+              style={[
+                styles.segment,
+                isNarrow && styles.paddedSegment,
+                isSelected && styles.selected,
+              ]}
             >
               {option.icon && <Icon icon={option.icon} size={16} color={color} />}
               <AppText
@@ -84,5 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
+  paddedSegment: { paddingHorizontal: spacing.gap },
   selected: { backgroundColor: colors.controlThumb, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
 }));

@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '@/theme';
+import { joinDetails } from '@/formatting';
+import { useIsNarrow, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type LucideIcon } from './Icon';
@@ -31,15 +32,16 @@ export function SettingsRow({
   hasChevron = onPress !== undefined,
   trailing,
 }: SettingsRowProps) {
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} size={30} />}
       title={label}
       titleColor={tone === 'danger' ? 'dangerForeground' : undefined}
-      subtitle={description}
+      subtitle={isNarrow ? joinDetails(value, description) : description}
       accessory={
         <>
-          {value ? (
+          {value && !isNarrow ? (
             <AppText
               variant="bodySmall"
               color="foregroundSubtle"

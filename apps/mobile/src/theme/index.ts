@@ -3,3 +3,4 @@ export * from './haptics';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './typography';
+export * from './useIsNarrow';

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { InlineError } from '@/components/InlineError';
 import { useIsOnline } from '@/features/connectivity/hooks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { createThemedStyles, fontFamilies, spacing, useTheme } from '@/theme';
+import { createThemedStyles, fontFamilies, spacing, useIsNarrow, useTheme } from '@/theme';
 
 import { MAX_QUESTION_LENGTH } from './assistantApi';
 import {
@@ -20,7 +20,6 @@ import { askQuestion } from './assistantThunks';
 import { ItemChip } from './ItemChip';
 
 const COUNTER_THRESHOLD = MAX_QUESTION_LENGTH * 0.9;
-const MAX_VISIBLE_LINE_COUNT = 5;
 const TEXT_INSET = 11;
 
 export interface ComposerHandle {
@@ -31,6 +30,7 @@ export interface ComposerHandle {
 export function Composer({ ref }: { ref: Ref<ComposerHandle> }) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxVisibleLineCount = useIsNarrow() ? 3 : 5;
   const dispatch = useAppDispatch();
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState('');
@@ -69,7 +69,7 @@ export function Composer({ ref }: { ref: Ref<ComposerHandle> }) {
           {/* An invisible copy of the draft sets the height of the input that covers it. */}
           <Text
             aria-hidden
-            numberOfLines={MAX_VISIBLE_LINE_COUNT}
+            numberOfLines={maxVisibleLineCount}
             style={[styles.text, styles.invisible]}
           >
             {`${draft.slice(0, MAX_QUESTION_LENGTH)}\u00a0`}

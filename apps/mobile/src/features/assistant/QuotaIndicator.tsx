@@ -12,7 +12,14 @@ import { SettingsRow } from '@/components/SettingsRow';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { openPaywall } from '@/features/navigation/openPaywall';
-import { createThemedStyles, getHitSlop, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
+import {
+  createThemedStyles,
+  getHitSlop,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  spacing,
+  useIsNarrow,
+} from '@/theme';
 
 import { useFreeQuota } from './hooks';
 
@@ -21,6 +28,7 @@ const HEIGHT = 40;
 export function QuotaIndicator() {
   const styles = useStyles();
   const quota = useFreeQuota();
+  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!quota) {
     return (
@@ -56,7 +64,7 @@ export function QuotaIndicator() {
           ))}
         </View>
         <AppText variant="controlLabel" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {questionsText} today
+          {isNarrow ? `${questionsRemaining} left` : `${questionsText} today`}
         </AppText>
       </Touchable>
       <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Free every day">

@@ -10,7 +10,7 @@ import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { StatusBanner } from '@/components/StatusBanner';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useIsNarrow } from '@/theme';
 
 import { selectItemId } from './assistantSlice';
 import { askQuestion } from './assistantThunks';
@@ -23,6 +23,7 @@ const COVER_SIZE = 42;
 
 export function SuggestedPrompts() {
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrow();
   const hasItem = useAppSelector(selectItemId) !== null;
   const { currentData: suggestions, error, refetch } = useSuggestions();
   const sendPrompt = (text: string) => void dispatch(askQuestion(text));
@@ -46,7 +47,7 @@ export function SuggestedPrompts() {
       </SkeletonGroup>
     );
   }
-  if (hasItem) {
+  if (hasItem || isNarrow) {
     return <PromptList prompts={suggestions.items.map(({ text }) => text)} onSelect={sendPrompt} />;
   }
   return (

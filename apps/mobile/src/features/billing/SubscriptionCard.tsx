@@ -2,7 +2,6 @@ import Crown from 'lucide-react-native/icons/crown';
 import { useState } from 'react';
 
 import { PromotionCard } from '@/components/PromotionCard';
-import { RaisedButton } from '@/components/RaisedButton';
 import { openPaywall } from '@/features/navigation/openPaywall';
 import { useCurrentUser, useIsPremium } from '@/features/session/hooks';
 
@@ -24,7 +23,7 @@ export function SubscriptionCard() {
         icon={Crown}
         title={TIER_NAMES[user.entitlement.tier]}
         subtitle={summarizeEntitlement(user.entitlement)}
-        trailing={<RaisedButton {...action} variant="inverse" size="small" />}
+        action={action}
       />
       <SubscriptionSheet user={user} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>

@@ -10,7 +10,7 @@ export function CollectionOrderScreen() {
   const [reorderCollections] = useReorderCollectionsMutation();
   return (
     <ReorderLayout
-      title="Collection order"
+      title="Reorder"
       items={collections}
       getKey={({ id }) => id}
       getLabel={({ name }) => name}

@@ -8,7 +8,7 @@ import { UpgradePrompt } from '@/components/UpgradePrompt';
 import { LibraryList } from '@/features/library/LibraryList';
 import { openPaywall } from '@/features/navigation/openPaywall';
 import { formatCount } from '@/formatting';
-import { spacing } from '@/theme';
+import { BREAKPOINTS, spacing, useIsNarrow } from '@/theme';
 
 import { CollectionCard } from './CollectionCard';
 import { CollectionMenu } from './CollectionMenu';
@@ -17,17 +17,19 @@ import { FREE_COLLECTION_COUNT } from './collectionsApi';
 import { CollectionsPlaceholder } from './CollectionsPlaceholder';
 import { useCollections, type Collection } from './hooks';
 
-const COLUMN_COUNT = 2;
-
-function splitIntoRows(collections: Collection[]): Collection[][] {
-  return Array.from({ length: Math.ceil(collections.length / COLUMN_COUNT) }, (_, rowIndex) =>
-    collections.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+function splitIntoRows(collections: Collection[], columnCount: number): Collection[][] {
+  return Array.from({ length: Math.ceil(collections.length / columnCount) }, (_, rowIndex) =>
+    collections.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 }
 
 export function CollectionsTab() {
   const { collections, isAtLimit } = useCollections();
-  const sections = useMemo(() => [{ entries: splitIntoRows(collections ?? []) }], [collections]);
+  const columnCount = useIsNarrow(BREAKPOINTS.veryNarrow) ? 1 : 2;
+  const sections = useMemo(
+    () => [{ entries: splitIntoRows(collections ?? [], columnCount) }],
+    [collections, columnCount],
+  );
   const [isCreating, setIsCreating] = useState(false);
   const [menuCollection, setMenuCollection] = useState<Collection | null>(null);
 
@@ -41,7 +43,7 @@ export function CollectionsTab() {
           />
         </View>
       ))}
-      {row.length < COLUMN_COUNT && <View style={styles.cell} />}
+      {row.length < columnCount && <View style={styles.cell} />}
     </View>
   );
 

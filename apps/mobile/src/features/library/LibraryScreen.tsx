@@ -48,6 +48,8 @@ export function LibraryScreen() {
   const [isEditing, setIsEditing] = useState(false);
   if (isEditing && (tab !== 'downloads' || !hasDownloads)) setIsEditing(false);
   const isSearchable = tab === 'saved' || tab === 'highlights';
+  // A new list starts at its top, where the first matches appear.
+  const listKey = query === null ? 'all' : 'matches';
 
   useFocusEffect(
     useCallback(() => {
@@ -103,8 +105,8 @@ export function LibraryScreen() {
         />
         {!isOnline && isLoaded && <OfflineBanner message={offlineMessage} />}
       </View>
-      {tab === 'saved' && <SavedTab query={deferredQuery} />}
-      {tab === 'highlights' && <HighlightsTab query={deferredQuery} />}
+      {tab === 'saved' && <SavedTab key={listKey} query={deferredQuery} />}
+      {tab === 'highlights' && <HighlightsTab key={listKey} query={deferredQuery} />}
       {tab === 'collections' && <CollectionsTab />}
       {tab === 'downloads' && <DownloadsTab isEditing={isEditing} />}
     </Screen>

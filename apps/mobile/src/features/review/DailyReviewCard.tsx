@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Quote from 'lucide-react-native/icons/quote';
 
 import { PromotionCard } from '@/components/PromotionCard';
-import { RaisedButton } from '@/components/RaisedButton';
 import { useToday } from '@/features/activity/useToday';
 import { formatCount, formatDuration, joinDetails } from '@/formatting';
 import { useAppSelector } from '@/store/hooks';
@@ -48,15 +47,11 @@ export function DailyReviewCard() {
       icon={content.icon}
       title="Daily review"
       subtitle={content.subtitle}
-      trailing={
-        <RaisedButton
-          variant="inverse"
-          size="small"
-          label={content.actionLabel}
-          accessibilityLabel={`${content.actionLabel}, daily review`}
-          onPress={() => router.push('/review')}
-        />
-      }
+      action={{
+        label: content.actionLabel,
+        accessibilityLabel: `${content.actionLabel}, daily review`,
+        onPress: () => router.push('/review'),
+      }}
     />
   );
 }

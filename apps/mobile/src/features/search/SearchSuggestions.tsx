@@ -14,7 +14,7 @@ import { TopicArt } from '@/components/TopicArt';
 import { useIsOnline } from '@/features/connectivity/hooks';
 import { useGetTopicsQuery } from '@/features/session/sessionApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useIsNarrow } from '@/theme';
 
 import { recentQueriesCleared, recentQueryRemoved, selectRecentQueries } from './searchSlice';
 
@@ -73,13 +73,19 @@ function RecentQueries({ onSelect }: SearchSuggestionsProps) {
 
 function TopicQueries({ onSelect }: SearchSuggestionsProps) {
   const { data: topics } = useGetTopicsQuery();
+  const isNarrow = useIsNarrow();
   if (!topics) return null;
   return (
     <View>
       <SectionHeading title="Browse topics" />
       <View style={styles.topics}>
         {topics.map(({ id, name }) => (
-          <SurfaceCard key={id} isCompact onPress={() => onSelect(name)} style={styles.topic}>
+          <SurfaceCard
+            key={id}
+            isCompact
+            onPress={() => onSelect(name)}
+            style={[styles.topic, isNarrow && styles.fullWidth]}
+          >
             <TopicArt topicId={id} aspectRatio={1} style={styles.topicArt} />
             <AppText variant="controlLabel" style={styles.topicName}>
               {name}
@@ -103,6 +109,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.xs,
   },
+  fullWidth: { flexBasis: '100%' },
   topicArt: { width: 34, borderRadius: radii.thumbnail },
   topicName: { flex: 1 },
 });

@@ -12,7 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { openItem } from '@/features/navigation/openItem';
 import { useItemProgress } from '@/features/sync/hooks';
 import { formatItemLength, formatTimeLeft } from '@/formatting';
-import { createThemedStyles, spacing } from '@/theme';
+import { BREAKPOINTS, createThemedStyles, spacing, useIsNarrow } from '@/theme';
 
 interface StepCardProps {
   title: string;
@@ -40,12 +40,13 @@ export function StepCard({ title, cards, isCurrent }: StepCardProps) {
 function StepItem({ card, title, isCurrent }: { card: Card; title: string; isCurrent: boolean }) {
   const styles = useStyles();
   const { progress, isCompleted } = useItemProgress(card.id);
+  const hasThumbnail = !useIsNarrow(BREAKPOINTS.veryNarrow);
   const isStarted = progress > 0 && !isCompleted;
 
   return (
     <Touchable onPress={() => openItem(card.id)} style={styles.item}>
       <View style={styles.row}>
-        <CoverThumbnail item={card} size={44} />
+        {hasThumbnail && <CoverThumbnail item={card} size={44} />}
         <View style={styles.fill}>
           <AppText variant="subtitle" numberOfLines={4}>
             {title}
