@@ -100,7 +100,7 @@ test('a transcript of 2,500 lines follows, yields to scrolling and searches', as
   }));
   await signIn({ tier: 'premium' });
   await page.route('**/segments', (route) =>
-    route.fulfill({ json: { items: lines, lockedCounts: {}, transcriptLockSec: null } }),
+    route.fulfill({ json: { items: lines, lockedCounts: {}, lockStartSeconds: {} } }),
   );
   await page.route(
     ({ pathname }) => pathname === `/items/${EPISODE.id}`,

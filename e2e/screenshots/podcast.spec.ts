@@ -95,7 +95,7 @@ test('episode without waveform or segments, with a long title', async ({
     },
   );
   await page.route('**/segments', (route) =>
-    route.fulfill({ json: { items: [], lockedCounts: {}, transcriptLockSec: null } }),
+    route.fulfill({ json: { items: [], lockedCounts: {}, lockStartSeconds: {} } }),
   );
   await openEpisode(page, EPISODE.id, '?startSec=60');
   await capture('episode-plain');

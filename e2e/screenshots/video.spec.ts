@@ -26,6 +26,15 @@ test('transcript', async ({ page, signIn, capture }) => {
   await capture('video-transcript');
 });
 
+test('captions', async ({ page, signIn, capture }) => {
+  await signIn({ tier: 'premium' });
+  await openContent(page, VIDEO, '?startSec=16');
+  await getButton(page, 'Show captions').click();
+  await getButton(page, 'Play').click();
+  await expect(page.getByTestId('video-caption')).toBeVisible();
+  await capture('video-captions');
+});
+
 test('offline, failure and buffering', async ({ page, signIn, capture, device }) => {
   await signIn();
   await openContent(page, VIDEO);

@@ -35,7 +35,7 @@ test('article', async ({ page, signIn, capture }) => {
   await getButton(page, 'Contents').click();
   await capture('wiki-contents');
 
-  await getButton(page, 'The four virtues').click();
+  await page.getByRole('button', { name: 'The four virtues' }).click();
   await expect(getHeading(page, 'The four virtues')).toBeInViewport();
   await longPress(page.getByText('Health and wealth'));
   await getButton(page.getByRole('dialog'), 'Close').click();

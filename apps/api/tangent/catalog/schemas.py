@@ -78,8 +78,8 @@ class SegmentList(Schema):
     locked_counts: dict[SegmentKind, int] = Field(
         description="The number of locked segments of each kind that has any."
     )
-    transcript_lock_sec: float | None = Field(
-        description="The start of the locked lines that end the transcript, if any."
+    lock_start_seconds: dict[SegmentKind, float] = Field(
+        description="For each kind that ends in locked segments, the start of the first of them."
     )
 
 

@@ -2,7 +2,7 @@
 
 from collections import Counter
 from dataclasses import fields, replace
-from itertools import starmap, takewhile
+from itertools import starmap
 from typing import TypeVar
 
 from sqlalchemy import ColumnElement, func, select
@@ -78,7 +78,7 @@ def list_segments(session: Session, item_id: str, *, has_premium: bool) -> Segme
     if has_premium:
         for segment in segments:
             segment.locked = False
-        return SegmentList(items=segments, locked_counts={}, transcript_lock_sec=None)
+        return SegmentList(items=segments, locked_counts={}, lock_start_seconds={})
     return SegmentList(
         items=[
             replace(segment, body=None) if segment.locked else segment
@@ -86,14 +86,18 @@ def list_segments(session: Session, item_id: str, *, has_premium: bool) -> Segme
             if not segment.locked or segment.kind is SegmentKind.CHAPTER
         ],
         locked_counts=Counter(segment.kind for segment in segments if segment.locked),
-        transcript_lock_sec=_find_transcript_lock_sec(segments),
+        lock_start_seconds=_find_lock_start_seconds(segments),
     )
 
 
-def _find_transcript_lock_sec(segments: list[ItemSegment]) -> float | None:
-    lines = [segment for segment in segments if segment.kind is SegmentKind.TRANSCRIPT_LINE]
-    final_locked_lines = list(takewhile(lambda line: line.locked, reversed(lines)))
-    return final_locked_lines[-1].start_sec if final_locked_lines else None
+def _find_lock_start_seconds(segments: list[ItemSegment]) -> dict[SegmentKind, float]:
+    start_seconds: dict[SegmentKind, float] = {}
+    for segment in segments:
+        if not segment.locked:
+            start_seconds.pop(segment.kind, None)
+        elif segment.start_sec is not None:
+            start_seconds.setdefault(segment.kind, segment.start_sec)
+    return start_seconds
 
 
 def list_related_cards(context: PublicContext, item: ContentItem) -> list[Card]:

@@ -58,8 +58,8 @@ def test_transcript_lock_time_is_the_start_of_the_first_locked_line(learner, pre
     ]
     url = f"/items/{add_item(type=ItemType.PODCAST, segments=lines)}/segments"
 
-    assert learner.get(url).json["transcriptLockSec"] == 10
-    assert premium.get(url).json["transcriptLockSec"] is None
+    assert learner.get(url).json["lockStartSeconds"] == {"transcript_line": 10}
+    assert premium.get(url).json["lockStartSeconds"] == {}
 
 
 def test_short_transcript_has_one_free_line(learner, add_item):

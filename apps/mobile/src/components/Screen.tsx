@@ -18,6 +18,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Fixed below the content, on a bar that stays above the keyboard. */
   footer?: ReactNode;
+  /** Fixed between the content and the footer or bottom edge, such as the mini player. */
+  accessory?: ReactNode;
   /** Wraps the content in a scroll view with the screen margin. */
   isScrollable?: boolean;
   /** The safe-area edges to keep clear. The tab bar covers the bottom edge of tab screens. */
@@ -35,6 +37,7 @@ export function Screen(props: ScreenProps) {
     children,
     header,
     footer,
+    accessory,
     isScrollable,
     edges = ['top', 'bottom'],
     tint,
@@ -45,7 +48,8 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const topInset = edges.includes('top') ? insets.top : 0;
   const bottomInset = edges.includes('bottom') ? insets.bottom : 0;
-  const contentInset = footer ? 0 : bottomInset;
+  const accessoryInset = footer ? 0 : bottomInset;
+  const contentInset = accessory ? 0 : accessoryInset;
 
   return (
     // Android draws edge to edge and does not resize for the keyboard, so it needs padding too.
@@ -76,6 +80,7 @@ export function Screen(props: ScreenProps) {
           {children}
         </View>
       )}
+      {accessory ? <View style={{ paddingBottom: accessoryInset }}>{accessory}</View> : null}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
       ) : null}

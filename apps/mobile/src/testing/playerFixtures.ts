@@ -36,7 +36,7 @@ export function buildTranscript(lineCount) {
 }
 
 export function buildSegmentList(items = [], overrides = {}) {
-  return { items, lockedCounts: {}, transcriptLockSec: null, ...overrides };
+  return { items, lockedCounts: {}, lockStartSeconds: {}, ...overrides };
 }
 
 /** Three chapters of 100 seconds. */

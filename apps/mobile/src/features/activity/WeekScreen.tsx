@@ -14,6 +14,7 @@ import { useIsOnline } from '@/features/connectivity/hooks';
 import { BROWSE_FEED_ACTION } from '@/features/library/browseFeedAction';
 import { useAppSelector } from '@/store/hooks';
 import { radii, spacing } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import { DailyGoalRow } from './DailyGoalRow';
 import { formatLocalDate, listWeekDates, type LocalDate } from './localDate';
@@ -34,6 +35,7 @@ function formatWeekRange(today: LocalDate): string {
 export function WeekScreen() {
   return (
     <Screen
+      accessory={<MiniPlayer />}
       isScrollable
       header={<ScreenHeader title="This week" navigation="back" />}
       contentStyle={styles.content}

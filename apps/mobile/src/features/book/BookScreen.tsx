@@ -90,7 +90,7 @@ export function BookScreen({ content }: { content: ItemContent }) {
           {mode === 'listen' && <NarrationCard playback={playback} chapter={narratedChapter} />}
         </BookBody>
       </ScrollView>
-      {!isInPlayer && <MiniPlayer />}
+      <MiniPlayer excludedItemId={item.id} />
     </Screen>
   );
 }

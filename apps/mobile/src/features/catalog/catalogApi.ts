@@ -14,6 +14,7 @@ import type { AppDispatch, AppThunk } from '@/store/types';
 
 export const segmentListShape = v.object({
   items: v.array(v.object({ id: v.string(), kind: v.string() })),
+  lockStartSeconds: v.record(v.string(), v.number()),
 });
 
 /** Requests `part` of an item. A download answers instead offline and when the request fails. */

@@ -12,13 +12,14 @@ import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { selectHiddenItemIds } from '@/features/sync/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { radii, spacing } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import { FEATURED_CARD_HEIGHT, FeaturedCard, FeaturedUpgradeCard } from './FeaturedCard';
 import { useGetFeaturedQuery } from './feedApi';
 
 export function FeaturedScreen() {
   return (
-    <Screen header={<ScreenHeader navigation="back" title="Featured" />}>
+    <Screen accessory={<MiniPlayer />} header={<ScreenHeader navigation="back" title="Featured" />}>
       <FeaturedList />
     </Screen>
   );

@@ -4,7 +4,7 @@ import { buildSegmentList, buildTranscript } from '@/testing/playerFixtures';
 import { findHighlightLines, getHeardPassage } from './passages';
 
 const lines = buildTranscriptLines(
-  buildSegmentList(buildTranscript(10), { transcriptLockSec: 40 }),
+  buildSegmentList(buildTranscript(10), { lockStartSeconds: { transcript_line: 40 } }),
 );
 
 test('the heard passage covers the lines of the last 10 seconds', () => {

@@ -14,11 +14,3 @@ export function getSegments({ segmentList }: ItemContent, kind: SegmentKind): It
 export function getLockedCount({ segmentList }: ItemContent, kind: SegmentKind): number {
   return segmentList.lockedCounts[kind] ?? 0;
 }
-
-/** The index of the last of `segments` that starts at or before `positionSec`, or -1. */
-export function findActiveSegmentIndex(
-  segments: readonly ItemSegment[],
-  positionSec: number,
-): number {
-  return segments.findLastIndex(({ startSec }) => startSec !== null && startSec <= positionSec);
-}

@@ -26,9 +26,10 @@ import { computeItemProgress, type Track } from './tracks';
 /** The progress line moves in steps of 1 / PROGRESS_STEP_COUNT, not on every tick. */
 const PROGRESS_STEP_COUNT = 200;
 
-export function MiniPlayer() {
+/** Hidden while the player holds `excludedItemId`, whose screen has its own controls. */
+export function MiniPlayer({ excludedItemId }: { excludedItemId?: string }) {
   const track = useAppSelector(selectTrack);
-  return track && <TrackBar track={track} />;
+  return track && track.card.id !== excludedItemId ? <TrackBar track={track} /> : null;
 }
 
 function TrackBar({ track }: { track: Track }) {

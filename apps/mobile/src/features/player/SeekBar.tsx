@@ -5,7 +5,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/AppText';
 import { LinearProgress } from '@/components/LinearProgress';
 import { formatTimestamp } from '@/formatting';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing, type ColorName } from '@/theme';
+import {
+  createThemedStyles,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_TARGET,
+  radii,
+  spacing,
+  type ColorName,
+} from '@/theme';
 
 import { useClockValue, type MediaClock } from './mediaClock';
 import { clampPosition } from './tracks';
@@ -114,7 +121,13 @@ export function SeekBar(props: SeekBarProps) {
 function TimeLabel({ text, color }: { text: string; color: ColorName }) {
   const styles = useStyles();
   return (
-    <AppText aria-hidden variant="caption" color={color} style={styles.time}>
+    <AppText
+      aria-hidden
+      variant="caption"
+      color={color}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={styles.time}
+    >
       {text}
     </AppText>
   );

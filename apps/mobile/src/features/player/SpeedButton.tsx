@@ -18,7 +18,7 @@ const RATE_OPTIONS = PLAYBACK_RATES.map((rate) => ({
 }));
 
 /** Sets the speed of one item. Other items play at the default speed from Settings. */
-export function SpeedButton({ itemId }: { itemId: string }) {
+export function SpeedButton({ itemId, isInverse }: { itemId: string; isInverse?: boolean }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const rate = useAppSelector((state) => selectItemRate(state, itemId));
@@ -30,9 +30,13 @@ export function SpeedButton({ itemId }: { itemId: string }) {
         aria-label={`Playback speed, ${formatPlaybackRate(rate)}`}
         haptic="light"
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
+        style={[styles.button, isInverse && styles.inverseButton]}
       >
-        <AppText variant="controlLabel" maxFontSizeMultiplier={1.15}>
+        <AppText
+          variant="controlLabel"
+          color={isInverse ? 'inverseForeground' : undefined}
+          maxFontSizeMultiplier={1.15}
+        >
           {formatPlaybackRate(rate)}
         </AppText>
       </Touchable>
@@ -59,4 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.cardBackground,
   },
+  inverseButton: { borderWidth: 0, backgroundColor: colors.backdrop },
 }));

@@ -19,6 +19,7 @@ import { SeekBar } from '@/features/player/SeekBar';
 import { SleepTimerButton } from '@/features/player/SleepTimerButton';
 import { formatItemLength, joinDetails } from '@/formatting';
 import { radii, shadows, spacing, useTheme } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import type { EpisodeLayoutProps } from './episodeLayout';
 
@@ -36,6 +37,7 @@ export function EpisodeOverview(props: EpisodeLayoutProps & { children: ReactNod
 
   return (
     <Screen
+      accessory={<MiniPlayer excludedItemId={item.id} />}
       isScrollable
       tint={getCoverTint(item, theme)}
       header={<ScreenHeader navigation="collapse" actions={<ItemActions card={item} />} />}

@@ -2,14 +2,10 @@ import Flag from 'lucide-react-native/icons/flag';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
-import {
-  findActiveSegmentIndex,
-  getLockedCount,
-  getSegments,
-  type ItemContent,
-} from '@/features/item/itemContent';
+import { getLockedCount, getSegments, type ItemContent } from '@/features/item/itemContent';
 import { LockedSegmentsRow, SegmentRow } from '@/features/item/SegmentRow';
-import { useClockValue, type MediaClock } from '@/features/player/mediaClock';
+import { useActiveSegmentIndex } from '@/features/item/useActiveSegmentIndex';
+import type { MediaClock } from '@/features/player/mediaClock';
 import { formatCount } from '@/formatting';
 
 interface KeyMomentListProps {
@@ -21,9 +17,7 @@ interface KeyMomentListProps {
 export function KeyMomentList({ content, clock, onSeek }: KeyMomentListProps) {
   const moments = getSegments(content, 'key_moment');
   const lockedCount = getLockedCount(content, 'key_moment');
-  const activeIndex = useClockValue(clock, (positionSec) =>
-    positionSec > 0 ? findActiveSegmentIndex(moments, positionSec) : -1,
-  );
+  const activeIndex = useActiveSegmentIndex(content, 'key_moment', clock);
 
   if (moments.length === 0 && lockedCount === 0) {
     return (

@@ -29,7 +29,10 @@ const segmentList = buildSegmentList(
     buildSegment('insight', 0),
     ...buildTranscript(12),
   ],
-  { lockedCounts: { key_moment: 5, insight: 2, transcript_line: 48 }, transcriptLockSec: 48 },
+  {
+    lockedCounts: { key_moment: 5, insight: 2, transcript_line: 48 },
+    lockStartSeconds: { transcript_line: 48 },
+  },
 );
 
 let app;

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TypeFilter } from '@/components/TypeFilter';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import { MAX_QUERY_LENGTH } from './searchApi';
 import { SearchResults } from './SearchResults';
@@ -59,7 +60,7 @@ export function SearchScreen() {
   );
 
   return (
-    <Screen header={header}>
+    <Screen accessory={<MiniPlayer />} header={header}>
       <TypeFilter value={type} onChange={setType} />
       {query && debouncedQuery ? (
         <SearchResults

@@ -17,7 +17,9 @@ test.each([
   [12, 2],
   [16, -1],
 ])('the line at %d s has index %d', (positionSec, expectedIndex) => {
-  const segmentList = buildSegmentList(buildTranscript(4).slice(1), { transcriptLockSec: 16 });
+  const segmentList = buildSegmentList(buildTranscript(4).slice(1), {
+    lockStartSeconds: { transcript_line: 16 },
+  });
   expect(findLineIndex(buildTranscriptLines(segmentList), positionSec)).toBe(expectedIndex);
 });
 

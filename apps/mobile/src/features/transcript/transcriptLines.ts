@@ -16,7 +16,8 @@ export function buildTranscriptLines(segmentList: SegmentList): TranscriptLine[]
     id,
     text: body ?? '',
     startSec: startSec ?? 0,
-    endSec: segments[index + 1]?.startSec ?? segmentList.transcriptLockSec ?? Infinity,
+    endSec:
+      segments[index + 1]?.startSec ?? segmentList.lockStartSeconds.transcript_line ?? Infinity,
     speaker: speaker === segments[index - 1]?.speaker ? null : speaker,
   }));
 }

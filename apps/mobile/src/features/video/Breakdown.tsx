@@ -9,14 +9,10 @@ import { Icon } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Touchable } from '@/components/Touchable';
-import {
-  findActiveSegmentIndex,
-  getLockedCount,
-  getSegments,
-  type ItemContent,
-} from '@/features/item/itemContent';
+import { getLockedCount, getSegments, type ItemContent } from '@/features/item/itemContent';
 import { LockedSegmentsRow, TimestampChip } from '@/features/item/SegmentRow';
-import { useClockValue, type MediaClock } from '@/features/player/mediaClock';
+import { useActiveSegmentIndex } from '@/features/item/useActiveSegmentIndex';
+import type { MediaClock } from '@/features/player/mediaClock';
 import { formatCount, formatTimestamp } from '@/formatting';
 import { spacing } from '@/theme';
 
@@ -34,9 +30,7 @@ export function Breakdown({ content, clock, initialPartId, onSeek }: BreakdownPr
   const parts = getSegments(content, 'breakdown');
   const lockedCount = getLockedCount(content, 'breakdown');
   const [expandedIds, setExpandedIds] = useState(initialPartId ? [initialPartId] : []);
-  const activeIndex = useClockValue(clock, (positionSec) =>
-    positionSec > 0 ? findActiveSegmentIndex(parts, positionSec) : -1,
-  );
+  const activeIndex = useActiveSegmentIndex(content, 'breakdown', clock);
   if (parts.length + lockedCount === 0) return null;
 
   const isAllExpanded = parts.every(({ id }) => expandedIds.includes(id));

@@ -4,14 +4,16 @@ import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } fro
 import { Pressable, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
-import type { Item } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
 import { CoverImage } from '@/components/CoverArt';
 import { CoverBackdrop } from '@/components/CoverBackdrop';
 import { RaisedButton } from '@/components/RaisedButton';
+import type { ItemContent } from '@/features/item/itemContent';
 import type { PlayerStatus } from '@/features/player/playerSlice';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { SpeedButton } from '@/features/player/SpeedButton';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
 
+import { CaptionsButton, VideoCaption } from './VideoCaptions';
 import type { VideoController } from './videoController';
 import { VideoControls } from './VideoControls';
 import { VideoSurface } from './VideoSurface';
@@ -20,18 +22,20 @@ const ASPECT_RATIO = 16 / 9;
 const CONTROLS_TIMEOUT_MS = 3_000;
 
 interface EmbeddedVideoProps {
-  item: Item;
+  content: ItemContent;
   controller: VideoController;
   /** A round button, shown at the top left together with the controls. */
   cornerButton?: ReactNode;
 }
 
 /** Shows the cover until the first play, so that opening the screen loads no video. */
-export function EmbeddedVideo({ item, controller, cornerButton }: EmbeddedVideoProps) {
+export function EmbeddedVideo({ content, controller, cornerButton }: EmbeddedVideoProps) {
+  const { item } = content;
   const styles = useStyles();
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
   const viewRef = useRef<VideoView>(null);
   const [hasFrame, setHasFrame] = useState(false);
+  const [showsCaptions, setShowsCaptions] = useState(false);
   const { isVisible, toggleVisibility, restartTimeout } = useControlsVisibility(state.status);
   const hasPicture = hasFrame && state.status !== 'failed';
 
@@ -51,6 +55,7 @@ export function EmbeddedVideo({ item, controller, cornerButton }: EmbeddedVideoP
       )}
       {!hasPicture && <CoverBackdrop item={item} aspectRatio={ASPECT_RATIO} />}
       {!hasPicture && <CoverImage item={item} />}
+      {showsCaptions && !isVisible && <VideoCaption content={content} clock={controller} />}
       <Pressable
         role="button"
         aria-label={isVisible ? 'Hide controls' : 'Show controls'}
@@ -59,6 +64,13 @@ export function EmbeddedVideo({ item, controller, cornerButton }: EmbeddedVideoP
         style={[StyleSheet.absoluteFill, (!item.hasMedia || state.failure) && styles.dimmed]}
       />
       {isVisible && <View style={styles.corner}>{cornerButton}</View>}
+      {item.hasMedia && !state.failure && (
+        // Stays mounted while hidden, so that the speed sheet outlives the controls' timeout.
+        <View style={[styles.options, !isVisible && styles.hidden]}>
+          <SpeedButton isInverse itemId={item.id} />
+          <CaptionsButton content={content} isOn={showsCaptions} onChange={setShowsCaptions} />
+        </View>
+      )}
       {!item.hasMedia ? (
         <VideoNotice message="There’s no video to play for this one." />
       ) : state.failure ? (
@@ -80,7 +92,13 @@ function VideoNotice({ message, onRetry }: { message: string; onRetry?: () => vo
   const styles = useStyles();
   return (
     <View style={styles.notice}>
-      <AppText role="alert" variant="titleSmall" color="inverseForeground" align="center">
+      <AppText
+        role="alert"
+        variant="titleSmall"
+        color="inverseForeground"
+        align="center"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {message}
       </AppText>
       {onRetry && (
@@ -136,5 +154,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.backdrop,
   },
+  options: {
+    position: 'absolute',
+    top: 6,
+    right: spacing.md,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+  hidden: { display: 'none' },
   notice: { alignItems: 'center', gap: spacing.md, paddingHorizontal: 60 },
 }));

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 
 import { playItem } from '@/features/player/playbackThunks';
+import { rateChanged } from '@/features/player/playerSlice';
 import { recordProgress } from '@/features/sync/interactionThunks';
 import { selectIsActive } from '@/features/sync/selectors';
 import { subscribeToHeadphonesDisconnect } from '@/services/headphones';
@@ -17,6 +18,7 @@ import { enterFullscreen, videoPlayers } from '@/testing/fakeExpoVideo';
 import {
   buildSegment,
   buildSegmentList,
+  buildTranscript,
   createPlayerApp,
   episode,
   waitForResponses,
@@ -119,6 +121,38 @@ describe('playback', () => {
     getPlayer().playbackRate = 2;
     [100, 101].forEach(emitTime);
     expect(getOpenActivityMs(app, video.id)).toBe(500);
+  });
+
+  test('a new speed applies at once during playback', async () => {
+    await startVideo();
+    act(() => void app.store.dispatch(rateChanged({ itemId: video.id, rate: 2 })));
+    expect(getPlayer().playbackRate).toBe(2);
+  });
+
+  test('a speed chosen during a pause applies at the next play', async () => {
+    await startVideo();
+    await pressButton('Pause');
+    act(() => void app.store.dispatch(rateChanged({ itemId: video.id, rate: 2 })));
+    expect(getPlayer().playbackRate).toBe(1);
+    await pressButton('Play');
+    expect(getPlayer().playbackRate).toBe(2);
+  });
+
+  test('captions show the line at the playback position', async () => {
+    const lines = buildSegmentList(buildTranscript(4));
+    await renderScreen(<VideoScreen content={{ item: video, segmentList: lines }} />, app);
+    await pressButton('Show captions');
+    await pressButton('Play');
+    await emitStatus('readyToPlay');
+    await pressButton('Hide controls');
+    emitTime(lines.items[2].startSec);
+    expect(screen.getByTestId('video-caption')).toHaveTextContent(lines.items[2].body);
+  });
+
+  test('captions of a locked transcript open the Paywall', async () => {
+    await renderVideo();
+    await pressButton('Show captions');
+    expect(listPaywallReasons()).toEqual(['transcript_locked']);
   });
 
   test('an item without media requests none', async () => {

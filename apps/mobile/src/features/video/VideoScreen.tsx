@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { ItemActions } from '@/features/item/ItemActions';
 import type { ItemContent, SegmentKind } from '@/features/item/itemContent';
 import { useOpenTarget } from '@/features/item/useOpenTarget';
 import { createThemedStyles, spacing } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import { EmbeddedVideo } from './EmbeddedVideo';
 import { useVideoController } from './useVideoController';
@@ -27,6 +28,8 @@ export function VideoScreen({ content }: { content: ItemContent }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const controller = useVideoController(item);
+  const isUnstarted =
+    useSyncExternalStore(controller.subscribe, controller.getState).status === 'idle';
   const [panel, setPanel] = useState<VideoPanel>();
   const [targetPartId, setTargetPartId] = useState<string>();
   const panelProps = { content, controller, onClose: () => setPanel(undefined) };
@@ -39,11 +42,11 @@ export function VideoScreen({ content }: { content: ItemContent }) {
   });
 
   return (
-    <Screen edges={['bottom']}>
+    <Screen accessory={isUnstarted && <MiniPlayer />} edges={['bottom']}>
       <LightStatusBar />
       <View style={[styles.player, { paddingTop: insets.top }]}>
         <EmbeddedVideo
-          item={item}
+          content={content}
           controller={controller}
           cornerButton={
             <IconButton

@@ -19,6 +19,7 @@ export function VideoSurface({ controller, uri, ref, onFirstFrameRender }: Video
   const [isFullscreen, setIsFullscreen] = useState(false);
   const player = useVideoPlayer(uri, (createdPlayer) => {
     createdPlayer.audioMixingMode = 'doNotMix';
+    createdPlayer.preservesPitch = true;
     createdPlayer.timeUpdateEventInterval = uri ? TIME_UPDATE_INTERVAL_SEC : 0;
   });
 

@@ -5,7 +5,11 @@ import type { Item } from '@/api/generated/schema';
 import { recordActivity } from '@/features/activity/recordActivity';
 import { mediaApi } from '@/features/player/mediaApi';
 import { pausePlayback } from '@/features/player/playbackThunks';
-import { selectIsPlaying, selectSavedPosition } from '@/features/player/playerSelectors';
+import {
+  selectIsPlaying,
+  selectItemRate,
+  selectSavedPosition,
+} from '@/features/player/playerSelectors';
 import { getResumeSec } from '@/features/player/tracks';
 import { getActionTime } from '@/features/sync/clockSlice';
 import { recordProgress } from '@/features/sync/interactionThunks';
@@ -49,10 +53,12 @@ export function useVideoController(item: Item, { isPreview = false } = {}): Vide
   const [controller] = useState(() => dispatch(createVideoController(item, isPreview)));
   const isAudioPlaying = useAppSelector(selectIsPlaying);
   const isFocused = useIsFocused();
+  const rate = useAppSelector((state) => selectItemRate(state, item.id));
 
   useEffect(() => {
     if (isAudioPlaying || !isFocused) controller.pause();
   }, [controller, isAudioPlaying, isFocused]);
+  useEffect(() => controller.setRate(rate), [controller, rate]);
   useEffect(() => subscribeToHeadphonesDisconnect(controller.pause), [controller]);
 
   return controller;

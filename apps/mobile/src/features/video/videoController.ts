@@ -46,6 +46,7 @@ export class VideoController implements MediaClock {
   private savedPositionSec: number;
   private renewalPositionSec = -Infinity;
   private requestCount = 0;
+  private rate = 1;
   /** Set once the player of the current link can seek. */
   private player: VideoPlayer | null = null;
   private readonly listeners = new Set<() => void>();
@@ -75,7 +76,7 @@ export class VideoController implements MediaClock {
     this.renewalPositionSec = -Infinity;
     if (!link || this.options.isLinkExpired(link)) return void this.loadLink();
     this.setState({ status: this.player ? 'playing' : 'loading' });
-    this.player?.play();
+    if (this.player) this.playAtRate(this.player);
   };
 
   pause = () => {
@@ -94,6 +95,12 @@ export class VideoController implements MediaClock {
   };
 
   skipBy = (offsetSec: number) => this.seekTo(this.positionSec + offsetSec);
+
+  /** A paused player gets `rate` at the next play, because on iOS a rate change resumes it. */
+  setRate(rate: number): void {
+    this.rate = rate;
+    if (this.player && isActiveStatus(this.state.status)) this.player.playbackRate = rate;
+  }
 
   /** Observes the player of the current link. Returns the function that stops observing it. */
   attach(player: VideoPlayer): () => void {
@@ -148,7 +155,12 @@ export class VideoController implements MediaClock {
       this.setState({ durationSec: player.duration });
     }
     if (this.positionSec > 0) this.seekTo(this.positionSec);
-    if (this.state.status === 'loading') player.play();
+    if (this.state.status === 'loading') this.playAtRate(player);
+  }
+
+  private playAtRate(player: VideoPlayer): void {
+    player.playbackRate = this.rate;
+    player.play();
   }
 
   /** The player cannot tell an expired URL from another error, so the first one renews the URL. */

@@ -70,7 +70,7 @@ function VideoPreview({ content }: PreviewProps) {
   const Panel = panel === 'insights' ? InsightsPanel : TranscriptPanel;
   return (
     <PreviewFrame>
-      <EmbeddedVideo item={content.item} controller={controller} />
+      <EmbeddedVideo content={content} controller={controller} />
       {panel ? (
         <Panel content={content} controller={controller} onClose={() => setPanel(undefined)} />
       ) : (

@@ -18,6 +18,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { useAppDispatch } from '@/store/hooks';
 import { spacing } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import { useListRoadmapsInfiniteQuery, useListThreadsInfiniteQuery } from '../assistantApi';
 import { conversationOpened } from '../assistantSlice';
@@ -34,7 +35,7 @@ const returnToAsk = () => router.dismissTo('/ask');
 export function HistoryScreen() {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('threads');
   return (
-    <Screen header={<ScreenHeader title="History" navigation="back" />}>
+    <Screen accessory={<MiniPlayer />} header={<ScreenHeader title="History" navigation="back" />}>
       <View style={styles.tabs}>
         <SegmentedControl options={TABS} value={tab} onChange={setTab} />
       </View>

@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '@/components/Skeleton';
 import { useAppDispatch } from '@/store/hooks';
 import { radii, spacing } from '@/theme';
+import { MiniPlayer } from '@/features/player/MiniPlayer';
 
 import { useGetRoadmapQuery } from '../assistantApi';
 import { RoadmapSummary } from './RoadmapSummary';
@@ -63,6 +64,7 @@ export function RoadmapScreen() {
   );
   return (
     <Screen
+      accessory={<MiniPlayer />}
       isScrollable
       header={<ScreenHeader title="Roadmap" navigation="back" actions={shareButton} />}
       contentStyle={styles.content}
