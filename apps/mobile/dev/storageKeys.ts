@@ -13,4 +13,4 @@ export const FILE_CACHE_NAME = 'dev/files';
 
 export const FREE_BYTES_KEY = 'dev/freeBytes';
 
-export const getTokenKey = (userId: string) => `dev/token/${userId}`;
+export const getTokenKey = (key: string) => `dev/token/${key}`;

@@ -35,13 +35,17 @@ def authenticate_token(session: Session, settings: Settings, token: str | None) 
             token or "",
             settings.secret_key.get_secret_value(),
             [TOKEN_ALGORITHM],
-            options={"require": ["exp", "sid"]},
+            options={"require": ["exp", "sid", "sub"]},
         )
     except jwt.InvalidTokenError:
         pass
     else:
         if user := find_session_user(session, claims["sid"]):
             return user, claims["sid"]
+        # This code tells the user's other phones to delete their offline copy.
+        user = session.get(User, claims["sub"])
+        if user is None or user.deleted_at is not None:
+            raise UnauthorizedError("account_deleted", "This account was deleted.")
     raise UnauthorizedError("invalid_token", "Please sign in again.")
 
 

@@ -126,6 +126,20 @@ def test_deletion_ends_every_session(client, create_client):
     assert (client.get("/me").status_code, other_device.get("/me").status_code) == (401, 401)
 
 
+@pytest.mark.parametrize("is_purged", [False, True])
+def test_other_devices_learn_of_the_deletion(client, create_client, runtime, is_purged):
+    other_device = create_client(email=EMAIL)
+    client.delete("/me")
+    if is_purged:
+        purge_deleted_users(runtime)
+    assert other_device.get("/me").json["error"]["code"] == "account_deleted"
+
+
+def test_revoked_session_is_not_reported_as_a_deletion(client):
+    client.post("/auth/logout")
+    assert client.get("/me").json["error"]["code"] == "invalid_token"
+
+
 def test_deletion_removes_the_address_before_the_purge(client, runtime):
     client.delete("/me")
     assert EMAIL not in dump_database(runtime)

@@ -17,4 +17,7 @@ export const browserShareService: ShareService = {
     anchor.download = fileName;
     anchor.click();
   },
+
+  // A browser download belongs to the user, so no copy remains.
+  deleteSharedFiles() {},
 };

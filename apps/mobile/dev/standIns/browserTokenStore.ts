@@ -3,7 +3,7 @@ import type { TokenStore } from '@/services/tokenStore';
 import { getTokenKey } from '../storageKeys';
 
 export const browserTokenStore: TokenStore = {
-  getToken: async (userId) => localStorage.getItem(getTokenKey(userId)),
-  setToken: async (userId, token) => localStorage.setItem(getTokenKey(userId), token),
-  deleteToken: async (userId) => localStorage.removeItem(getTokenKey(userId)),
+  getToken: async (key) => localStorage.getItem(getTokenKey(key)),
+  setToken: async (key, token) => localStorage.setItem(getTokenKey(key), token),
+  deleteToken: async (key) => localStorage.removeItem(getTokenKey(key)),
 };

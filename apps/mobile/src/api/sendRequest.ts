@@ -1,6 +1,9 @@
 import { isCancel, type AxiosRequestConfig } from 'axios';
 
-import { reportServerReachability } from '@/features/connectivity/connectivitySlice';
+import {
+  reportRouteAnswered,
+  reportRouteUnanswered,
+} from '@/features/connectivity/connectivitySlice';
 import { expireSession, selectToken } from '@/features/session/sessionSlice';
 import { measureClockOffset } from '@/features/sync/clockSlice';
 import type { AppThunk } from '@/store/types';
@@ -18,15 +21,17 @@ export function sendRequest<Data = unknown>(
   return async (dispatch, getState, { httpClient }) => {
     const token = selectToken(getState());
     const headers = { ...(token && buildAuthorizationHeader(token)), ...request.headers };
+    const route = `${request.method ?? 'GET'} ${request.url}`;
     try {
       const response = await httpClient.request<Data>({ ...request, headers });
-      dispatch(reportServerReachability(true));
+      dispatch(reportRouteAnswered(route));
       dispatch(measureClockOffset(response.headers.date));
       return { data: response.data };
     } catch (error) {
       const failure = mapFailure(error);
-      if (!isCancel(error)) dispatch(reportServerReachability(failure.kind !== 'offline'));
-      if (failure.kind === 'unauthorized' && token) dispatch(expireSession(token));
+      if (failure.kind !== 'offline') dispatch(reportRouteAnswered(route));
+      else if (!isCancel(error)) dispatch(reportRouteUnanswered(route));
+      if (failure.kind === 'unauthorized' && token) dispatch(expireSession(token, failure.code));
       return { error: failure };
     }
   };

@@ -5,10 +5,10 @@ import type { TokenStore } from './tokenStore';
 // With the default, WHEN_UNLOCKED, the token is unreadable during locked-screen playback.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 
-const getKey = (userId: string) => `token.${userId}`;
+const getStorageKey = (key: string) => `token.${key}`;
 
 export const secureTokenStore: TokenStore = {
-  getToken: (userId) => SecureStore.getItemAsync(getKey(userId), OPTIONS),
-  setToken: (userId, token) => SecureStore.setItemAsync(getKey(userId), token, OPTIONS),
-  deleteToken: (userId) => SecureStore.deleteItemAsync(getKey(userId), OPTIONS),
+  getToken: (key) => SecureStore.getItemAsync(getStorageKey(key), OPTIONS),
+  setToken: (key, token) => SecureStore.setItemAsync(getStorageKey(key), token, OPTIONS),
+  deleteToken: (key) => SecureStore.deleteItemAsync(getStorageKey(key), OPTIONS),
 };

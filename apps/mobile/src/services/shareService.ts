@@ -17,4 +17,6 @@ export interface ShareService {
   /** Resolves to false if the user dismissed the sheet. Android always reports true. */
   shareLink(link: SharedLink): Promise<boolean>;
   shareTextFile(file: SharedTextFile): Promise<void>;
+  /** Deletes the copies that `shareTextFile` left on the device. */
+  deleteSharedFiles(): void;
 }

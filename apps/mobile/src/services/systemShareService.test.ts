@@ -35,3 +35,13 @@ test('a text file replaces the previous one and is shared with its type', async 
   expect(await new File(uri).text()).toBe('# Highlights');
   expect(options.mimeType).toBe('text/markdown');
 });
+
+test('deleteSharedFiles deletes a shared file', async () => {
+  await systemShareService.shareTextFile({
+    fileName: 'data.json',
+    mimeType: 'application/json',
+    text: '{}',
+  });
+  systemShareService.deleteSharedFiles();
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});

@@ -1,8 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import type { ShareService } from './shareService';
+
+const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
 
 export const systemShareService: ShareService = {
   async shareLink({ title, message, url }) {
@@ -14,9 +16,16 @@ export const systemShareService: ShareService = {
   },
 
   async shareTextFile({ fileName, mimeType, text }) {
-    // The receiving app may read the file after the sheet closes, so the system deletes it later.
-    const file = new File(Paths.cache, fileName);
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    // The receiving app may read the file after the sheet closes, so it is not deleted here.
+    const file = new File(directory, fileName);
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  },
+
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -5,6 +5,8 @@ import { addAssistantListeners } from '@/features/assistant/assistantListeners';
 import { addCollectionListeners } from '@/features/collections/collectionListeners';
 import { addConnectivityListeners } from '@/features/connectivity/connectivityListeners';
 import { addDownloadListeners } from '@/features/downloads/downloadListeners';
+import { addExportListeners } from '@/features/export/exportListeners';
+import { addFeedListeners } from '@/features/feed/feedListeners';
 import { addNotificationListeners } from '@/features/notifications/notificationListeners';
 import { addPlayerListeners } from '@/features/player/playerListeners';
 import { addSessionListeners } from '@/features/session/sessionListeners';
@@ -19,6 +21,8 @@ export function addListeners(startListening: AppStartListening): void {
   addCollectionListeners(startListening);
   addConnectivityListeners(startListening);
   addDownloadListeners(startListening);
+  addExportListeners(startListening);
+  addFeedListeners(startListening);
   addNotificationListeners(startListening);
   addOfflineCacheListeners(startListening);
   addPlayerListeners(startListening);

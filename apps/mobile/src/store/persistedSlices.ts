@@ -11,6 +11,7 @@ import { playerSchema, playerSlice } from '@/features/player/playerSlice';
 import { readingSchema, readingSlice } from '@/features/reading/readingSlice';
 import { reviewSchema, reviewSlice } from '@/features/review/reviewSlice';
 import { searchSchema, searchSlice } from '@/features/search/searchSlice';
+import { revocationSchema, revocationSlice } from '@/features/session/revocationSlice';
 import { sessionSchema, sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSchema, settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSchema, clockSlice } from '@/features/sync/clockSlice';
@@ -23,6 +24,7 @@ import type { PersistedSlice } from './persistence/persistor';
 export const PERSISTED_SLICES: PersistedSlice[] = [
   { slice: outboxSlice, schema: outboxSchema, version: 1, scope: 'user' },
   { slice: sessionSlice, schema: sessionSchema, version: 1, scope: 'device' },
+  { slice: revocationSlice, schema: revocationSchema, version: 1, scope: 'device' },
   { slice: clockSlice, schema: clockSchema, version: 1, scope: 'device' },
   { slice: settingsSlice, schema: settingsSchema, version: 1, scope: 'user' },
   { slice: billingSlice, schema: billingSchema, version: 1, scope: 'user' },

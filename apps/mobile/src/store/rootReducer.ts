@@ -13,6 +13,7 @@ import { playerSlice } from '@/features/player/playerSlice';
 import { readingSlice } from '@/features/reading/readingSlice';
 import { reviewSlice } from '@/features/review/reviewSlice';
 import { searchSlice } from '@/features/search/searchSlice';
+import { revocationSlice } from '@/features/session/revocationSlice';
 import { sessionSlice } from '@/features/session/sessionSlice';
 import { settingsSlice } from '@/features/settings/settingsSlice';
 import { clockSlice } from '@/features/sync/clockSlice';
@@ -36,6 +37,7 @@ export const rootReducer = combineSlices(
   replicaSlice,
   searchSlice,
   reviewSlice,
+  revocationSlice,
   sessionSlice,
   settingsSlice,
 );

@@ -32,6 +32,7 @@ export function FlashList({
   return (
     <View
       testID={viewProps.testID}
+      onEndReached={viewProps.onEndReached}
       onScrollBeginDrag={viewProps.onScrollBeginDrag}
       onScroll={(event) => {
         offsetRef.current = event.nativeEvent.contentOffset.y;

@@ -19,7 +19,11 @@ export function createTestServices(overrides = {}) {
       clearAll: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
-    sharing: { shareLink: jest.fn(async () => true), shareTextFile: jest.fn(async () => {}) },
+    sharing: {
+      shareLink: jest.fn(async () => true),
+      shareTextFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
+    },
     tokenStore: {
       getToken: async (userId) => tokensByUserId.get(userId) ?? null,
       setToken: async (userId, token) => void tokensByUserId.set(userId, token),

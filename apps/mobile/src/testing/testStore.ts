@@ -3,6 +3,7 @@ import { cleanup } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import { baseApi } from '@/api/baseApi';
+import { connectivitySlice } from '@/features/connectivity/connectivitySlice';
 import { createStore } from '@/store/createStore';
 import { loadStore } from '@/store/loadStore';
 import { createThunkExtra } from '@/store/thunkExtra';
@@ -43,8 +44,12 @@ export function createTestStore({
 
   const store = createStore(extra, {
     session: { user, token: user && 'test-token' },
-    connectivity: { isConnected: isOnline, isServerReachable: true },
     ...state,
+    connectivity: {
+      ...connectivitySlice.getInitialState(),
+      isConnected: isOnline,
+      ...state.connectivity,
+    },
   });
   stores.push(store);
 

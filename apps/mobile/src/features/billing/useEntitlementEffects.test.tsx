@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { connectionChanged } from '@/features/connectivity/connectivitySlice';
 import { selectUser, userReceived } from '@/features/session/sessionSlice';
-import { clearUserData } from '@/features/session/sessionThunks';
+import { signOut } from '@/features/session/sessionThunks';
 import {
   buildTrialUser,
   createBillingApp,
@@ -151,7 +151,7 @@ describe('trial notification', () => {
 
   test('is removed on sign-out', async () => {
     const app = createBillingApp({ user: buildTrialUser() });
-    await app.store.dispatch(clearUserData());
+    await app.store.dispatch(signOut());
     expect(app.services.notifications.clearAll).toHaveBeenCalledTimes(1);
   });
 });

@@ -51,7 +51,12 @@ export function ChapterReader({
     onSaveProgress(progress) {
       // The narration saves its own position, which is more exact.
       if (isNarrating) return;
-      recordProgress({ progress: (index + progress) / chapters.length, segmentId: chapter.id });
+      recordProgress({
+        progress: (index + progress) / chapters.length,
+        segmentId: chapter.id,
+        // The record is shared with the narration, which then continues where the reading stopped.
+        positionSec: chapter.durationSec ? progress * chapter.durationSec : undefined,
+      });
     },
   });
 

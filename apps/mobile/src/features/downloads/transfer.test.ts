@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { connectionChanged } from '@/features/connectivity/connectivitySlice';
-import { clearUserData } from '@/features/session/sessionThunks';
+import { signOut } from '@/features/session/sessionThunks';
 import {
   AUDIO,
   createDownloadApp,
@@ -156,7 +156,7 @@ test('signing out aborts the transfer and deletes all files', async () => {
   const stalledTransfer = stallNextTransfer(app);
   app.store.dispatch(requestDownload(EPISODE));
   const signal = await stalledTransfer;
-  await app.store.dispatch(clearUserData());
+  await app.store.dispatch(signOut());
   await waitFor(() => expect(signal.aborted).toBe(true));
   expect(app.fileStore.files.size).toBe(0);
 });

@@ -13,16 +13,18 @@ interface EventStreamOptions {
   url: string;
   token: string;
   onOpen: () => void;
+  onUnauthorized: () => void;
   onEvent: (event: EventSourceMessage) => void;
 }
 
 async function readStream(
-  { url, token, onOpen, onEvent }: EventStreamOptions,
+  { url, token, onOpen, onUnauthorized, onEvent }: EventStreamOptions,
   signal: AbortSignal,
   onData: () => void,
 ): Promise<void> {
   const headers = { ...buildAuthorizationHeader(token), Accept: 'text/event-stream' };
   const response = await fetch(url, { headers, signal });
+  if (response.status === 401) onUnauthorized();
   if (!response.ok || !response.body) return;
   onOpen();
   const reader = response.body.getReader();
@@ -54,7 +56,7 @@ export function openEventStream(options: EventStreamOptions): () => void {
     controller = new AbortController();
     const startTime = Date.now();
     restartIdleTimer();
-    // A failed stream is handled like an ended one; ordinary requests report outages and 401s.
+    // A failed stream is handled like an ended one; ordinary requests report outages.
     await readStream(options, controller.signal, restartIdleTimer).catch(() => undefined);
     failureCount = Date.now() - startTime >= HEALTHY_DURATION_MS ? 1 : failureCount + 1;
     restartTimer(connect, getBackoffDelay(failureCount));

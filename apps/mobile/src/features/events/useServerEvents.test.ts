@@ -4,7 +4,8 @@ import { fetch } from 'expo/fetch';
 import { catalogApi } from '@/features/catalog/catalogApi';
 import { connectionChanged } from '@/features/connectivity/connectivitySlice';
 import { useUserRefresh } from '@/features/session/hooks';
-import { buildCard, buildChanges, buildUser } from '@/testing/factories';
+import { selectIsSignedIn } from '@/features/session/sessionSlice';
+import { buildCard, buildChanges, buildErrorBody, buildUser } from '@/testing/factories';
 import { renderHookWithProviders } from '@/testing/renderWithProviders';
 import { createTestStore } from '@/testing/testStore';
 
@@ -78,6 +79,15 @@ test('refused connections are retried with backoff', async () => {
   await advanceTime(60_000);
   expect(fetch.mock.calls.length).toBeGreaterThan(4);
   expect(fetch.mock.calls.length).toBeLessThan(10);
+});
+
+test('a session that was revoked while the app is idle ends', async () => {
+  const { store, server } = await renderServerEvents();
+  fetch.mockResolvedValue({ ok: false, status: 401 });
+  server.onGet('/me').reply(401, buildErrorBody('invalid_token'));
+  pendingRead.resolve({ done: true });
+  await advanceTime(1_000);
+  expect(selectIsSignedIn(store.getState())).toBe(false);
 });
 
 test('the stream stays closed while offline', async () => {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useIsForeground, useIsOnline } from '@/features/connectivity/hooks';
+import { invalidateUser } from '@/features/session/sessionApi';
 import { selectToken } from '@/features/session/sessionSlice';
 import { useServices } from '@/services/services';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -22,6 +23,8 @@ export function useServerEvents(): void {
       url: `${apiUrl}/events`,
       token,
       onOpen: () => dispatch(refreshAfterStreamOpened()),
+      // The profile request gets the same 401, which ends the session.
+      onUnauthorized: () => dispatch(invalidateUser()),
       onEvent: (message) => dispatch(handleServerEvent(message)),
     });
   }, [apiUrl, dispatch, isForeground, isOnline, token]);

@@ -6,6 +6,7 @@ import { toast } from 'sonner-native';
 import { ContentTypeBadge } from '@/components/ContentTypeBadge';
 import { ToggleIconButton } from '@/components/ToggleIconButton';
 import { connectionChanged } from '@/features/connectivity/connectivitySlice';
+import { handleServerEvent } from '@/features/events/serverEvents';
 import { recordProgress } from '@/features/sync/interactionThunks';
 import { buildCard, buildErrorBody } from '@/testing/factories';
 import { renderWithProviders } from '@/testing/renderWithProviders';
@@ -139,6 +140,28 @@ test('offline, a filter shows the matching cached cards', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Watch' }));
   await waitForTitles(['Sleep']);
   expect(screen.getByText(/^Showing your feed from/)).toBeOnTheScreen();
+});
+
+test('after a restart, the cached feed renders before any response arrives', async () => {
+  const app = renderFeed({ featured: [sleep] });
+  await waitForTitles(['Walden', 'Habits']);
+  screen.unmount();
+  app.server.reset();
+  app.server.onAny().reply(() => new Promise(() => {}));
+
+  renderWithProviders(<FeedScreen />, { ...app, store: await app.restart() });
+
+  await waitForTitles(['Walden', 'Habits']);
+  expect(screen.getByRole('button', { name: 'Watch now: Sleep' })).toBeOnTheScreen();
+});
+
+test('a withdrawn item leaves the feed without a refetch', async () => {
+  const { server, store } = renderFeed();
+  await waitForTitles(['Walden', 'Sleep', 'Habits']);
+  const data = JSON.stringify({ itemId: 'sleep', available: false });
+  act(() => store.dispatch(handleServerEvent({ event: 'item', data })));
+  await waitForTitles(['Walden', 'Habits']);
+  expect(listFeedParams(server)).toHaveLength(1);
 });
 
 test('Retry loads the feed after a server error', async () => {

@@ -57,6 +57,24 @@ test('a passage opens at its position', async () => {
   expect(router.push.mock.lastCall[0].params).toMatchObject({ id: EPISODE.id, startSec: 95 });
 });
 
+test('the end of the list appends the next page', async () => {
+  const { server } = await renderSearch();
+  const nextResult = { ...RESULT, id: 'next', title: 'The next result' };
+  server
+    .onGet('/search')
+    .reply(({ params }) => [
+      200,
+      params.cursor === 'page-2'
+        ? { items: [nextResult], nextCursor: null }
+        : { items: [RESULT], nextCursor: 'page-2' },
+    ]);
+  typeQuery('archer');
+  fireEvent(await screen.findByTestId('search-result'), 'endReached');
+
+  await waitFor(() => expect(screen.getAllByTestId('search-result')).toHaveLength(2));
+  expect(screen.getAllByTestId('search-result')[1]).toHaveTextContent(/The next result/);
+});
+
 test('a type without matches offers to search every type', async () => {
   await renderSearch();
   fireEvent.press(screen.getByLabelText('Watch'));

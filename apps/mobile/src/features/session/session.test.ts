@@ -1,5 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { sendRequest } from '@/api/sendRequest';
 import { catalogApi } from '@/features/catalog/catalogApi';
+import { connectionChanged } from '@/features/connectivity/connectivitySlice';
 import { saveHighlight } from '@/features/sync/highlightThunks';
 import { selectPendingCount } from '@/features/sync/outboxSlice';
 import { synchronize } from '@/features/sync/synchronize';
@@ -91,6 +94,59 @@ test("sign-out removes the user's token and data, also offline", async () => {
 
   expect(await services.tokenStore.getToken('user-1')).toBeNull();
   expect(JSON.stringify([store.getState(), [...storage.values]])).not.toMatch(/Private|user-1/);
+});
+
+test('a token signed out offline is revoked on reconnection, also after a restart', async () => {
+  const { store, server, services, restart } = createTestStore({ isOnline: false });
+  await store.dispatch(signOut());
+  const [tokenKey] = store.getState().revocation.tokenKeys;
+  const nextStore = await restart();
+  server.reset();
+  server.onPost('/auth/logout').reply(204);
+
+  nextStore.dispatch(connectionChanged(true));
+
+  await waitFor(() => expect(nextStore.getState().revocation.tokenKeys).toEqual([]));
+  expect(server.history.post).toMatchObject([{ headers: { Authorization: 'Bearer test-token' } }]);
+  expect(await services.tokenStore.getToken(tokenKey)).toBeNull();
+});
+
+test("a 401 for a signed-out token does not end the next user's session", async () => {
+  const { store, server } = createTestStore();
+  server.onPost('/auth/logout').networkErrorOnce();
+  server.onPost('/auth/logout').reply(401, buildErrorBody('invalid_token'));
+  await store.dispatch(signOut());
+  await store.dispatch(startSession(OTHER_SESSION));
+
+  await waitFor(() => expect(store.getState().revocation.tokenKeys).toEqual([]));
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test('sign-out deletes exported files', async () => {
+  const { store, services } = createTestStore();
+  await store.dispatch(signOut());
+  expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
+});
+
+test('an account deleted on another device is removed from this one', async () => {
+  const { store, server, storage, persistor } = createTestStore({
+    state: { connectivity: { isConnected: false } },
+  });
+  store.dispatch(saveHighlight(buildCard(), { text: 'Private' }));
+  await persistor.flush();
+  server.onGet('/me').reply(401, buildErrorBody('account_deleted'));
+
+  await store.dispatch(sendRequest({ url: '/me' }));
+
+  await waitFor(() =>
+    expect(JSON.stringify([store.getState(), [...storage.values]])).not.toMatch(/Private|user-1/),
+  );
+});
+
+test("a different user does not get the previous user's notifications", async () => {
+  const { store, services } = await createAppWithExpiredSession();
+  await store.dispatch(startSession(OTHER_SESSION));
+  expect(services.notifications.clearAll).toHaveBeenCalled();
 });
 
 test('an update replaces the current user', async () => {

@@ -54,3 +54,5 @@ export const {
   useUpdateUserMutation,
   useGetTopicsQuery,
 } = sessionApi;
+
+export const invalidateUser = () => sessionApi.util.invalidateTags(['User']);

@@ -1,10 +1,27 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import { baseApi } from '@/api/baseApi';
 import { endpointEvicted } from '@/api/offlineCacheSlice';
 import { catalogApi } from '@/features/catalog/catalogApi';
+import {
+  connectionChanged,
+  selectIsConnected,
+  serverReachabilityChanged,
+} from '@/features/connectivity/connectivitySlice';
 import type { AppStartListening } from '@/store/types';
 
+import { revocationQueued } from './revocationSlice';
+import { revokeQueuedTokens } from './revokeTokens';
 import { sessionApi } from './sessionApi';
-import { selectIsPremium, selectUser, sessionExpired, userReceived } from './sessionSlice';
+import {
+  accountDeleted,
+  selectIsPremium,
+  selectUser,
+  sessionExpired,
+  sessionStarted,
+  userReceived,
+} from './sessionSlice';
+import { clearDeletedAccount } from './sessionThunks';
 
 export function addSessionListeners(startListening: AppStartListening): void {
   const { getUser, updateUser } = sessionApi.endpoints;
@@ -36,6 +53,24 @@ export function addSessionListeners(startListening: AppStartListening): void {
       dispatch(baseApi.util.resetApiState());
       const user = selectUser(getState());
       if (user) await extra.tokenStore.deleteToken(user.id);
+    },
+  });
+
+  startListening({
+    actionCreator: accountDeleted,
+    effect: (_action, { dispatch }) => dispatch(clearDeletedAccount()),
+  });
+
+  // The connectivity monitor also dispatches `connectionChanged` at launch.
+  startListening({
+    matcher: isAnyOf(
+      revocationQueued,
+      connectionChanged,
+      serverReachabilityChanged,
+      sessionStarted,
+    ),
+    effect: async (_action, { dispatch, getState }) => {
+      if (selectIsConnected(getState())) await dispatch(revokeQueuedTokens());
     },
   });
 }

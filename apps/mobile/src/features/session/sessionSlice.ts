@@ -28,6 +28,9 @@ const initialState: SessionState = { user: null, token: null };
 /** The user signed out or deleted the account. Listeners stop playback and delete files. */
 export const signedOut = createAction<{ userId: string }>('session/signedOut');
 
+/** The server refused the token because the account no longer exists. */
+export const accountDeleted = createAction('session/accountDeleted');
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -59,9 +62,10 @@ export const { userSwitched, userReceived, sessionStarted, sessionExpired } = se
 export const { selectToken, selectUser, selectIsSignedIn, selectHasInterests, selectIsPremium } =
   sessionSlice.selectors;
 
-/** Ends the session unless `rejectedToken` belongs to an earlier one. */
-export function expireSession(rejectedToken: string): AppThunk {
+/** Ends the session after a 401 with `errorCode`, unless `rejectedToken` belongs to an earlier one. */
+export function expireSession(rejectedToken: string, errorCode: string | null): AppThunk {
   return (dispatch, getState) => {
-    if (selectToken(getState()) === rejectedToken) dispatch(sessionExpired());
+    if (selectToken(getState()) !== rejectedToken) return;
+    dispatch(errorCode === 'account_deleted' ? accountDeleted() : sessionExpired());
   };
 }

@@ -1,9 +1,18 @@
+import { toast } from 'sonner-native';
+
 import { baseApi } from '@/api/baseApi';
 import type { SignInResponse } from '@/api/generated/schema';
-import { sendRequest } from '@/api/sendRequest';
 import type { AppThunk } from '@/store/types';
 
-import { selectUser, sessionStarted, signedOut, userReceived, userSwitched } from './sessionSlice';
+import { queueRevocation } from './revokeTokens';
+import {
+  selectToken,
+  selectUser,
+  sessionStarted,
+  signedOut,
+  userReceived,
+  userSwitched,
+} from './sessionSlice';
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
@@ -29,7 +38,7 @@ export function startSession({ token, user }: SignInResponse): AppThunk<Promise<
 }
 
 /** Removes the current user's token and data from the device, without contacting the server. */
-export function clearUserData(): AppThunk<Promise<void>> {
+function clearUserData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { persistor, tokenStore }) => {
     const user = selectUser(getState());
     if (!user) return;
@@ -40,10 +49,19 @@ export function clearUserData(): AppThunk<Promise<void>> {
   };
 }
 
-/** Revokes the session and clears the device. It does not wait for the server, so it works offline. */
+/** Does nothing once the device is cleared. */
+export function clearDeletedAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectUser(getState())) return;
+    toast.success('Your account was deleted');
+    await dispatch(clearUserData());
+  };
+}
+
+/** Clears the device and queues the token's revocation, so it works offline. */
 export function signOut(): AppThunk<Promise<void>> {
-  return (dispatch) => {
-    void dispatch(sendRequest({ method: 'POST', url: '/auth/logout' }));
-    return dispatch(clearUserData());
+  return async (dispatch, getState) => {
+    const token = selectToken(getState());
+    await Promise.all([dispatch(clearUserData()), token && dispatch(queueRevocation(token))]);
   };
 }

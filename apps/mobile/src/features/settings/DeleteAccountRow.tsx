@@ -1,7 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormInput } from '@/components/FormInput';
@@ -40,7 +39,6 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     const failure = await dispatch(deleteAccount());
     setIsDeleting(false);
     setErrorMessage(failure?.message);
-    if (!failure) toast.success('Your account was deleted');
   }
 
   return (

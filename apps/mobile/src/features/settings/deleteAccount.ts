@@ -1,13 +1,13 @@
 import type { ApiFailure } from '@/api/failure';
 import { sendRequest } from '@/api/sendRequest';
-import { clearUserData } from '@/features/session/sessionThunks';
+import { clearDeletedAccount } from '@/features/session/sessionThunks';
 import type { AppThunk } from '@/store/types';
 
 /** Deletes the account, then its data on the device. A failure is returned and removes nothing. */
 export function deleteAccount(): AppThunk<Promise<ApiFailure | undefined>> {
   return async (dispatch) => {
     const { error } = await dispatch(sendRequest({ method: 'DELETE', url: '/me' }));
-    if (!error) await dispatch(clearUserData());
+    if (!error) await dispatch(clearDeletedAccount());
     return error;
   };
 }

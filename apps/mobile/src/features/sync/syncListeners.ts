@@ -13,7 +13,6 @@ import { requestEnqueued, requestRejected, selectPendingCount } from './outboxSl
 import { pullRequested } from './replicaSlice';
 import { synchronize } from './synchronize';
 
-/** Without a delay, one failing route would alternate with the probe in a tight loop. */
 const PROBE_DELAY_MS = 3_000;
 
 const isSyncTrigger = isAnyOf(requestEnqueued, pullRequested);
