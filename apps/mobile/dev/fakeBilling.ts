@@ -27,7 +27,7 @@ interface Subscription {
   issuedAt: Date;
 }
 
-export interface FakeBillingSwitches {
+interface FakeBillingSwitches {
   hasPlans: boolean;
   isReachable: boolean;
   isTrialAvailable: boolean;

@@ -17,7 +17,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   titleMedium: 1.5,
 };
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Each weight is a separate font file, so `fontWeight` has no effect on a phone. */

@@ -1,10 +1,10 @@
-export interface TransferProgress {
+interface TransferProgress {
   receivedBytes: number;
   /** The response's Content-Length, or null if it has none. */
   totalBytes: number | null;
 }
 
-export interface TransferOptions {
+interface TransferOptions {
   signal: AbortSignal;
   onProgress?: (progress: TransferProgress) => void;
 }

@@ -3,7 +3,7 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
-  /** The app route that a tap opens. */
+  /** The route of the tab that a tap opens. */
   route: string;
   /** Epoch milliseconds on the device's clock. Without it the notification shows at once. */
   deliveryTime?: number;

@@ -5,7 +5,7 @@ export interface SharedLink {
   url: string;
 }
 
-export interface SharedTextFile {
+interface SharedTextFile {
   /** A name without directories, such as "highlights.md". */
   fileName: string;
   mimeType: string;

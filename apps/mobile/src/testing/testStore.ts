@@ -15,7 +15,7 @@ import { createTestServices } from './testServices';
 const stores = [];
 
 /** Stops the store's retry loops and cache timers. */
-export function disposeStore(store) {
+function disposeStore(store) {
   store.dispatch(clearAllListeners());
   store.dispatch(baseApi.util.resetApiState());
 }

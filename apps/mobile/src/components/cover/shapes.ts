@@ -1,6 +1,6 @@
 import type { Palette } from './palettes';
 
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   right: number;

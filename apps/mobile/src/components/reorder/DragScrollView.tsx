@@ -5,7 +5,7 @@ const EDGE_HEIGHT = 64;
 const MAX_STEP_DISTANCE = 12;
 
 /** Scrolls one step if `pointerY`, a window coordinate, is near an edge. Returns the distance. */
-export type ScrollStep = (pointerY: number) => number;
+type ScrollStep = (pointerY: number) => number;
 
 /** Call the value when a drag starts. Without a DragScrollView, nothing scrolls. */
 export const CreateScrollStepContext = createContext<() => ScrollStep>(() => () => 0);

@@ -11,7 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { OfflineBanner, StatusBanner } from '@/components/StatusBanner';
 import { useIsOnline } from '@/features/connectivity/hooks';
-import { BROWSE_FEED_ACTION } from '@/features/library/browseFeedAction';
+import { BROWSE_FEED_ACTION } from '@/features/navigation/openTab';
 import { useAppSelector } from '@/store/hooks';
 import { radii, spacing } from '@/theme';
 import { MiniPlayer } from '@/features/player/MiniPlayer';

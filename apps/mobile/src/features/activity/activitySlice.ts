@@ -15,7 +15,7 @@ export const activitySchema = v.object({
   goal: v.nullable(v.object({ minutes: v.nullable(v.number()), updatedAt: v.string() })),
 });
 
-export type ActivityState = v.InferOutput<typeof activitySchema> & {
+type ActivityState = v.InferOutput<typeof activitySchema> & {
   /** Spans that still grow, by item id. They change twice a second, so they are not stored. */
   openSpans: Record<string, Span>;
 };

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { getLocalDate } from './localDate';
 
-export const MS_PER_MINUTE = 60_000;
+const MS_PER_MINUTE = 60_000;
 
 /** An interval spent on one item. Its times are on the server's clock, its date on the device's. */
 export const spanSchema = v.object({

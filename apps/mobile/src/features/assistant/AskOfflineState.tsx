@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 
 import { ErrorState } from '@/components/ErrorState';
+import { OPEN_LIBRARY_ACTION } from '@/features/navigation/openTab';
 
 /** In a shorter window the illustration would push Retry below the composer. */
 const MIN_ILLUSTRATED_HEIGHT = 760;
-const LIBRARY_ACTION = { label: 'Open my library', onPress: () => router.navigate('/library') };
 
 interface AskOfflineStateProps {
   /** A sentence that follows "Ask needs a connection." */
@@ -21,7 +20,7 @@ export function AskOfflineState({ detail, onRetry }: AskOfflineStateProps) {
       isCompact={height < MIN_ILLUSTRATED_HEIGHT}
       message={`Ask needs a connection. ${detail}`}
       onRetry={onRetry}
-      secondaryAction={LIBRARY_ACTION}
+      secondaryAction={OPEN_LIBRARY_ACTION}
     />
   );
 }

@@ -3,11 +3,11 @@ import History from 'lucide-react-native/icons/history';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useCallback, useEffect, useRef } from 'react';
 
-import { baseApi } from '@/api/baseApi';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useIsOnline } from '@/features/connectivity/hooks';
+import { invalidateUser } from '@/features/session/sessionApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useTheme } from '@/theme';
 
@@ -37,7 +37,7 @@ function useQuotaRefresh(): void {
   const dispatch = useAppDispatch();
   const hasReset = useFreeQuota()?.hasReset;
   const refreshQuota = useCallback(() => {
-    dispatch(baseApi.util.invalidateTags(['User']));
+    dispatch(invalidateUser());
   }, [dispatch]);
   useFocusEffect(refreshQuota);
   useEffect(() => {

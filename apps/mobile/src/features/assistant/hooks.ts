@@ -1,6 +1,7 @@
 import type { QuotaStatus } from '@/api/generated/schema';
 import { useHasTimePassed } from '@/features/billing/useHasTimePassed';
 import { useCurrentUser, useIsPremium } from '@/features/session/hooks';
+import { selectDeviceTime } from '@/features/sync/clockSlice';
 import { useAppSelector } from '@/store/hooks';
 
 import { useGetSuggestionsQuery } from './assistantApi';
@@ -19,8 +20,10 @@ export interface FreeQuota extends QuotaStatus {
 export function useFreeQuota(): FreeQuota | null {
   const quota = useCurrentUser()?.quota;
   const isPremium = useIsPremium();
-  const clockOffsetMs = useAppSelector((state) => state.clock.offsetMs);
-  const hasReset = useHasTimePassed(quota ? Date.parse(quota.resetsAt) - clockOffsetMs : null);
+  const resetTime = useAppSelector((state) =>
+    quota ? selectDeviceTime(state, quota.resetsAt) : null,
+  );
+  const hasReset = useHasTimePassed(resetTime);
   if (!quota || isPremium) return null;
 
   // A count is null if Premium expired after the last response.

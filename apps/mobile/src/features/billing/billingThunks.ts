@@ -1,6 +1,6 @@
-import { baseApi } from '@/api/baseApi';
 import type { Profile } from '@/api/generated/schema';
 import { sendRequest, type ApiResult } from '@/api/sendRequest';
+import { invalidateUser } from '@/features/session/sessionApi';
 import { selectUser, userReceived } from '@/features/session/sessionSlice';
 import type { Plan, StoreEntitlement } from '@/services/billingService';
 import type { AppThunk } from '@/store/types';
@@ -34,7 +34,7 @@ function submitReceipt({ receipt }: StoreEntitlement): AppThunk<Promise<ApiResul
     if (result.data) {
       dispatch(userReceived(result.data));
       // A `GET /me` that started earlier may still deliver the previous entitlement.
-      dispatch(baseApi.util.invalidateTags(['User']));
+      dispatch(invalidateUser());
     }
     return result;
   };

@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { EntitlementStatus } from '@/api/generated/schema';
 import { selectUser } from '@/features/session/sessionSlice';
+import { selectDeviceTime } from '@/features/sync/clockSlice';
 import type { RootState } from '@/store/types';
 
 export function selectEntitlement(state: RootState): EntitlementStatus | undefined {
@@ -11,7 +12,7 @@ export function selectEntitlement(state: RootState): EntitlementStatus | undefin
 /** The end of the trial or paid period, in epoch milliseconds on the device's clock. */
 export function selectExpiryTime(state: RootState): number | null {
   const expiresAt = selectEntitlement(state)?.expiresAt;
-  return expiresAt ? Date.parse(expiresAt) - state.clock.offsetMs : null;
+  return expiresAt ? selectDeviceTime(state, expiresAt) : null;
 }
 
 /** One day before the trial ends, on the device's clock. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { playItem } from '@/features/player/playbackThunks';
 import { selectHighlights } from '@/features/sync/selectors';
 import {
   getSavedPosition,
@@ -76,6 +77,14 @@ test('the middle of the second of three chapters is half of the book', async () 
   scrollText(100);
   unmount();
   expect(getSavedPosition(app, book.id)).toMatchObject({ progress: 0.5, segmentId: 'chapter-1' });
+});
+
+test('the narration continues where the reading stopped', async () => {
+  const { unmount } = await renderChapter({ id: 'chapter-1' });
+  scrollText(100);
+  unmount();
+  await app.store.dispatch(playItem(book));
+  expect(app.audioPlayer.source.startSec).toBe(50);
 });
 
 test('reading does not overwrite the position of a running narration', async () => {

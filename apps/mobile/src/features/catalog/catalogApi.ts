@@ -12,7 +12,7 @@ import {
 } from '@/features/downloads/downloadedContent';
 import type { AppDispatch, AppThunk } from '@/store/types';
 
-export const segmentListShape = v.object({
+const segmentListShape = v.object({
   items: v.array(v.object({ id: v.string(), kind: v.string() })),
   lockStartSeconds: v.record(v.string(), v.number()),
 });

@@ -1,9 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { toast } from 'sonner-native';
 
 import { mapFailure } from '@/api/failure';
 import type { Card, CollectionRecord } from '@/api/generated/schema';
-import { useIsForeground } from '@/features/connectivity/hooks';
+import { useRefetchInForeground } from '@/features/connectivity/hooks';
 import { useIsPremium } from '@/features/session/hooks';
 
 import {
@@ -39,11 +39,7 @@ export function useCollections() {
 
 /** Keeps the offline copy current without the Library having been opened. */
 export function useCollectionsRefresh(): void {
-  const isForeground = useIsForeground();
-  const { refetch } = useGetCollectionsQuery();
-  useEffect(() => {
-    if (isForeground) void refetch();
-  }, [isForeground, refetch]);
+  useRefetchInForeground(useGetCollectionsQuery());
 }
 
 /** A 402 needs no message: it has opened the Paywall. */

@@ -28,3 +28,10 @@ function subscribeToAppState(listener: () => void): () => void {
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }
+
+export function useRefetchInForeground({ refetch }: { refetch: () => unknown }): void {
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (isForeground) void refetch();
+  }, [isForeground, refetch]);
+}

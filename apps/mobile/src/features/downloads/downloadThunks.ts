@@ -11,7 +11,7 @@ import { generateLocalPath, getUserDirectory } from './paths';
 import { selectDownload, selectStoredDownloads } from './selectors';
 
 /** The most that `PUT /downloads` accepts. */
-export const MAX_DOWNLOAD_COUNT = 1_000;
+const MAX_DOWNLOAD_COUNT = 1_000;
 
 function enqueueDownload(card: Card, queuedAt: string): AppThunk {
   return (dispatch, getState) => {

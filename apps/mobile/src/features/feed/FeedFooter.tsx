@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { CONTENT_TYPES, type ContentType } from '@/components/contentTypes';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
+import { OPEN_LIBRARY_ACTION } from '@/features/navigation/openTab';
 import { spacing } from '@/theme';
 
 import { FeedSkeleton } from './FeedSkeleton';
 import { TopicSuggestions } from './TopicSuggestions';
 import type { Feed } from './useFeed';
 
-const LIBRARY_ACTION = { label: 'Open my library', onPress: () => router.navigate('/library') };
 const TOPICS_ACTION = { label: 'Pick more topics', onPress: () => router.push('/interests') };
 
 /** What follows the last card: the loading, error or end-of-list state. */
@@ -24,7 +24,7 @@ export function FeedFooter({ feed, type }: { feed: Feed; type: ContentType | und
         isOffline={failure.kind === 'offline'}
         isCompact={entries !== undefined}
         onRetry={feed.retry}
-        secondaryAction={LIBRARY_ACTION}
+        secondaryAction={OPEN_LIBRARY_ACTION}
         style={styles.error}
       />
     );

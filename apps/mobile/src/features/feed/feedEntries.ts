@@ -2,7 +2,7 @@ import type { Card, FeedCard } from '@/api/generated/schema';
 import { selectCoverStyle } from '@/components/cover/coverStyle';
 
 /** No item appears twice within this many cards. */
-export const REPEAT_WINDOW_SIZE = 50;
+const REPEAT_WINDOW_SIZE = 50;
 const LARGE_CARD_INTERVAL = 5;
 
 export interface FeedEntry {

@@ -16,6 +16,7 @@ import { RaisedButton } from '@/components/RaisedButton';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Sheet } from '@/components/Sheet';
 import { useShare } from '@/features/sharing/useShare';
+import { MAX_NOTE_LENGTH } from '@/features/sync/highlightThunks';
 import { selectCardsById } from '@/features/sync/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
@@ -25,8 +26,6 @@ import { closeHighlightSheet, removeOpenHighlight } from './highlightSheetThunks
 import { formatHighlightQuote } from './highlightText';
 import { QuoteCard } from './QuoteCard';
 import { ReplayButton } from './ReplayButton';
-
-const MAX_NOTE_LENGTH = 2_000;
 
 /** Mounted once above all screens. `useHighlightSheet` opens it. */
 export function HighlightSheet() {

@@ -4,11 +4,10 @@ import { EmptyState, type EmptyStateProps } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { SkeletonRows } from '@/components/Skeleton';
 import { useIsOnline } from '@/features/connectivity/hooks';
+import { BROWSE_FEED_ACTION } from '@/features/navigation/openTab';
 import { pullRequested } from '@/features/sync/replicaSlice';
-import { selectIsLibraryLoaded } from '@/features/sync/selectors';
+import { selectHasPullFailed, selectIsLibraryLoaded } from '@/features/sync/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-
-import { BROWSE_FEED_ACTION } from './browseFeedAction';
 
 interface ReplicaEmptyStateProps extends Pick<EmptyStateProps, 'icon' | 'title' | 'message'> {
   query: string;
@@ -18,6 +17,7 @@ interface ReplicaEmptyStateProps extends Pick<EmptyStateProps, 'icon' | 'title' 
 export function ReplicaEmptyState({ query, ...emptyStateProps }: ReplicaEmptyStateProps) {
   const dispatch = useAppDispatch();
   const isLoaded = useAppSelector(selectIsLibraryLoaded);
+  const hasPullFailed = useAppSelector(selectHasPullFailed);
   const isOnline = useIsOnline();
 
   if (query.trim()) {
@@ -26,11 +26,11 @@ export function ReplicaEmptyState({ query, ...emptyStateProps }: ReplicaEmptySta
     );
   }
   if (isLoaded) return <EmptyState {...emptyStateProps} action={BROWSE_FEED_ACTION} />;
-  if (isOnline) return <SkeletonRows rowCount={6} />;
+  if (isOnline && !hasPullFailed) return <SkeletonRows rowCount={6} />;
   return (
     <ErrorState
-      isOffline
-      message="Connect once, and your library will stay on this phone."
+      isOffline={!isOnline}
+      message={isOnline ? undefined : 'Connect once, and your library will stay on this phone.'}
       onRetry={() => dispatch(pullRequested())}
     />
   );

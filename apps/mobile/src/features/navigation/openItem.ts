@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 
-export interface OpenItemOptions {
+interface OpenItemOptions {
   segmentId?: string | null;
   startSec?: number | null;
   autoplay?: boolean;

@@ -1,13 +1,10 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import { openTab } from '@/features/navigation/openTab';
 import { useServices } from '@/services/services';
 
-/** Opens the route of a tapped notification. */
+/** Opens the tab of a tapped notification. */
 export function useNotificationTaps(): void {
   const { notifications } = useServices();
-  useEffect(
-    () => notifications.subscribeToTaps((route) => router.navigate(route)),
-    [notifications],
-  );
+  useEffect(() => notifications.subscribeToTaps(openTab), [notifications]);
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { AppText } from '@/components/AppText';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Touchable } from '@/components/Touchable';
-import { formatPlaybackRate, PLAYBACK_RATES } from '@/features/settings/settingsSlice';
+import { formatPlaybackRate, PLAYBACK_RATE_OPTIONS } from '@/features/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii } from '@/theme';
 
@@ -11,11 +11,6 @@ import { selectItemRate } from './playerSelectors';
 import { rateChanged } from './playerSlice';
 
 export const SIDE_CONTROL_WIDTH = 50;
-
-const RATE_OPTIONS = PLAYBACK_RATES.map((rate) => ({
-  value: rate,
-  label: formatPlaybackRate(rate),
-}));
 
 /** Sets the speed of one item. Other items play at the default speed from Settings. */
 export function SpeedButton({ itemId, isInverse }: { itemId: string; isInverse?: boolean }) {
@@ -44,7 +39,7 @@ export function SpeedButton({ itemId, isInverse }: { itemId: string; isInverse?:
         title="Playback speed"
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        options={RATE_OPTIONS}
+        options={PLAYBACK_RATE_OPTIONS}
         value={rate}
         onChange={(nextRate) => dispatch(rateChanged({ itemId, rate: nextRate }))}
       />

@@ -5,6 +5,7 @@ import type { AppThunk } from '@/store/types';
 import { finishTrack, prefetchNextSource } from './finishTrack';
 import { loadItem } from './loadItem';
 import { endReplay, pausePlayback, stopPlayback } from './playbackThunks';
+import { isPlaybackTick, RENEWAL_WINDOW_SEC, SAVE_INTERVAL_SEC } from './playbackTiming';
 import { selectIsSourceExpired, selectItemRate, selectSleepTimer } from './playerSelectors';
 import {
   audioPlayed,
@@ -17,12 +18,7 @@ import {
 import { savePosition } from './savePosition';
 import type { Track } from './tracks';
 
-const SAVE_INTERVAL_SEC = 15;
 const PREFETCH_LEAD_SEC = 30;
-/** Statuses arrive twice a second, so a longer step is a seek from the lock screen. */
-const MAX_TICK_SEC = 3;
-/** A second failure this close to a renewal is not caused by the URL. */
-const RENEWAL_WINDOW_SEC = 5;
 /** A paused position that moved by less than this is the tail of the pause, not a seek. */
 const MIN_SEEK_SEC = 2;
 
@@ -61,7 +57,7 @@ export function handleAudioStatus({ state, positionSec, durationSec }: AudioStat
 function handleTick(track: Track, previousSec: number, positionSec: number): AppThunk {
   return (dispatch, getState) => {
     const elapsedSec = (positionSec - previousSec) / selectItemRate(getState(), track.card.id);
-    if (elapsedSec > 0 && elapsedSec <= MAX_TICK_SEC) {
+    if (isPlaybackTick(elapsedSec)) {
       dispatch(audioPlayed({ card: track.card, elapsedSec }));
     }
     if (

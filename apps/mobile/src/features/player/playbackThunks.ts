@@ -1,6 +1,7 @@
 import type { ApiFailure } from '@/api/failure';
 import type { Card } from '@/api/generated/schema';
 import { openPaywall } from '@/features/navigation/openPaywall';
+import { selectInteraction } from '@/features/sync/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 
 import { loadItem } from './loadItem';
@@ -9,6 +10,7 @@ import {
   selectHasSource,
   selectIsCurrentItem,
   selectIsPlaying,
+  selectIsQueued,
   selectIsSourceExpired,
   selectItemPositionSec,
   selectItemStatus,
@@ -16,6 +18,7 @@ import {
 } from './playerSelectors';
 import {
   positionChanged,
+  queueChanged,
   replayAbandoned,
   statusChanged,
   trackUnloaded,
@@ -24,7 +27,7 @@ import {
 import { savePosition, savePositionIfPlaying } from './savePosition';
 import { clampPosition, type Track } from './tracks';
 
-export interface PlaybackTarget {
+interface PlaybackTarget {
   /** A book's chapter. Defaults to the chapter of the saved position. */
   chapterId?: string;
   /** Defaults to the saved position. */
@@ -39,6 +42,20 @@ function selectIsTargetLoaded(state: RootState, card: Card, target: PlaybackTarg
   const savedChapterId = status === 'paused' ? selectSavedPosition(state, card.id).segmentId : null;
   const chapterId = target.chapterId ?? savedChapterId;
   return !track?.chapter || !chapterId || chapterId === track.chapter.id;
+}
+
+/**
+ * Returns the player's track to the front of the queue if it was queued and never started, since
+ * the Continue rail does not list such an item.
+ */
+export function requeueUnstartedTrack(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { track, status, queue } = state.player;
+    if (!track || status !== 'idle' || selectIsQueued(state, track.card.id)) return;
+    if (selectInteraction(state, track.card.id, 'view')?.progress) return;
+    dispatch(queueChanged([track.card, ...queue]));
+  };
 }
 
 /** Plays an episode or a book's narration in response to a tap, so a 402 opens the Paywall. */
@@ -58,6 +75,7 @@ export function playItem(card: Card, target: PlaybackTarget = {}): AppThunk<Prom
     const options = resumesReplay
       ? { replay, startSec: positionSec }
       : { chapter: chapterId ? { id: chapterId } : undefined, startSec };
+    if (!selectIsCurrentItem(state, card.id)) dispatch(requeueUnstartedTrack());
     const failure = await dispatch(loadItem(card, options));
     if (failure?.kind === 'limit') openPaywall(failure.code);
   };

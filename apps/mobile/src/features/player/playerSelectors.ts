@@ -1,6 +1,6 @@
 import type { Card } from '@/api/generated/schema';
 import { selectDefaultPlaybackRate } from '@/features/settings/settingsSlice';
-import { getActionTime } from '@/features/sync/clockSlice';
+import { selectDeviceTime } from '@/features/sync/clockSlice';
 import { selectInteraction } from '@/features/sync/selectors';
 import { formatDuration, joinDetails } from '@/formatting';
 import type { RootState } from '@/store/types';
@@ -25,7 +25,7 @@ export function selectHasSource({ player: { status } }: RootState): boolean {
 
 export function selectIsSourceExpired(state: RootState): boolean {
   const { sourceExpiresAt } = state.player;
-  return !!sourceExpiresAt && Date.parse(sourceExpiresAt) <= Date.parse(getActionTime(state));
+  return !!sourceExpiresAt && selectDeviceTime(state, sourceExpiresAt) <= Date.now();
 }
 
 export function selectIsCurrentItem(state: RootState, itemId: string): boolean {

@@ -37,6 +37,20 @@ test('the player closes at the end of the queue', async () => {
   expect(app.audioPlayer.hasLockScreenControls).toBe(false);
 });
 
+test('playing another item keeps a queued item that was never started', async () => {
+  dispatch(addToQueue(otherEpisode));
+  dispatch(addToQueue(thirdEpisode));
+  await dispatch(playItem(episode));
+  expect(listQueuedIds()).toEqual(['other', 'third']);
+});
+
+test('Play all goes ahead of a queued item that was never started', async () => {
+  dispatch(addToQueue(thirdEpisode));
+  dispatch(playAll([episode, otherEpisode]));
+  await waitForResponses();
+  expect(listQueuedIds()).toEqual(['other', 'third']);
+});
+
 test('a withdrawn item is skipped', async () => {
   app.mediaResponses.other = [404, buildErrorBody('item_unavailable')];
   await playWithQueue([otherEpisode, thirdEpisode]);

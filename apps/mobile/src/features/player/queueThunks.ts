@@ -5,7 +5,7 @@ import type { Card } from '@/api/generated/schema';
 import type { AppThunk } from '@/store/types';
 
 import { loadItem } from './loadItem';
-import { playItem, stopPlayback } from './playbackThunks';
+import { playItem, requeueUnstartedTrack, stopPlayback } from './playbackThunks';
 import { selectQueue, selectTrack } from './playerSelectors';
 import { MAX_QUEUE_LENGTH, queueChanged } from './playerSlice';
 import { buildItemTrack, isPlayable } from './tracks';
@@ -34,6 +34,7 @@ export function playAll(cards: readonly Card[]): AppThunk<number> {
   return (dispatch, getState) => {
     const [firstCard, ...otherCards] = cards.filter(isPlayable);
     if (!firstCard) return 0;
+    dispatch(requeueUnstartedTrack());
     const queue = selectQueue(getState()).filter(({ id }) => id !== firstCard.id);
     dispatch(queueChanged([...otherCards, ...queue]));
     void dispatch(playItem(firstCard));

@@ -7,7 +7,7 @@ import { getMediaId, type Track } from './tracks';
 /** A link is reused for this long, which covers the prefetch of the next track's link. */
 const MAX_LINK_AGE_SEC = 120;
 
-export interface MediaSource {
+interface MediaSource {
   uri: string;
   expiresAt: string | null;
 }

@@ -9,7 +9,7 @@ import { PillButton } from '@/components/PillButton';
 import { Sheet } from '@/components/Sheet';
 import { spacing } from '@/theme';
 
-export interface ContentsEntry {
+interface ContentsEntry {
   id: string;
   title: string;
   /** The nesting depth, from 0. */

@@ -13,7 +13,7 @@ export interface TextRun {
 }
 
 /** A part of a run that lies in one sentence and in at most one highlight. */
-export interface TextSpan extends TextRun {
+interface TextSpan extends TextRun {
   start: number;
   sentence: string;
   highlight?: SavedHighlight;

@@ -11,8 +11,9 @@ import { StepIndicator } from '@/components/StepIndicator';
 import { useToday } from '@/features/activity/useToday';
 import { WeekCard } from '@/features/activity/WeekCard';
 import { useIsOnline } from '@/features/connectivity/hooks';
-import { BROWSE_FEED_ACTION } from '@/features/library/browseFeedAction';
+import { BROWSE_FEED_ACTION } from '@/features/navigation/openTab';
 import { pullRequested } from '@/features/sync/replicaSlice';
+import { selectHasPullFailed } from '@/features/sync/selectors';
 import { formatCount } from '@/formatting';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { radii, spacing } from '@/theme';
@@ -31,6 +32,7 @@ export function ReviewContent({ query }: { query: ReturnType<typeof useReviewRef
   const today = useToday();
   const isOnline = useIsOnline();
   const { isError, isFetching, refetch } = query;
+  const hasPullFailed = useAppSelector(selectHasPullFailed);
   const isLoaded = useAppSelector(selectIsReviewLoaded);
   const { dueHighlights, reviewedCount, nextDate } = useReviewSession();
   const [highlight] = dueHighlights;
@@ -41,7 +43,7 @@ export function ReviewContent({ query }: { query: ReturnType<typeof useReviewRef
   }
 
   if (!isLoaded) {
-    const hasFailed = (isError || !isOnline) && !isFetching;
+    const hasFailed = (isError || hasPullFailed || !isOnline) && !isFetching;
     return hasFailed ? <ErrorState isOffline={!isOnline} onRetry={retry} /> : <ReviewSkeleton />;
   }
   if (!nextDate) {

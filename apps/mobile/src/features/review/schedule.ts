@@ -7,7 +7,7 @@ export const DAILY_REVIEW_LIMIT = 5;
 const INTERVAL_DAYS = [1, 3, 7, 14, 30, 60];
 const MAX_INTERVAL_DAYS = 120;
 
-export type ReviewsByHighlightId = Record<string, ReviewRecord>;
+type ReviewsByHighlightId = Record<string, ReviewRecord>;
 
 export interface ReviewSession {
   /** What is left for today, in order. */

@@ -3,7 +3,7 @@ import { openItem } from '@/features/navigation/openItem';
 import { formatTimestamp } from '@/formatting';
 
 /** Where a search passage or a citation is in its item. Every field is null for the summary. */
-export type Position = Omit<Citation, 'number' | 'itemId'>;
+type Position = Omit<Citation, 'number' | 'itemId'>;
 
 const SEGMENT_LABELS: Partial<Record<SegmentKind, string>> = {
   insight: 'Insights',

@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
-
 import type { Profile } from '@/api/generated/schema';
-import { useIsForeground } from '@/features/connectivity/hooks';
+import { useRefetchInForeground } from '@/features/connectivity/hooks';
 import { useAppSelector } from '@/store/hooks';
 
 import { useGetUserQuery } from './sessionApi';
@@ -19,9 +17,5 @@ export function useIsPremium(): boolean {
 
 /** Keeps the current user fresh: at launch, on return to the foreground and on reconnection. */
 export function useUserRefresh(): void {
-  const isForeground = useIsForeground();
-  const { refetch } = useGetUserQuery();
-  useEffect(() => {
-    if (isForeground) void refetch();
-  }, [isForeground, refetch]);
+  useRefetchInForeground(useGetUserQuery());
 }

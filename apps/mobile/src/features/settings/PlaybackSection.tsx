@@ -5,14 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { OptionRow } from './OptionRow';
 import { SettingsSection } from './SettingsSection';
-import {
-  formatPlaybackRate,
-  PLAYBACK_RATES,
-  selectDefaultPlaybackRate,
-  settingsChanged,
-} from './settingsSlice';
-
-const RATE_OPTIONS = PLAYBACK_RATES.map((value) => ({ value, label: formatPlaybackRate(value) }));
+import { PLAYBACK_RATE_OPTIONS, selectDefaultPlaybackRate, settingsChanged } from './settingsSlice';
 
 export function PlaybackSection() {
   const dispatch = useAppDispatch();
@@ -22,7 +15,7 @@ export function PlaybackSection() {
         icon={Gauge}
         tone="podcast"
         label="Default speed"
-        options={RATE_OPTIONS}
+        options={PLAYBACK_RATE_OPTIONS}
         value={useAppSelector(selectDefaultPlaybackRate)}
         onChange={(defaultPlaybackRate) => dispatch(settingsChanged({ defaultPlaybackRate }))}
       />

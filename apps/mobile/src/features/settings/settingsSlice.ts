@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
+const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 1.75, 2];
 
 export const settingsSchema = v.object({
   appearance: v.picklist(['system', 'light', 'dark']),
@@ -33,3 +33,8 @@ export const { selectAppearance, selectDefaultPlaybackRate } = settingsSlice.sel
 export function formatPlaybackRate(rate: number): string {
   return `${rate}×`;
 }
+
+export const PLAYBACK_RATE_OPTIONS = PLAYBACK_RATES.map((rate) => ({
+  value: rate,
+  label: formatPlaybackRate(rate),
+}));

@@ -6,6 +6,7 @@ import { sendRequest, type ApiResult } from '@/api/sendRequest';
 import { setInteraction } from '@/features/sync/interactionThunks';
 import { selectOutboxEntries } from '@/features/sync/outboxSlice';
 import { HIGHLIGHT_RECORD_TYPE } from '@/features/sync/replicaSlice';
+import type { SharedLink } from '@/services/shareService';
 import type { AppThunk } from '@/store/types';
 
 const FAILURE_TOAST = { id: 'share-failed', duration: 8_000 };
@@ -23,25 +24,37 @@ function requestShareLink(data: ShareLinkRequest): AppThunk<Promise<ApiResult<Sh
   };
 }
 
-/** Opens the system share sheet for `card`, or for one of its highlights. The note is never sent. */
-export function shareContent(card: Card, highlight?: SavedHighlight): AppThunk<Promise<void>> {
+/** Opens the system share sheet with a link to `target`. A failure shows a toast with Retry. */
+export function shareLink(
+  target: ShareLinkRequest,
+  text: Omit<SharedLink, 'url'>,
+  onShared?: () => void,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { sharing }) => {
     toast.dismiss(FAILURE_TOAST.id);
     try {
-      const { data: link, error } = await dispatch(
-        requestShareLink({ itemId: card.id, highlightId: highlight?.id }),
-      );
+      const { data: link, error } = await dispatch(requestShareLink(target));
       if (error) throw error;
-      const message = highlight?.text ? `“${highlight.text}”\n— ${card.title}` : card.title;
-      const isShared = await sharing.shareLink({ title: card.title, message, url: link.url });
-      if (isShared) dispatch(setInteraction(card, 'share', true));
+      if (await sharing.shareLink({ ...text, url: link.url })) onShared?.();
     } catch (error) {
       const { kind, message } = mapFailure(error);
       const action = {
         label: 'Retry',
-        onClick: () => void dispatch(shareContent(card, highlight)),
+        onClick: () => void dispatch(shareLink(target, text, onShared)),
       };
       toast.error(message, kind === 'notFound' ? FAILURE_TOAST : { ...FAILURE_TOAST, action });
     }
   };
+}
+
+/** Shares `card`, or one of its highlights. The note is never sent. */
+export function shareContent(card: Card, highlight?: SavedHighlight): AppThunk<Promise<void>> {
+  const { id: itemId, title } = card;
+  const message = highlight?.text ? `“${highlight.text}”\n— ${title}` : title;
+  return (dispatch) =>
+    dispatch(
+      shareLink({ itemId, highlightId: highlight?.id }, { title, message }, () =>
+        dispatch(setInteraction(card, 'share', true)),
+      ),
+    );
 }

@@ -39,3 +39,11 @@ export function getActionTime(
   const earliestTime = previousTime ? Date.parse(previousTime) + 1 : 0;
   return new Date(Math.max(Date.now() + state.clock.offsetMs, earliestTime)).toISOString();
 }
+
+/** Converts an ISO time on the server's clock to epoch milliseconds on the device's clock. */
+export function selectDeviceTime(
+  state: { clock: { offsetMs: number } },
+  serverTime: string,
+): number {
+  return Date.parse(serverTime) - state.clock.offsetMs;
+}

@@ -4,6 +4,7 @@ import type {
   InteractionRecord,
   InteractionRequest,
 } from '@/api/generated/schema';
+import { clampProgress } from '@/components/progressValue';
 import type { AppThunk } from '@/store/types';
 
 import { getActionTime } from './clockSlice';
@@ -81,7 +82,7 @@ export function recordView(card: Card): AppThunk {
 export function recordProgress(card: Card, position: ItemPosition): AppThunk {
   return (dispatch, getState) => {
     // A player that does not know its duration yet yields NaN.
-    const progress = Math.min(1, Math.max(0, position.progress || 0));
+    const progress = clampProgress(position.progress);
     dispatch(enqueueInteraction(card, 'view', { ...position, progress, active: true }));
     // A separate record, so that starting again before the next sync does not lose the completion.
     if (progress >= COMPLETION_THRESHOLD && !selectIsActive(getState(), card.id, 'complete')) {

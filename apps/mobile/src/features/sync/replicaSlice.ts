@@ -24,12 +24,16 @@ export const replicaSchema = v.object({
   cursor: v.nullable(v.string()),
 });
 
-const initialState: v.InferOutput<typeof replicaSchema> & { isPullRequested: boolean } = {
+const initialState: v.InferOutput<typeof replicaSchema> & {
+  isPullRequested: boolean;
+  hasPullFailed: boolean;
+} = {
   cards: {},
   interactions: {},
   highlights: {},
   cursor: null,
   isPullRequested: false,
+  hasPullFailed: false,
 };
 
 export function getInteractionId({
@@ -54,6 +58,9 @@ export const replicaSlice = createSlice({
     pullStarted(state) {
       state.isPullRequested = false;
     },
+    pullFailed(state) {
+      state.hasPullFailed = true;
+    },
     changesReceived(state, { payload }: PayloadAction<LibraryChanges>) {
       for (const card of payload.items) storeRecord(state.cards, card.id, card);
       for (const highlight of payload.highlights)
@@ -62,6 +69,7 @@ export const replicaSlice = createSlice({
         storeRecord(state.interactions, getInteractionId(interaction), interaction);
       }
       state.cursor = payload.cursor;
+      state.hasPullFailed = false;
     },
     /** Lets the library show an item before the server sends its card. */
     cardReferenced(state, { payload }: PayloadAction<Card>) {
@@ -81,4 +89,5 @@ export const replicaSlice = createSlice({
   },
 });
 
-export const { pullRequested, pullStarted, changesReceived, cardReferenced } = replicaSlice.actions;
+export const { pullRequested, pullStarted, pullFailed, changesReceived, cardReferenced } =
+  replicaSlice.actions;

@@ -131,3 +131,5 @@ export const selectHighlights = createSelector(
 
 /** False until the first pull on this device has returned. */
 export const selectIsLibraryLoaded = (state: RootState) => state.replica.cursor !== null;
+
+export const selectHasPullFailed = (state: RootState) => state.replica.hasPullFailed;

@@ -12,7 +12,7 @@ import {
   selectOutboxEntries,
   type OutboxEntry,
 } from './outboxSlice';
-import { changesReceived, pullRequested, pullStarted } from './replicaSlice';
+import { changesReceived, pullFailed, pullRequested, pullStarted } from './replicaSlice';
 
 /** 'failed' concerns one request; 'interrupted' means that further requests are pointless for now. */
 type Outcome = 'completed' | 'failed' | 'interrupted';
@@ -71,6 +71,7 @@ function pullChanges(): AppThunk<Promise<Outcome>> {
         sendInSession<LibraryChanges>({ url: '/library/changes', params }),
       );
       if (!result?.data) {
+        if (result) dispatch(pullFailed());
         dispatch(pullRequested());
         return 'interrupted';
       }

@@ -11,7 +11,7 @@ import {
   selectSavedPosition,
 } from '@/features/player/playerSelectors';
 import { getResumeSec } from '@/features/player/tracks';
-import { getActionTime } from '@/features/sync/clockSlice';
+import { selectDeviceTime } from '@/features/sync/clockSlice';
 import { recordProgress } from '@/features/sync/interactionThunks';
 import { subscribeToHeadphonesDisconnect } from '@/services/headphones';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -33,8 +33,7 @@ function createVideoController(item: Item, isPreview: boolean): AppThunk<VideoCo
             forceRefetch: true,
           }),
         ).unwrap(),
-      isLinkExpired: ({ expiresAt }) =>
-        Date.parse(expiresAt) <= Date.parse(getActionTime(getState())),
+      isLinkExpired: ({ expiresAt }) => selectDeviceTime(getState(), expiresAt) <= Date.now(),
       onPlay: () => dispatch(pausePlayback()),
       onWatch(elapsedSec) {
         if (!isPreview) dispatch(recordActivity(item.id, elapsedSec));

@@ -3,15 +3,15 @@ import type { VideoPlayer, VideoPlayerStatus } from 'expo-video';
 import { mapFailure, type ApiFailure } from '@/api/failure';
 import type { MediaLink } from '@/api/generated/schema';
 import type { MediaClock } from '@/features/player/mediaClock';
+import {
+  isPlaybackTick,
+  RENEWAL_WINDOW_SEC,
+  SAVE_INTERVAL_SEC,
+} from '@/features/player/playbackTiming';
 import { isActiveStatus } from '@/features/player/playerSelectors';
 import type { PlayerStatus } from '@/features/player/playerSlice';
 import { clampPosition, isAtEnd } from '@/features/player/tracks';
 
-const SAVE_INTERVAL_SEC = 15;
-/** A second error this close to the position of a renewal is not caused by the URL. */
-const RENEWAL_DISTANCE_SEC = 5;
-/** A larger step between two time updates is a seek in the full-screen controls. */
-const MAX_TICK_SEC = 3;
 const PLAYBACK_FAILURE: ApiFailure = {
   kind: 'server',
   code: null,
@@ -27,7 +27,7 @@ export interface VideoState {
   durationSec: number;
 }
 
-export interface VideoControllerOptions {
+interface VideoControllerOptions {
   hasMedia: boolean;
   positionSec: number;
   durationSec: number;
@@ -166,7 +166,7 @@ export class VideoController implements MediaClock {
   /** The player cannot tell an expired URL from another error, so the first one renews the URL. */
   private handleError(): void {
     if (!isActiveStatus(this.state.status)) return this.unloadLink({});
-    if (Math.abs(this.positionSec - this.renewalPositionSec) < RENEWAL_DISTANCE_SEC) {
+    if (Math.abs(this.positionSec - this.renewalPositionSec) < RENEWAL_WINDOW_SEC) {
       return this.unloadLink({ status: 'failed', failure: PLAYBACK_FAILURE });
     }
     this.renewalPositionSec = this.positionSec;
@@ -190,7 +190,7 @@ export class VideoController implements MediaClock {
   private handleTimeUpdate(positionSec: number): void {
     if (!this.player || positionSec === this.positionSec) return;
     const elapsedSec = (positionSec - this.positionSec) / this.player.playbackRate;
-    if (this.state.status === 'playing' && elapsedSec > 0 && elapsedSec <= MAX_TICK_SEC) {
+    if (this.state.status === 'playing' && isPlaybackTick(elapsedSec)) {
       this.options.onWatch(elapsedSec);
     }
     this.positionSec = positionSec;

@@ -4,8 +4,3 @@ import { baseApi } from '@/api/baseApi';
 export const adminApi = baseApi.enhanceEndpoints({ addTagTypes: ['Admin'] });
 
 export const refreshAdminData = () => adminApi.util.invalidateTags(['Admin']);
-
-export const CURSOR_PAGING = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
-};

@@ -8,8 +8,9 @@ import type {
   ImportRecord,
   LinkImportRequest,
 } from '@/api/generated/schema';
+import { CURSOR_PAGINATION } from '@/api/pagination';
 
-import { adminApi, CURSOR_PAGING } from './adminApi';
+import { adminApi } from './adminApi';
 
 const getImportUrl = (jobId: string) => `/admin/imports/${encodeURIComponent(jobId)}`;
 
@@ -27,7 +28,7 @@ export const {
 } = adminApi.injectEndpoints({
   endpoints: (build) => ({
     listImports: build.infiniteQuery<ImportList, void, string | null>({
-      infiniteQueryOptions: CURSOR_PAGING,
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ pageParam: cursor }) => ({ url: '/admin/imports', params: { cursor } }),
       providesTags: ['Admin'],
     }),
@@ -49,7 +50,7 @@ export const {
     }),
     listEpisodes: build.infiniteQuery<FeedEpisodeList, { jobId: string; q: string }, string | null>(
       {
-        infiniteQueryOptions: CURSOR_PAGING,
+        infiniteQueryOptions: CURSOR_PAGINATION,
         query: ({ queryArg: { jobId, q }, pageParam: cursor }) => ({
           url: `${getImportUrl(jobId)}/episodes`,
           params: { q, cursor },

@@ -12,12 +12,13 @@ import type {
   SegmentChanges,
   SegmentOrder,
 } from '@/api/generated/schema';
+import { CURSOR_PAGINATION } from '@/api/pagination';
 
-import { adminApi, CURSOR_PAGING } from './adminApi';
+import { adminApi } from './adminApi';
 
 export type ConsoleTab = 'queue' | 'published' | 'withdrawn';
 export type PreviewTier = 'free' | 'premium';
-export type ItemAction = 'draft' | 'review' | 'publish' | 'withdraw' | 'narrate';
+type ItemAction = 'draft' | 'review' | 'publish' | 'withdraw' | 'narrate';
 
 interface SegmentReference {
   segmentId: string;
@@ -32,7 +33,7 @@ const itemQueriesApi = adminApi.injectEndpoints({
       { status: ConsoleTab; q: string },
       string | null
     >({
-      infiniteQueryOptions: CURSOR_PAGING,
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ queryArg, pageParam: cursor }) => ({
         url: '/admin/items',
         params: { ...queryArg, cursor },

@@ -3,7 +3,7 @@ import { formatTimestamp } from '@/formatting';
 
 import { SEGMENT_KINDS } from './segmentKinds';
 
-export type SegmentFields = Record<'title' | 'speaker' | 'startTime' | 'body', string>;
+type SegmentFields = Record<'title' | 'speaker' | 'startTime' | 'body', string>;
 
 export function getSegmentFields(segment?: AdminSegment): SegmentFields {
   const startSec = segment?.startSec ?? null;
