@@ -6,6 +6,7 @@ import {
   durations,
   getHitSlop,
   gradients,
+  MAX_CONTROL_FONT_SCALE,
   playHaptic,
   radii,
   spacing,
@@ -98,7 +99,13 @@ export function RaisedButton(props: RaisedButtonProps) {
           {icon && (
             <Icon icon={icon} size={iconSize} color={content} isFilled={props.isIconFilled} />
           )}
-          <AppText variant={text} color={content} align="center" style={styles.label}>
+          <AppText
+            variant={text}
+            color={content}
+            align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </AppText>
           {trailingIcon && <Icon icon={trailingIcon} size={iconSize} color={content} />}

@@ -8,7 +8,7 @@ import { SectionHeading } from '@/components/SectionHeading';
 import { TopicArt } from '@/components/TopicArt';
 import { useGetTopicsQuery } from '@/features/session/sessionApi';
 import { useAppSelector } from '@/store/hooks';
-import { radii, spacing } from '@/theme';
+import { BREAKPOINTS, radii, spacing, useIsNarrow } from '@/theme';
 
 import { selectTopTopics } from './selectors';
 import { useToday } from './useToday';
@@ -17,6 +17,7 @@ export function TopTopics() {
   const today = useToday();
   const topTopics = useAppSelector((state) => selectTopTopics(state, today));
   const { data: topics } = useGetTopicsQuery();
+  const hasArtwork = !useIsNarrow(BREAKPOINTS.veryNarrow);
   const maxMinutes = topTopics[0]?.minutes;
   if (!maxMinutes || !topics) return null;
 
@@ -30,7 +31,9 @@ export function TopTopics() {
             <ListRow
               key={topicId}
               title={name}
-              leading={<TopicArt topicId={topicId} aspectRatio={1} style={styles.artwork} />}
+              leading={
+                hasArtwork && <TopicArt topicId={topicId} aspectRatio={1} style={styles.artwork} />
+              }
               accessory={
                 <AppText
                   variant="bodySmall"

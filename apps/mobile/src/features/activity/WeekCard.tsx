@@ -61,7 +61,7 @@ export function WeekCard({ title, chartHeight }: { title: string; chartHeight: n
 
 function WeekTotal({ value, label }: { value: string | number; label: string }) {
   return (
-    <View accessible aria-label={`${value} ${label}`} style={styles.total}>
+    <View accessible aria-label={`${value} ${label}`}>
       <AppText variant="titleMedium">{value}</AppText>
       <AppText variant="caption" color="foregroundSubtle">
         {label}
@@ -72,6 +72,10 @@ function WeekTotal({ value, label }: { value: string | number; label: string }) 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  totals: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  total: { flexShrink: 1 },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
 });

@@ -8,7 +8,7 @@ import { StatusBanner } from '@/components/StatusBanner';
 import { TextButton } from '@/components/TextButton';
 import { useOpenLegalPage } from '@/features/onboarding/legalPages';
 import type { Plan } from '@/services/billingService';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import { buyPlan, restorePurchases } from './billingThunks';
 import { describeRenewalTerms, TRIAL_DAY_COUNT } from './planText';
@@ -22,6 +22,7 @@ interface PaywallFooterProps {
 
 export function PaywallFooter({ plan, action }: PaywallFooterProps) {
   const openLegalPage = useOpenLegalPage();
+  const isNarrow = useIsNarrow();
   const { outcome } = action;
   return (
     <View style={styles.footer}>
@@ -33,10 +34,13 @@ export function PaywallFooter({ plan, action }: PaywallFooterProps) {
       <View style={styles.links}>
         <FooterLink label="Terms" onPress={() => openLegalPage('termsUrl')} />
         <FooterLink label="Privacy" onPress={() => openLegalPage('privacyUrl')} />
-        <FooterLink
-          label="Restore purchases"
-          onPress={() => action.runAction(restorePurchases())}
-        />
+        {/* The header has Restore too. */}
+        {!isNarrow && (
+          <FooterLink
+            label="Restore purchases"
+            onPress={() => action.runAction(restorePurchases())}
+          />
+        )}
       </View>
     </View>
   );

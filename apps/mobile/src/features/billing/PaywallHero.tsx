@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Download from 'lucide-react-native/icons/download';
 import Layers from 'lucide-react-native/icons/layers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { getTopicCoverStyle } from '@/components/cover/coverStyle';
@@ -11,7 +11,7 @@ import { CoverArt, type CoverItem } from '@/components/CoverArt';
 import { Icon } from '@/components/Icon';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextButton } from '@/components/TextButton';
-import { gradients, radii, spacing } from '@/theme';
+import { gradients, radii, spacing, useIsNarrow } from '@/theme';
 
 /** Below this width, in points at the default text size, the hero has smaller text and no covers. */
 const MIN_REGULAR_WIDTH = 360;
@@ -30,13 +30,14 @@ const PODCAST_STYLE = getTopicCoverStyle('productivity');
 
 interface PaywallHeroProps {
   headline: string;
+  /** A compact hero leaves out the benefits above a message, which would otherwise be off screen. */
+  isAboveMessage: boolean;
   /** Without it, the header has no Restore button. */
   onRestore?: () => void;
 }
 
-export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+export function PaywallHero({ headline, isAboveMessage, onRestore }: PaywallHeroProps) {
+  const isCompact = useIsNarrow(MIN_REGULAR_WIDTH);
   return (
     <LinearGradient colors={gradients.promotion} style={styles.hero}>
       <View style={[styles.circle, styles.largeCircle]} />
@@ -70,21 +71,23 @@ export function PaywallHero({ headline, onRestore }: PaywallHeroProps) {
         </View>
         {!isCompact && <Covers />}
       </View>
-      <View style={styles.benefits}>
-        {BENEFITS.map(({ icon, text }) => (
-          <View key={text} style={styles.benefit}>
-            <Icon icon={icon} size={18} color="premiumBackground" />
-            <AppText
-              variant={isCompact ? 'bodySmall' : 'bodyMedium'}
-              weight="semiBold"
-              color="inverseForeground"
-              style={styles.benefitText}
-            >
-              {text}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {!(isCompact && isAboveMessage) && (
+        <View style={styles.benefits}>
+          {BENEFITS.map(({ icon, text }) => (
+            <View key={text} style={styles.benefit}>
+              <Icon icon={icon} size={18} color="premiumBackground" />
+              <AppText
+                variant={isCompact ? 'bodySmall' : 'bodyMedium'}
+                weight="semiBold"
+                color="inverseForeground"
+                style={styles.benefitText}
+              >
+                {text}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
     </LinearGradient>
   );
 }

@@ -23,7 +23,11 @@ export function PaywallOffer({ plans, selectedPlan, onSelect }: PaywallOfferProp
   return (
     <View style={styles.offer}>
       {!isShort && <BillingTimeline plan={selectedPlan} />}
-      <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+      <View
+        role="radiogroup"
+        aria-label="Plans"
+        style={[styles.plans, isShort && styles.plansAboveTimeline]}
+      >
         {plans.map((plan) => (
           <PlanOption
             key={plan.id}
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap, marginTop: spacing.md },
+  plansAboveTimeline: { marginBottom: spacing.md },
   skeletonSteps: { gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.xs },
   skeletonStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   skeletonPlan: { flex: 1 },

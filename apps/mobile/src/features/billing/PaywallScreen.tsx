@@ -94,6 +94,7 @@ export function PaywallScreen() {
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <PaywallHero
           headline={getPaywallHeadline(reason)}
+          isAboveMessage={!plan && !isFetching}
           onRestore={isPremium ? undefined : () => action.runAction(restorePurchases())}
         />
         {renderContent()}

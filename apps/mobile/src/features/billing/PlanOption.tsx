@@ -6,7 +6,7 @@ import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/services/billingService';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsNarrow } from '@/theme';
 
 import { describeBillingRate, formatPrice, PERIODS } from './planText';
 
@@ -21,13 +21,14 @@ interface PlanOptionProps {
 
 export function PlanOption({ plan, savingPercent, isSelected, onPress }: PlanOptionProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       haptic="selection"
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isNarrow && styles.fullWidth, isSelected && styles.selected]}
     >
       <View style={styles.header}>
         <AppText variant="subtitle">{PERIODS[plan.period].name}</AppText>
@@ -60,6 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.cardBackground,
   },
+  fullWidth: { flexBasis: '100%' },
   selected: { borderColor: colors.progressForeground, backgroundColor: colors.selectionBackground },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   emptyMark: {

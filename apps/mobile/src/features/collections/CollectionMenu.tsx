@@ -44,7 +44,7 @@ export function CollectionMenu({ collection, onClose, onDeleted }: CollectionMen
         isDestructive
         icon={Trash}
         title="Delete this collection?"
-        message={`“${collection.name}” will be deleted. Your saved items and highlights stay.`}
+        message={`This deletes “${collection.name}”. Your saved items and highlights stay.`}
         confirmLabel="Delete collection"
         cancelLabel="Keep it"
         isLoading={isLoading}

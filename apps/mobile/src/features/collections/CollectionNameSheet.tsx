@@ -76,7 +76,7 @@ export function CollectionNameSheet(props: CollectionNameSheetProps) {
       <ConfirmSheet
         isOpen={isConfirmingDiscard}
         title="Discard this name?"
-        message={`“${trimmedName}” hasn’t been saved.`}
+        message={`You haven’t saved “${trimmedName}”.`}
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={onClose}

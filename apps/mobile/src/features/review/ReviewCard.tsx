@@ -8,7 +8,7 @@ import { useToday } from '@/features/activity/useToday';
 import { formatHighlightLocation, formatHighlightQuote } from '@/features/highlights/highlightText';
 import { MAX_SHORT_QUOTE_LENGTH, QuoteFrame } from '@/features/highlights/QuoteFrame';
 import { joinDetails } from '@/formatting';
-import { gradients, radii, spacing, type TextVariant } from '@/theme';
+import { gradients, radii, spacing, useIsNarrow, type TextVariant } from '@/theme';
 
 import { formatRelativeDate } from './reviewText';
 
@@ -30,6 +30,7 @@ interface ReviewCardProps {
 export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps) {
   const savedDate = formatRelativeDate(getLocalDate(highlight.createdAt), useToday());
   const quote = formatHighlightQuote(highlight);
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.stack}>
@@ -39,7 +40,7 @@ export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps)
         testID="review-card"
         card={card}
         minHeight={REVIEW_CARD_HEIGHT}
-        isDimmed={quote.length > MAX_SHORT_QUOTE_LENGTH || Boolean(highlight.note)}
+        isDimmed={isNarrow || quote.length > MAX_SHORT_QUOTE_LENGTH || Boolean(highlight.note)}
       >
         <View aria-live="polite" style={styles.text}>
           <AppText variant="overline" color="premiumBackground">

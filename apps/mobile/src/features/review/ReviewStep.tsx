@@ -13,7 +13,7 @@ import { openItem } from '@/features/navigation/openItem';
 import { endReplay } from '@/features/player/playbackThunks';
 import { selectCardsById } from '@/features/sync/selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { durations, spacing } from '@/theme';
+import { durations, spacing, useIsNarrow } from '@/theme';
 
 import { recordReview } from './recordReview';
 import { ReviewCard } from './ReviewCard';
@@ -27,6 +27,9 @@ interface ReviewStepProps {
 export function ReviewStep({ highlight, followingCount }: ReviewStepProps) {
   const dispatch = useAppDispatch();
   const card = useAppSelector((state) => selectCardsById(state)[highlight.itemId]);
+  const isNarrow = useIsNarrow();
+  const groupStyle = [styles.step, !isNarrow && styles.row];
+  const buttonStyle = !isNarrow && styles.button;
   useEffect(() => () => dispatch(endReplay()), [dispatch]);
 
   return (
@@ -37,29 +40,29 @@ export function ReviewStep({ highlight, followingCount }: ReviewStepProps) {
         </Animated.View>
       )}
       {card?.available && (
-        <View style={styles.buttons}>
-          <ReplayButton card={card} highlight={highlight} style={styles.button} />
+        <View style={groupStyle}>
+          <ReplayButton card={card} highlight={highlight} style={buttonStyle} />
           <PillButton
             icon={BookOpen}
             label="Open passage"
             onPress={() => openItem(card.id, highlight)}
-            style={styles.button}
+            style={buttonStyle}
           />
         </View>
       )}
-      <View style={styles.buttons}>
+      <View style={groupStyle}>
         <RaisedButton
           variant="secondary"
           icon={Repeat}
           label="Show again"
           onPress={() => dispatch(recordReview(highlight.id, false))}
-          style={styles.showAgainButton}
+          style={[buttonStyle, styles.showAgainButton]}
         />
         <RaisedButton
           icon={Check}
           label="Got it"
           onPress={() => dispatch(recordReview(highlight.id, true))}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </View>
@@ -68,8 +71,8 @@ export function ReviewStep({ highlight, followingCount }: ReviewStepProps) {
 
 const styles = StyleSheet.create({
   step: { gap: spacing.gap },
-  buttons: { flexDirection: 'row', gap: spacing.gap },
+  row: { flexDirection: 'row' },
   button: { flex: 1 },
   // Keeps the label on one line on a 320-point screen.
-  showAgainButton: { flex: 1, minWidth: 164 },
+  showAgainButton: { minWidth: 164 },
 });

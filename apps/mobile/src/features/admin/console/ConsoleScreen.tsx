@@ -14,7 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import type { ConsoleTab } from '../api/itemsApi';
 import { FilterInput, NoMatchesState, useDebouncedFilter } from '../FilterInput';
@@ -53,6 +53,7 @@ const EMPTY_STATES: Record<ConsoleTab, EmptyStateProps> = {
 export function ConsoleScreen() {
   const [tab, setTab] = useState<ConsoleTab>('queue');
   const [filterText, setFilterText] = useState<string | null>(null);
+  const isNarrow = useIsNarrow();
   const isFiltering = filterText !== null;
   const filter = useDebouncedFilter(filterText ?? '');
   const list = useConsoleSections(tab, filter);
@@ -105,7 +106,7 @@ export function ConsoleScreen() {
         <ScreenHeader
           navigation="back"
           title="Admin console"
-          actions={<Badge label="Editor" icon={ShieldCheck} tone="accent" />}
+          actions={!isNarrow && <Badge label="Editor" icon={ShieldCheck} tone="accent" />}
         />
       }
     >

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Rss from 'lucide-react-native/icons/rss';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ImportLimits, ItemType } from '@/api/generated/schema';
 import { CONTENT_TYPE_IDS, CONTENT_TYPES } from '@/components/contentTypes';
@@ -14,7 +14,7 @@ import { RaisedButton } from '@/components/RaisedButton';
 import { SectionHeading } from '@/components/SectionHeading';
 import { StatusBanner } from '@/components/StatusBanner';
 import { SurfaceCard } from '@/components/SurfaceCard';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import { useGetImportQuery } from '../api/importsApi';
 import { JobProgress } from '../JobStatus';
@@ -42,7 +42,8 @@ export function ImportCard({ limits, onQueued }: ImportCardProps) {
   const form = useImportForm(limits);
   const { fields, isPending, changeFields } = form;
   const pickFile = usePickFile((file) => changeFields({ file }));
-  const hasTypeIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasTypeIcons = !useIsNarrow(MIN_WIDTH_FOR_ICONS);
+  const isNarrow = useIsNarrow();
   const submitImport = () => form.submitImport(onQueued);
 
   return (
@@ -69,8 +70,8 @@ export function ImportCard({ limits, onQueued }: ImportCardProps) {
           />
         ))}
       </View>
-      <View style={styles.source}>
-        <View style={styles.field}>
+      <View style={[styles.source, !isNarrow && styles.sourceRow]}>
+        <View style={!isNarrow && styles.field}>
           {fields.file ? (
             <AttachedFile
               file={fields.file}
@@ -164,6 +165,7 @@ const styles = StyleSheet.create({
   heading: { marginBottom: -spacing.sm },
   types: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   type: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  source: { gap: spacing.sm },
+  sourceRow: { flexDirection: 'row', alignItems: 'center' },
   field: { flex: 1 },
 });

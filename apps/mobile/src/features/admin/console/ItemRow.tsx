@@ -64,7 +64,7 @@ function ItemDetails({ item }: { item: AdminItemRow }) {
       ) : (
         <StatusBadge status={item.status} />
       )}
-      <AppText variant="caption" numberOfLines={1} style={styles.caption}>
+      <AppText variant="caption" numberOfLines={1}>
         {joinDetails(CONTENT_TYPES[item.type].label, segmentCount)}
       </AppText>
     </View>
@@ -72,6 +72,5 @@ function ItemDetails({ item }: { item: AdminItemRow }) {
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  caption: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, spacing, useIsNarrow } from '@/theme';
 
 import { useGetItemPreviewQuery, type PreviewTier } from '../api/itemsApi';
 import { QueryPlaceholder } from '../QueryPlaceholder';
@@ -21,6 +21,7 @@ const TIERS = [
 export function PreviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const insets = useSafeAreaInsets();
   const [tier, setTier] = useState<PreviewTier>('free');
   const previewQuery = useGetItemPreviewQuery({ itemId: id, tier });
@@ -46,7 +47,7 @@ export function PreviewScreen() {
       </SafeAreaInsetsContext>
       <View style={[styles.tierBar, { paddingBottom: insets.bottom + spacing.gap }]}>
         <Icon icon={Eye} size={18} color="linkForeground" />
-        <AppText variant="label">Preview as</AppText>
+        {!isNarrow && <AppText variant="label">Preview as</AppText>}
         <SegmentedControl options={TIERS} value={tier} onChange={setTier} style={styles.tiers} />
       </View>
     </View>

@@ -78,7 +78,7 @@ export function ItemOptions({ item, onRegenerate }: ItemOptionsProps) {
         <ConfirmRequestSheet
           icon={Trash}
           title="Delete this item?"
-          message={`“${item.title}” and your edits to it are removed for good.`}
+          message={`This removes “${item.title}” and your edits to it for good.`}
           confirmLabel="Delete"
           onConfirm={() => deleteItem(item.id).unwrap().then(returnToConsole)}
           onClose={() => setIsConfirmingDelete(false)}

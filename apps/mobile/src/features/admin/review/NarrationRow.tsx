@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { PillButton } from '@/components/PillButton';
 import { formatTimestamp } from '@/formatting';
 import { useAppDispatch } from '@/store/hooks';
+import { useIsNarrow } from '@/theme';
 
 import { getItemUrl, useRemoveNarrationMutation } from '../api/itemsApi';
 import { uploadFiles } from '../api/uploadFiles';
@@ -27,6 +28,7 @@ export function NarrationRow({ itemId, chapter }: { itemId: string; chapter: Adm
   const { isPending, errorMessage, runRequest } = useRequestState();
   const [progress, setProgress] = useState(0);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const isNarrow = useIsNarrow();
   const hasNarration = chapter.durationSec !== null;
 
   const pickRecording = usePickFile(({ formPart: file }) =>
@@ -43,7 +45,7 @@ export function NarrationRow({ itemId, chapter }: { itemId: string; chapter: Adm
   return (
     <>
       <ListRow
-        leading={<IconTile icon={Mic} tone="book" size={30} />}
+        leading={!isNarrow && <IconTile icon={Mic} tone="book" size={30} />}
         title={describeNarration(chapter)}
         trailing={
           <>

@@ -13,7 +13,7 @@ import { PillButton } from '@/components/PillButton';
 import { Touchable } from '@/components/Touchable';
 import { useGetTopicsQuery } from '@/features/session/sessionApi';
 import { formatItemLength, joinDetails } from '@/formatting';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import { StatusBadge } from '../StatusBadge';
 
@@ -27,15 +27,18 @@ interface ReviewHeadingProps {
 
 export function ReviewHeading({ item, onEditTitle, onEditTopics }: ReviewHeadingProps) {
   const { data: topics = [] } = useGetTopicsQuery();
+  const isNarrow = useIsNarrow();
   const isBook = item.type === 'book';
   return (
     <View style={styles.heading}>
-      <CoverArt
-        item={item}
-        width={COVER_WIDTH}
-        height={isBook ? undefined : COVER_WIDTH}
-        hasTitle={isBook}
-      />
+      {!isNarrow && (
+        <CoverArt
+          item={item}
+          width={COVER_WIDTH}
+          height={isBook ? undefined : COVER_WIDTH}
+          hasTitle={isBook}
+        />
+      )}
       <View style={styles.details}>
         <View style={styles.chips}>
           <ContentTypeBadge type={item.type} />
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 6 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

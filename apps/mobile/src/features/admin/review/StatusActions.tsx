@@ -73,7 +73,7 @@ export function StatusActions({ item }: { item: AdminItem }) {
         <ConfirmRequestSheet
           icon={Archive}
           title="Unpublish this item?"
-          message={`“${item.title}” leaves the feed, search and answers. Learners keep their highlights, and you can publish it again.`}
+          message="It leaves the feed, search and answers. Learners keep their highlights, and you can publish it again."
           confirmLabel="Unpublish"
           onConfirm={() => changeStatus('withdraw')}
           onClose={() => setIsConfirmingWithdrawal(false)}
