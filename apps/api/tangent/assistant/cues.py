@@ -23,7 +23,8 @@ _ANSWER_PATTERNS = {
         re.IGNORECASE,
     ),
     AnswerType.PERSON: re.compile(
-        r"(?<=\s)(?<! in )(?<! at )(?<! from )(?<! across )(?<! the )[A-Z][a-z]+|^[A-Z]\w+ [A-Z]\w+"
+        r"(?<=\s)(?<! in )(?<! at )(?<! from )(?<! across )(?<! the )"
+        r"[A-Z][a-z]+\b(?<!ean)(?<!ian)(?<!can)(?<!ese)(?<!ish)|^[A-Z]\w+ [A-Z]\w+"
     ),
     AnswerType.PLACE: re.compile(r"\b(?:in|at|near|from|of) (?:the )?[A-Z]\w+|located"),
     AnswerType.REASON: re.compile(
@@ -36,10 +37,10 @@ _ANSWER_PATTERNS = {
         r"|works? (?:best|better)|is to)\b"
     ),
 }
-_ASIDE_PATTERN = re.compile(r"\([^()]*\)")
+_ASIDE_PATTERN = re.compile(r"\([^()]*\)|^(?:For|In) [^,]+, ")
 _ALIAS_PATTERN = re.compile(r", (?:or|(?:also )?(?:known as|called)) ")
 _DEFINITION_PATTERN = re.compile(
-    r"\b(?:(?:is|are|was|were) (?:an?|the|one of|any|"
+    r"\b(?:(?:is|are|was|were) (?:(?:\w+ly )?(?:an?|the)|one of|any|"
     r"(?!\w+ed\b|\w+ly\b|still|also|not)\w+ (?:\w+ed|(?:\w+ )?that))"
     r"|refers? to|means|defined as)\b"
 )
@@ -85,6 +86,13 @@ def compute_definition_overlap(text: str, question_terms: Set[str]) -> float:
     names = _ALIAS_PATTERN.split(_ASIDE_PATTERN.sub("", text[: definition.start()]))
     subjects = (set(extract_terms(name)) for name in names)
     return max(len(terms & question_terms) / len(terms | question_terms) for terms in subjects)
+
+
+def contains_phrase(text: str, terms: Set[str]) -> bool:
+    """Return whether `text` has all of several `terms` next to each other, in any order."""
+    text_terms = extract_terms(text)
+    windows = (text_terms[start : start + len(terms)] for start in range(len(text_terms)))
+    return len(terms) > 1 and any(set(window) == terms for window in windows)
 
 
 def is_small_talk(text: str) -> bool:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field, replace
 
 from tangent.assistant.models import Focus
 from tangent.assistant.passages import Passage, load_passages
+from tangent.assistant.question_terms import build_question_terms
 from tangent.assistant.questions import (
     FACT_TYPES,
     AnswerType,
@@ -12,6 +13,7 @@ from tangent.assistant.questions import (
     parse_question,
     replace_everyday_words,
     select_specific_terms,
+    split_attribution,
     split_comparison,
 )
 from tangent.assistant.relevance import compute_confidence, filter_related_hits, select_sources
@@ -20,18 +22,12 @@ from tangent.catalog.types import ItemType
 from tangent.search.documents import is_topic_name
 from tangent.search.postings import IndexReader
 from tangent.search.ranking import MAX_QUERY_TERMS, Hit, rank_items
-from tangent.search.spelling import correct_words
 from tangent.text.sentences import count_words
-from tangent.text.terms import GENERIC_TERMS, WORD_PATTERN, convert_word_to_term, extract_terms
+from tangent.text.terms import WORD_PATTERN, convert_word_to_term, extract_terms
 
 MAX_SUBJECT_WORD_COUNT = 3
 
 _NUMERIC_TYPES = {AnswerType.DATE, AnswerType.QUANTITY}
-_MIN_CORRECTED_WORD_LENGTH = 5
-# A shorter unknown word is often a real word, so its correction must have the same letters
-# ("beter") or be a subject of some item.
-_UNAMBIGUOUS_WORD_LENGTH = 9
-_MIN_SUBJECT_FREQUENCY = 4
 _LEAD_SOURCE_COUNT = 3
 _COMPARED_PASSAGE_COUNT = 6
 _FOCUS_SCORE_STEP = 0.08
@@ -63,9 +59,11 @@ def find_evidence(reader: IndexReader, text: str) -> Evidence:
 
 def find_lead_evidence(reader: IndexReader, text: str) -> Evidence:
     """Like `find_evidence`, but read only as much as the lead and `has_answer` depend on."""
-    if comparison := _compare_subjects(reader, text):
-        return comparison
-    evidence = _search_text(reader, text)
+    evidence = (
+        _compare_subjects(reader, text)
+        or _search_named_source(reader, text)
+        or _search_text(reader, text)
+    )
     if not evidence.has_answer and (paraphrase := replace_everyday_words(text)):
         return _search_text(reader, paraphrase)
     return evidence
@@ -74,7 +72,7 @@ def find_lead_evidence(reader: IndexReader, text: str) -> Evidence:
 def find_focused_evidence(reader: IndexReader, text: str, focus: Focus) -> Evidence:
     """Answer from the items of `focus` when they can, and from the whole catalog otherwise."""
     question = parse_question(text)
-    terms = _build_terms(reader, question)
+    terms = build_question_terms(reader, question)
     focused = _search_focus(reader, question, terms, focus, _MIN_REFERENCE_COVERAGE)
     if focused.has_answer:
         return focused
@@ -90,7 +88,9 @@ def find_follow_up_evidence(reader: IndexReader, text: str, focus: Focus) -> Evi
         return _add_supporting_passages(reader, general)
     is_implicit = general.has_answer and not question.has_reference
     min_coverage = _MIN_IMPLICIT_COVERAGE if is_implicit else _MIN_REFERENCE_COVERAGE
-    focused = _search_focus(reader, question, _build_terms(reader, question), focus, min_coverage)
+    focused = _search_focus(
+        reader, question, build_question_terms(reader, question), focus, min_coverage
+    )
     if focused.has_answer or not _stands_alone(general):
         return focused
     return _add_supporting_passages(reader, general)
@@ -132,31 +132,10 @@ def _stands_alone(evidence: Evidence) -> bool:
     return not evidence.question.has_reference or _names_item(evidence)
 
 
-def _build_terms(reader: IndexReader, question: Question) -> list[str]:
-    words = question.search_words
-    if len(words) > MAX_QUERY_TERMS:
-        # A long message states its subject at the start or asks its question at the end.
-        words = words[: MAX_QUERY_TERMS // 2] + words[-MAX_QUERY_TERMS // 2 :]
-    corrections = {
-        word: term
-        for word, term in correct_words(reader, words, _MIN_CORRECTED_WORD_LENGTH).items()
-        if len(word) >= _UNAMBIGUOUS_WORD_LENGTH
-        or set(word) == set(term)
-        or _is_subject(reader, word, term)
-    }
-    return list(dict.fromkeys(corrections.get(w) or convert_word_to_term(w) for w in words))
-
-
-def _is_subject(reader: IndexReader, word: str, term: str) -> bool:
-    [entry] = reader.load_postings([term])
-    is_frequent = bool(entry.postings["full_frequency"].max() >= _MIN_SUBJECT_FREQUENCY)
-    return is_frequent and term[0] == word[0] and term not in GENERIC_TERMS
-
-
 def _compare_subjects(reader: IndexReader, text: str) -> Evidence | None:
     """If `text` compares two subjects that the catalog covers, return a few passages on each."""
     sides = [_search_text(reader, subject) for subject in split_comparison(text)]
-    if not sides or not all(side.has_answer for side in sides):
+    if not sides or not all(map(_introduces_subject, sides)):
         return None
     first, second = (side.passages[:_COMPARED_PASSAGE_COUNT] for side in sides)
     leads = {passage.id: passage for passage in (first[0], second[0])}
@@ -172,10 +151,40 @@ def _compare_subjects(reader: IndexReader, text: str) -> Evidence | None:
     )
 
 
+def _introduces_subject(evidence: Evidence) -> bool:
+    """Return whether the lead defines the subject, or is from an item that is named after it."""
+    return evidence.has_answer and any(
+        lead.features.defines_subject or lead.features.subject_earliness
+        for lead in evidence.passages[:1]
+    )
+
+
+def _search_named_source(reader: IndexReader, text: str) -> Evidence | None:
+    """For "What does X say about Y?", return the passages about Y in the items about X, if any."""
+    if not (parts := split_attribution(text)):
+        return None
+    source, question = _search_text(reader, parts[0]), parse_question(parts[1])
+    terms = build_question_terms(reader, question)
+    if not (source.has_answer and source.terms and terms):
+        return None
+    hits = source.hits[:_LEAD_SOURCE_COUNT]
+    focus = Focus(subject="", item_numbers=[hit.item_number for hit in hits])
+    evidence = _search_focus(reader, question, terms, focus, _MIN_IMPLICIT_COVERAGE)
+    if not evidence.has_answer:
+        return None
+    item_ids = {hit.item_id for hit in hits}
+    return replace(
+        evidence,
+        hits=[hit for hit in evidence.hits if hit.item_id in item_ids],
+        passages=[passage for passage in evidence.passages if passage.item_id in item_ids],
+        focus=None,
+    )
+
+
 def _search_text(reader: IndexReader, text: str) -> Evidence:
     """Return evidence whose passages come from the first few hits, which hold the lead."""
     question = parse_question(text)
-    terms = _build_terms(reader, question)
+    terms = build_question_terms(reader, question)
     ranked = rank_items(reader, terms, item_type=question.item_type)
     if question.item_type and not ranked:
         ranked = rank_items(reader, terms)

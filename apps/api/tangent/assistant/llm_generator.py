@@ -14,7 +14,7 @@ from tangent.assistant.generator import (
     GeneratedClaim,
 )
 from tangent.assistant.passages import Passage
-from tangent.llm import LlmClient, LlmError
+from tangent.llm import LlmClient, LlmError, create_llm_client
 from tangent.settings import Settings
 from tangent.text.terms import extract_terms
 
@@ -87,10 +87,8 @@ class LlmAnswerGenerator:
 
 def create_answer_generator(settings: Settings) -> AnswerGenerator:
     """Return the generator that `LLM_BASE_URL` selects."""
-    if settings.llm_base_url is None:
-        return ExtractiveAnswerGenerator()
-    api_key = settings.llm_api_key.get_secret_value() if settings.llm_api_key else None
-    return LlmAnswerGenerator(LlmClient(settings.llm_base_url, settings.llm_model, api_key))
+    client = create_llm_client(settings)
+    return LlmAnswerGenerator(client) if client else ExtractiveAnswerGenerator()
 
 
 def _is_grounded(text: str, passages: list[Passage]) -> bool:

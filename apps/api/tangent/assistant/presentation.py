@@ -16,6 +16,7 @@ from tangent.assistant.schemas import (
     StoredRoadmapStep,
 )
 from tangent.catalog.cards import load_cards
+from tangent.catalog.models import Segment
 from tangent.catalog.schemas import Card
 from tangent.http.context import UserContext
 from tangent.library.models import Interaction, InteractionKind
@@ -36,6 +37,7 @@ class MessagePresenter:
 
     def __init__(self, context: UserContext, messages: Sequence[AiMessage]) -> None:
         self._has_premium = context.has_premium
+        self._locked_segment_ids = _load_locked_segment_ids(context, messages)
         cards = load_cards(context, {id_ for message in messages for id_ in message.item_ids})
         self._cards = {item_id: card for item_id, card in cards.items() if card.available}
         step_item_ids = {id_ for m in messages if m.roadmap for id_ in m.item_ids}
@@ -57,7 +59,10 @@ class MessagePresenter:
             claim
             for claim in answer.claims
             if (self._has_premium or not claim.is_locked)
-            and all(source.item_id in self._cards for source in claim.sources)
+            and all(
+                source.item_id in self._cards and source.segment_id not in self._locked_segment_ids
+                for source in claim.sources
+            )
         ]
         return answer if answer.claims else None
 
@@ -133,6 +138,16 @@ def _fill_answer(message: Message, answer: Answer) -> None:
     message.can_shorten = len(answer.claims) > 1
     message.can_deepen = answer.can_deepen
     message.aspects = answer.aspects
+
+
+def _load_locked_segment_ids(context: UserContext, messages: Sequence[AiMessage]) -> set[str]:
+    """Return the cited segments that the user may not read now, such as newly Premium ones."""
+    if context.has_premium:
+        return set()
+    answers = [Answer.model_validate(message.answer) for message in messages if message.answer]
+    cited_ids = {s.segment_id for answer in answers for c in answer.claims for s in c.sources}
+    query = select(Segment.id).where(Segment.id.in_(cited_ids), Segment.locked)
+    return set(context.session.scalars(query)) if cited_ids else set()
 
 
 def _load_completed_ids(context: UserContext, item_ids: set[str]) -> set[str]:

@@ -51,8 +51,11 @@ _INSTRUCTION_PATTERN = re.compile(
     r"|(?:an? )?(?:quick |short |brief )?(?:overview|summary|introduction|intro|explanation"
     r"|definition|basics|examples?) (?:of|to)|(?:learning )?roadmap|takeaways?|an example"
     r"|(?:learn|know|say|teach)(?: us| me)?(?: more)? about|dif+e?rences? between"
+    r"|(?:(?<=i )|(?<=to ))(?:(?:deal|cope) with|handle|overcome|get (?:over|rid of))"
+    r"|^i(?:'m| am| always| often)* (?:feel|feeling|get|keep)|^what happened to"
     r"|(?:best|good|easiest) ways? to|(?:tips?|advice) (?:for|on|to|about)"
-    r"|(?:kinds?|sorts?|types?) of|actually|exactly|basically|all the time|^what time|^how come"
+    r"|(?:kinds?|sorts?|types?) of|actually|exactly|basically"
+    r"|lately|constantly|easily|all the time|^what time|^how come"
     r"|(?:books?|podcasts?|episodes?|videos?|articles?) (?:about|on)"
     r"|(?<=this )(?:podcast|episode|book|video|article|item))\b"
     r"|(?<=\w) (?:important|famous|known for|worth (?:it|reading|watching|listening to))$"
@@ -71,6 +74,9 @@ _COMPARISON_PATTERNS = [
         r".*\b(?:compare|contrast|dif+e?rences? between) (.+?) (?:and|with|to) (.+)",
     )
 ]
+_ATTRIBUTION_PATTERN = re.compile(
+    r"what (?:do|does|did) (.+) (?:say|think|teach|write|believe) about (.+)"
+)
 _NO_SUBJECT_PATTERN = re.compile(
     r"(?:(?:hi|hiya|hello|hey|yo|there|good (?:morning|afternoon|evening|night)|thanks|thank you"
     r"|(?:so|very) much|a lot|cheers|ok|okay|cool|great|nice|wow|got it|bye|goodbye|help"
@@ -118,7 +124,7 @@ def parse_question(text: str) -> Question:
     format_match = _FORMAT_PATTERN.search(normalized)
     return Question(
         search_words=list(dict.fromkeys(filter(convert_word_to_term, subject.split()))),
-        function_words=STOP_WORDS.intersection(normalized.split()) - _UNINFORMATIVE_WORDS,
+        function_words=STOP_WORDS.intersection(subject.split()) - _UNINFORMATIVE_WORDS,
         word_pairs=frozenset(build_word_pairs(normalized.split())),
         answer_type=next(answer_types, AnswerType.DESCRIPTION),
         item_type=ItemType(format_match[1]) if format_match else None,
@@ -132,6 +138,12 @@ def split_comparison(text: str) -> tuple[str, ...]:
     normalized = _normalize_text(text)
     matches = (pattern.fullmatch(normalized) for pattern in _COMPARISON_PATTERNS)
     return next((match.groups() for match in matches if match), ())
+
+
+def split_attribution(text: str) -> tuple[str, ...]:
+    """Return X and Y for "What does X say about Y?", or nothing for any other question."""
+    match = _ATTRIBUTION_PATTERN.fullmatch(_normalize_text(text))
+    return match.groups() if match else ()
 
 
 def lacks_subject(text: str) -> bool:

@@ -31,7 +31,7 @@ _EARLY_PRONOUN_PATTERN = re.compile(
 )
 _DEMONSTRATIVE_PATTERN = re.compile(
     r"\bthat (?:this|these) (?!is|was|are|were|really)|\bthe (?:first|last|other) two\b"
-    r"|^(?:At last|\w+ the same |\w+ (?:\w+ )?(?:later|earlier),|Which is why)"
+    r"|^(?:At last|Similar |\w+ the same |\w+ (?:\w+ )?(?:later|earlier),|Which is why)"
     r"|^(?:\w+ ){1,5}the (?:effect|result|idea|method|process|problem|argument) (?!of|that|to|in)"
 )
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from tangent.assistant.cues import contains_phrase
 from tangent.assistant.passages import Passage
 from tangent.assistant.questions import FACT_TYPES, AnswerType, Question, select_specific_terms
 from tangent.search.postings import IndexReader
@@ -14,12 +15,14 @@ _RELATIVE_BM25_WEIGHT = 2.2
 _ABSOLUTE_BM25_WEIGHT = 1.2
 _TITLE_COVERAGE_WEIGHT = 1.3
 _REPETITION_WEIGHT = 0.6
+_SUBJECT_WEIGHT = 1.0
 _LEAD_SCORE_WEIGHT = 0.2
 _EXACT_WORD_WEIGHT = 0.5
 _VARIANT_WEIGHT = 1.7
 _SUBJECT_POSITION_WEIGHT = 1.0
 _EARLINESS_WEIGHT = 0.5
-_MISSING_ANSWER_WEIGHT = -0.9
+_INCIDENTAL_WEIGHT = -1.0
+_MISSING_ANSWER_WEIGHT = -1.4
 _SENTENCE_SCORE_FACTOR = 1.15
 _MIN_CONFIDENCE = 8.0
 
@@ -53,17 +56,28 @@ def compute_confidence(
     mention_count = sum(
         p.item_id == lead.item_id and specific_terms <= p.matched_terms for p in passages
     )
+    is_about_subject = lead.matched_terms.issuperset(terms) and (
+        features.defines_subject == 1
+        or features.subject_position == 1
+        or contains_phrase(lead.sentence.text, specific_terms)
+    )
+    # "How do I make coffee?" shares only one real word with an item that mentions coffee.
+    is_incidental = len(terms) > len(specific_terms) == 1 and specific_terms.isdisjoint(
+        hit.metadata_terms
+    )
     expects_cue = question.answer_type in (*FACT_TYPES, AnswerType.ADVICE)
     return (
         _RELATIVE_BM25_WEIGHT * match_score / total_idf
         + _ABSOLUTE_BM25_WEIGHT * match_score / reader.compute_idf(0)
         + _TITLE_COVERAGE_WEIGHT * hit.title_coverage
         + _REPETITION_WEIGHT * (mention_count >= _MIN_MENTION_COUNT)
+        + _SUBJECT_WEIGHT * is_about_subject
         + _LEAD_SCORE_WEIGHT * lead.score
         + _EXACT_WORD_WEIGHT * features.exact_word_coverage
         + _VARIANT_WEIGHT * features.variant_coverage
         + _SUBJECT_POSITION_WEIGHT * features.subject_position
         + _EARLINESS_WEIGHT * features.earliness
+        + _INCIDENTAL_WEIGHT * is_incidental
         + _MISSING_ANSWER_WEIGHT * (expects_cue and not features.has_expected_answer)
     ) / _MIN_CONFIDENCE
 

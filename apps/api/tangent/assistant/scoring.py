@@ -21,7 +21,7 @@ from tangent.catalog.types import ItemType
 from tangent.search.documents import PROSE_KINDS, Sentence
 from tangent.search.models import SENTENCE_ID_STRIDE
 from tangent.search.ranking import Hit
-from tangent.text.terms import GENERIC_TERMS, extract_terms, split_words
+from tangent.text.terms import GENERIC_TERMS, convert_words_to_terms, extract_terms, split_words
 
 # Every sentence of an item is about its title, so a title term says little about one sentence.
 _WEAK_TERM_WEIGHT = 0.3
@@ -31,6 +31,7 @@ _MIN_CUE_COVERAGE = 0.35
 _SUBJECT_TERM_COUNT = 4
 _FULL_LENGTH_TERM_COUNT = 14
 _CENTRAL_TERM_COUNT = 6
+_SINGLE_TERM_RARITY_EXPONENT = 0.25
 
 
 class Features(NamedTuple):
@@ -123,8 +124,12 @@ class ItemScorer:
         self._hit = hit
         self._item_score = item_score
         self._sentences = sentences
-        self._term_lists = {id_: extract_terms(s.text) for id_, s in sentences.items()}
+        self._word_lists = {id_: split_words(s.text) for id_, s in sentences.items()}
+        self._term_lists = {id_: convert_words_to_terms(w) for id_, w in self._word_lists.items()}
         self._subject_share = compute_coverage(idf_by_term, hit.metadata_terms)
+        # An opening says what something is, not why it happens or what to do about it.
+        asks_why_or_how = question.answer_type in (AnswerType.REASON, AnswerType.ADVICE)
+        self._opening_relevance = 0 if asks_why_or_how else 1 / max(len(idf_by_term), 1)
         weights = {
             term: idf * (_WEAK_TERM_WEIGHT if term in hit.metadata_terms | GENERIC_TERMS else 1)
             for term, idf in idf_by_term.items()
@@ -141,8 +146,10 @@ class ItemScorer:
             for term in self._specific_terms.intersection(terms)
         )
         # A term that many sentences of the item contain does little to choose between them.
+        # With one term there is no other to prefer, and repetition is a sign of relevance.
+        exponent = 0.5 if len(self._specific_terms) > 1 else _SINGLE_TERM_RARITY_EXPONENT
         self._rare_weights = {
-            t: self._weights[t] / math.sqrt(counts[t] or 1) for t in self._specific_terms
+            t: self._weights[t] / math.pow(counts[t] or 1, exponent) for t in self._specific_terms
         }
 
     def score_statements(self, candidate_ids: Set[int]) -> Iterator[ScoredSentence]:
@@ -171,7 +178,7 @@ class ItemScorer:
         may_define = bool(found) and (
             answer_type is AnswerType.DESCRIPTION or (has_answer and answer_type in FACT_TYPES)
         )
-        words = split_words(sentence.text) if found else []
+        words = self._word_lists[sentence_id] if found else []
         previous_coverage = self._sum_rare_weights(in_previous)
         features = Features(
             item_score=self._item_score,
@@ -193,7 +200,7 @@ class ItemScorer:
             and cues.compute_definition_overlap(sentence.text, question_terms),
             subject_position=self._compute_subject_position(sentence_id),
             earliness=earliness,
-            brief_question_earliness=earliness / max(len(question_terms), 1),
+            brief_question_earliness=earliness * self._opening_relevance,
             opens_matching_section=self._match_heading(previous),
             subject_earliness=self._subject_share * earliness,
             subject_summary=self._subject_share * self._rate_as_summary(sentence, terms),
@@ -244,4 +251,4 @@ def compute_coverage(idf_by_term: Mapping[str, float], terms: Collection[str]) -
 
 
 def _compute_share(expected: Collection[Hashable], present: Iterable[Hashable]) -> float:
-    return len(set(expected).intersection(present)) / max(len(expected), 1)
+    return len(set(expected).intersection(present)) / len(expected) if expected else 0

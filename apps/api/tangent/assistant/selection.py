@@ -4,10 +4,11 @@ import math
 from collections import Counter
 from collections.abc import Collection, Sequence
 
+from tangent.assistant.cues import contains_phrase
 from tangent.assistant.evidence import Evidence
 from tangent.assistant.models import Claim
 from tangent.assistant.passages import Passage
-from tangent.assistant.questions import FACT_TYPES, select_specific_terms
+from tangent.assistant.questions import FACT_TYPES, AnswerType, select_specific_terms
 from tangent.assistant.quoting import MAX_CONTEXT_SENTENCES
 from tangent.catalog.types import SegmentKind
 from tangent.text.sentences import count_words
@@ -17,6 +18,7 @@ MAX_ASPECT_COUNT = 6
 
 _MAX_ASPECT_LENGTH = 60
 _MIN_POINT_COVERAGE = 0.55
+_MIN_COMPOUND_COVERAGE = 0.9
 _MIN_POINT_TERM_COUNT = 4
 _MIN_POINT_WORD_COUNT = 8
 _MIN_SUBJECT_POSITION = 0.45
@@ -56,10 +58,13 @@ def select_passages(evidence: Evidence, earlier: Sequence[Claim], limit: int) ->
     used_ids = {source.sentence_id for claim in earlier for source in claim.sources}
     used_ids.update(passage.id for passage in selected)
     positioned_item_ids = {p.item_id for p in evidence.passages if p.features.has_position}
+    # One word of a compound name, such as "invisible hand", means something else on its own.
+    min_coverage = _MIN_COMPOUND_COVERAGE if _asks_about_compound(evidence) else 0
     candidates = [
         p
         for p in evidence.passages
         if p.id not in used_ids
+        and p.coverage >= min_coverage
         and (p.features.has_position or p.item_id not in positioned_item_ids)
         and (_is_first_point(evidence, p) or (earlier and _is_deeper_point(evidence, p)))
     ]
@@ -111,9 +116,11 @@ def _is_deeper_point(evidence: Evidence, passage: Passage) -> bool:
         or passage.features.subject_position >= _MIN_SUBJECT_POSITION
         or not evidence.terms
     )
+    # In an item that the question names, a point may match as little as the lead does.
+    is_named = passage.item_id == lead.item_id and lead.features.title_coverage == 1
     return (
         is_on_subject
-        and passage.coverage >= _MIN_POINT_COVERAGE
+        and passage.coverage >= min(_MIN_POINT_COVERAGE, lead.coverage if is_named else 1)
         and len(passage.terms) >= _MIN_POINT_TERM_COUNT
         and count_words(passage.text) >= _MIN_POINT_WORD_COUNT
         and not passage.has_loose_reference
@@ -135,9 +142,18 @@ def _is_first_point(evidence: Evidence, passage: Passage) -> bool:
         # In a follow-up, a fact from another item is about something else.
         is_same_subject = not evidence.focus or passage.item_id == evidence.passages[0].item_id
         return (is_complete and is_same_subject) or (follows_lead and is_same_section)
-    is_addressed = passage.is_summary or not specific_terms.isdisjoint(passage.matched_terms)
+    # Without terms, the subject of a passage is that of its item.
+    subject_terms = specific_terms or set(extract_terms(passage.item_title))
+    is_addressed = passage.is_summary or not subject_terms.isdisjoint(
+        passage.matched_terms if specific_terms else passage.terms
+    )
     is_brief = count_words(passage.text) <= _MAX_FIRST_POINT_WORD_COUNT
     return is_addressed and is_brief and _is_deeper_point(evidence, passage)
+
+
+def _asks_about_compound(evidence: Evidence) -> bool:
+    is_description = evidence.question.answer_type is AnswerType.DESCRIPTION
+    return is_description and contains_phrase(evidence.passages[0].text, set(evidence.terms))
 
 
 def _compute_merit(passage: Passage) -> float:

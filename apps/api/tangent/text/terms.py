@@ -23,7 +23,11 @@ def split_words(text: str) -> list[str]:
 
 def extract_terms(text: str) -> list[str]:
     """Return the stemmed terms of `text` in order, with repeats and without stop words."""
-    return list(filter(None, map(convert_word_to_term, split_words(text))))
+    return convert_words_to_terms(split_words(text))
+
+
+def convert_words_to_terms(words: list[str]) -> list[str]:
+    return list(filter(None, map(convert_word_to_term, words)))
 
 
 @lru_cache(maxsize=100_000)

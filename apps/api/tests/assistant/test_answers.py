@@ -113,6 +113,11 @@ def test_comparison_leads_with_each_subject(learner, text):
     assert second.startswith("Sleep is")
 
 
+def test_question_that_names_a_source_is_answered_from_it(learner, catalog):
+    message = ask(learner, "What does Meditations say about Stoicism?")["message"]
+    assert message["itemIds"] == [catalog.book_id]
+
+
 def test_everyday_word_finds_its_subject(learner):
     assert [card["title"] for card in ask(learner, "I feel exhausted")["cards"]] == ["Sleep"]
 

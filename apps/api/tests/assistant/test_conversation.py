@@ -1,5 +1,6 @@
 import pytest
 
+from tangent.catalog.models import Segment
 from tests.assistant.support import (
     DEFINITION,
     ask,
@@ -160,3 +161,10 @@ def test_reopened_answer_hides_locked_text_after_premium_ends(premium, runtime):
     reply = ask(premium, "What is the Stoic citadel?")
     expire_premium(runtime, premium.user_id)
     assert "secret" not in str(load_last_message(premium, reply)).lower()
+
+
+def test_reopened_answer_hides_a_section_that_became_premium(learner, runtime):
+    reply = ask(learner)
+    with runtime.open_transaction() as session:
+        session.get_one(Segment, reply["message"]["citations"][0]["segmentId"]).locked = True
+    assert load_last_message(learner, reply)["text"] == " ".join(list_claim_texts(reply)[1:])
