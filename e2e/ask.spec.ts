@@ -63,6 +63,17 @@ test('acceptance check 7: an answer mixes types and Shorter shortens it', async 
   expect(await getAnswerLength(page)).toBeLessThan(firstLength);
 });
 
+test('the refinement toolbar is in view below a long answer', async ({ page, signIn }) => {
+  await signIn();
+  await page.goto('/ask');
+  await askQuestion(page, STOICISM_QUESTION);
+
+  await waitForReply(page, () => getButton(page, 'Deeper').click());
+
+  await expect(getLatestExchange(page).getByTestId('question')).toBeInViewport();
+  await expect(getButton(page, 'Shorter').last()).toBeInViewport({ ratio: 1 });
+});
+
 test('acceptance check 11: after an offline launch Ask shows Retry', async ({
   page,
   device,

@@ -107,6 +107,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
-  paddedSegment: { paddingHorizontal: spacing.gap },
+  paddedSegment: { paddingHorizontal: 6 },
   selected: { backgroundColor: colors.controlThumb, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
 }));
