@@ -29,6 +29,7 @@ _MIN_CONFIDENCE = 8.0
 _MIN_RELATED_BM25_RATIO = 0.3
 _MIN_RELATED_COVERAGE = 0.45
 _MIN_RELATED_SIMILARITY = 0.07
+_MIN_CROSS_TOPIC_SIMILARITY = 0.12
 _FULL_COVERAGE = 0.85
 _MIN_MENTION_COUNT = 2
 _LEADING_SOURCE_COUNT = 4
@@ -103,6 +104,10 @@ def select_sources(hits: Sequence[Hit]) -> list[Hit]:
 
 def _is_related(hit: Hit, best: Hit) -> bool:
     if hit.bm25_score < _MIN_RELATED_BM25_RATIO * best.bm25_score:
+        return False
+    # "Flow" has another sense in a history of aqueducts than in psychology.
+    shares_metadata = not set(hit.metadata_term_ids).isdisjoint(best.metadata_term_ids)
+    if not shares_metadata and hit.similarity_to_best < _MIN_CROSS_TOPIC_SIMILARITY:
         return False
     if (hit.sentence_coverage >= _FULL_COVERAGE).sum() >= _MIN_MENTION_COUNT:
         return True

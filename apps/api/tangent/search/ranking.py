@@ -61,7 +61,9 @@ class Hit:
     item_type: ItemType
     title: str
     title_terms: frozenset[str]
-    # The query terms in the title, the creator or the topics.
+    # The terms of the title, the creator and the topics, with repeats.
+    metadata_term_ids: list[int]
+    # The query terms among them.
     metadata_terms: frozenset[str]
     bm25_score: float
     # LAYOUT_DTYPE: one record per sentence.
@@ -97,7 +99,7 @@ def rank_items(
     similarities = _compute_similarities([row.signature for row in rows])
     scores = _compute_scores(hits, similarities)
     if is_topic_name(terms):
-        scores += [_TOPIC_BONUS * _count_topic_tags(row, entries) for row in rows]
+        scores += [_TOPIC_BONUS * _count_topic_tags(hit, entries) for hit in hits]
     for hit, score, similarity in zip(hits, scores, similarities[scores.argmax()], strict=True):
         hit.score, hit.similarity_to_best = float(score), float(similarity)
     return sorted(hits, key=lambda hit: (-hit.score, -hit.item_number))
@@ -140,8 +142,8 @@ def _build_hits(
     end = 0
     for index, number in enumerate(numbers):
         start, end = end, end + len(layouts[index]) // LAYOUT_DTYPE.itemsize
-        metadata_ids = terms_by_id.keys() & np.frombuffer(metadata[index], TERM_ID_DTYPE).tolist()
-        metadata_terms = frozenset(terms_by_id[term_id] for term_id in metadata_ids)
+        metadata_ids = np.frombuffer(metadata[index], TERM_ID_DTYPE).tolist()
+        metadata_terms = frozenset(terms_by_id[id_] for id_ in terms_by_id.keys() & metadata_ids)
         title_terms = frozenset(extract_title_terms(titles[index]))
         hits.append(
             Hit(
@@ -150,6 +152,7 @@ def _build_hits(
                 item_type=item_types[index],
                 title=titles[index],
                 title_terms=title_terms,
+                metadata_term_ids=metadata_ids,
                 metadata_terms=metadata_terms,
                 bm25_score=float(bm25_scores[number]) if number < len(bm25_scores) else 0,
                 layout=layout[start:end],
@@ -160,10 +163,9 @@ def _build_hits(
     return hits
 
 
-def _count_topic_tags(row: Row[*tuple[Any, ...]], entries: Sequence[TermPostings]) -> int:
+def _count_topic_tags(hit: Hit, entries: Sequence[TermPostings]) -> int:
     """Return 2 if the query names the item's main topic or title, 1 for another topic, or 0."""
-    term_ids = np.frombuffer(row.metadata_term_ids, TERM_ID_DTYPE).tolist()
-    return min(max(int(term_ids.count(entry.term_id)) for entry in entries), 2)
+    return min(max(hit.metadata_term_ids.count(entry.term_id) for entry in entries), 2)
 
 
 def _compute_sentence_coverage(

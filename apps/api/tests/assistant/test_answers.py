@@ -118,6 +118,14 @@ def test_question_that_names_a_source_is_answered_from_it(learner, catalog):
     assert message["itemIds"] == [catalog.book_id]
 
 
+def test_same_word_in_an_unrelated_topic_is_not_quoted(learner, add_item):
+    body = "Gravity of manner was expected of every Victorian judge. Gravity suited a court."
+    add_item(
+        title="Manners", topics=["culture"], segments=[SegmentDraft(SegmentKind.SECTION, body)]
+    )
+    assert [card["title"] for card in ask(learner, "What is gravity?")["cards"]] == ["Gravity"]
+
+
 def test_everyday_word_finds_its_subject(learner):
     assert [card["title"] for card in ask(learner, "I feel exhausted")["cards"]] == ["Sleep"]
 
