@@ -23,3 +23,13 @@ test('an unknown link leads back to the feed', async ({ page, signIn }) => {
   await page.getByRole('button', { name: 'Go to your feed' }).click();
   await expect(page.getByTestId('feed-card').first()).toBeVisible();
 });
+
+test('Back leaves a screen that failed to render', async ({ page, signIn }) => {
+  await signIn();
+  await page.route('**/segments', (route) => route.fulfill({ json: { items: null } }));
+  await page.goto('/');
+  await page.getByTestId('feed-card').first().click();
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('feed-card').first()).toBeVisible();
+});

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -10,6 +16,9 @@ import { IconTile } from './IconTile';
 import { RaisedButton } from './RaisedButton';
 import { StateIllustration } from './StateIllustration';
 import { TextButton } from './TextButton';
+
+/** In a shorter window, at the default text size, the illustration hides the action. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 600;
 
 export interface EmptyStateProps {
   icon: LucideIcon;
@@ -33,12 +42,14 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isSmall = isCompact || height / fontScale < MIN_HEIGHT_FOR_ILLUSTRATION;
   return (
     <View style={[styles.container, style]}>
-      {isCompact ? <IconTile icon={icon} size={52} /> : <StateIllustration icon={icon} />}
+      {isSmall ? <IconTile icon={icon} size={52} /> : <StateIllustration icon={icon} />}
       <AppText
         role="heading"
-        variant={isCompact ? 'titleMedium' : 'titleLarge'}
+        variant={isSmall ? 'titleMedium' : 'titleLarge'}
         align="center"
         style={styles.title}
       >

@@ -38,10 +38,12 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    alignContent: 'center',
+    columnGap: spacing.sm,
     paddingHorizontal: 2,
   },
   overlineRow: { minHeight: 36, paddingTop: 6, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing, tones, type Tone } from '@/theme';
+import { spacing, tones, useIsNarrow, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import type { ButtonAction } from './buttonTypes';
@@ -27,6 +27,7 @@ export function StatusBanner({
   action,
   style,
 }: StatusBannerProps) {
+  const isNarrow = useIsNarrow();
   return (
     <SurfaceCard
       tone={tone}
@@ -39,8 +40,9 @@ export function StatusBanner({
       <View style={styles.text}>
         <AppText variant="subtitle">{title}</AppText>
         {message ? <AppText variant="bodySmall">{message}</AppText> : null}
+        {action && isNarrow && <PillButton {...action} style={styles.stackedAction} />}
       </View>
-      {action && <PillButton {...action} />}
+      {action && !isNarrow && <PillButton {...action} />}
     </SurfaceCard>
   );
 }
@@ -69,4 +71,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
   },
   text: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -6,34 +6,35 @@ import type { Item } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
 import { ContentTypeBadge } from '@/components/ContentTypeBadge';
 import { CoverArt } from '@/components/CoverArt';
+import { FittedTitle } from '@/components/FittedTitle';
 import { Icon, type LucideIcon } from '@/components/Icon';
 import { formatCount, formatItemLength } from '@/formatting';
-import { shadows, spacing } from '@/theme';
+import { shadows, spacing, useIsNarrow } from '@/theme';
 
 const COVER_WIDTH_RATIO = 0.295;
 const MAX_COVER_WIDTH = 140;
-const LONG_TITLE_LENGTH = 22;
 
 export function BookHeading({ item, chapterCount }: { item: Item; chapterCount: number }) {
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(width * COVER_WIDTH_RATIO));
   const length = formatItemLength(item);
   return (
-    <View style={styles.heading}>
-      <CoverArt
-        item={item}
-        width={Math.min(MAX_COVER_WIDTH, Math.round(width * COVER_WIDTH_RATIO))}
-        style={styles.cover}
-      />
-      <View style={styles.details}>
+    <View style={[styles.heading, !isNarrow && styles.columns]}>
+      <CoverArt item={item} width={coverWidth} style={styles.cover} />
+      <View style={[styles.details, !isNarrow && styles.detailsColumn]}>
         <ContentTypeBadge type="book" />
         <View>
-          <AppText
-            role="heading"
-            variant={item.title.length > LONG_TITLE_LENGTH ? 'titleMedium' : 'titleLarge'}
-          >
-            {item.title}
-          </AppText>
-          {item.creator ? <AppText weight="semiBold">{item.creator}</AppText> : null}
+          <FittedTitle
+            title={item.title}
+            maxVariant="titleLarge"
+            inset={isNarrow ? 0 : coverWidth + spacing.lg}
+          />
+          {item.creator ? (
+            <AppText weight="semiBold" numberOfLines={2}>
+              {item.creator}
+            </AppText>
+          ) : null}
         </View>
         <AppText variant="bodySmall" numberOfLines={4}>
           {item.teaserText}
@@ -59,9 +60,11 @@ function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: spacing.lg, padding: spacing.xs, marginBottom: spacing.md },
+  columns: { flexDirection: 'row' },
+  detailsColumn: { flex: 1 },
+  heading: { gap: spacing.lg, padding: spacing.xs, marginBottom: spacing.md },
   cover: { boxShadow: shadows.floating },
-  details: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+  details: { justifyContent: 'center', gap: spacing.sm },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ItemSegment } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
+import { FittedTitle } from '@/components/FittedTitle';
 import { SurfaceCard } from '@/components/SurfaceCard';
 import { getSegments, type ItemContent } from '@/features/item/itemContent';
 import { HighlightScope } from '@/features/reading/HighlightScope';
@@ -71,9 +72,7 @@ export function ChapterHeading({
           seconds > 0 && formatDuration(seconds),
         )}
       </AppText>
-      <AppText role="heading" variant="titleLarge">
-        {getChapterTitle(chapter)}
-      </AppText>
+      <FittedTitle title={getChapterTitle(chapter)} maxVariant="titleLarge" />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function ChapterEnd({ content, nextChapter, onFinish }: ChapterEndProps) 
   if (!nextChapter) return <RaisedButton icon={Check} label="Finish" onPress={finishChapter} />;
   return (
     <View style={styles.next}>
-      <AppText variant="bodySmall" weight="semiBold" align="center">
+      <AppText variant="bodySmall" weight="semiBold" align="center" numberOfLines={2}>
         {`Up next: ${getChapterTitle(nextChapter)}`}
       </AppText>
       <RaisedButton label="Next chapter" trailingIcon={ArrowRight} onPress={finishChapter} />

@@ -15,7 +15,7 @@ import { Touchable } from '@/components/Touchable';
 import { openItem } from '@/features/navigation/openItem';
 import { openPaywall } from '@/features/navigation/openPaywall';
 import { formatCount, formatItemLength, joinDetails } from '@/formatting';
-import { radii, spacing } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, useIsNarrow } from '@/theme';
 
 import { getCardLabel } from './cardLabel';
 
@@ -23,6 +23,8 @@ export const FEATURED_CARD_HEIGHT = 212;
 /** Longer titles and narrower cards use a smaller size to fit beside the artwork. */
 const MAX_LARGE_TITLE_LENGTH = 32;
 const MIN_LARGE_TITLE_CARD_WIDTH = 300;
+/** A larger title would break inside words, because the artwork limits its width. */
+const MAX_TITLE_FONT_SCALE = 1.1;
 
 const ACTIONS = {
   podcast: { label: 'Play episode', isPlayable: true },
@@ -53,13 +55,18 @@ export const FeaturedCard = memo(function FeaturedCard({
         <CoverBackdrop item={card} aspectRatio={width / FEATURED_CARD_HEIGHT} hasText />
         <View style={styles.typeRow}>
           <Icon icon={icon} size={14} color="inverseForeground" />
-          <AppText variant="overline" color="inverseForeground">
+          <AppText
+            variant="overline"
+            color="inverseForeground"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {joinDetails(typeLabel, formatItemLength(card))}
           </AppText>
         </View>
         <AppText
           variant={isTitleSmall ? 'titleMedium' : 'titleLarge'}
           color="inverseForeground"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           numberOfLines={isTitleSmall ? 4 : 3}
           style={styles.title}
         >
@@ -87,6 +94,7 @@ export function FeaturedUpgradeCard({
   lockedCount: number;
   width: number;
 }) {
+  const isNarrow = useIsNarrow();
   return (
     <PromotionCard
       icon={Crown}
@@ -94,9 +102,11 @@ export function FeaturedUpgradeCard({
       subtitle="With Premium"
       style={[styles.upgradeCard, { width }]}
     >
-      <AppText color="inverseForeground">
-        See everything our editors have chosen, and every chapter and transcript in full.
-      </AppText>
+      {!isNarrow && (
+        <AppText color="inverseForeground">
+          See everything our editors have chosen, and every chapter and transcript in full.
+        </AppText>
+      )}
       <RaisedButton
         variant="inverse"
         label="See Premium"

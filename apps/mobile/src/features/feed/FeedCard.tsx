@@ -13,13 +13,16 @@ import { Touchable } from '@/components/Touchable';
 import { DownloadedMark } from '@/features/downloads/DownloadedMark';
 import { openItem } from '@/features/navigation/openItem';
 import { formatItemLength } from '@/formatting';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import { getCardLabel } from './cardLabel';
 import { FeedCardActions } from './FeedCardActions';
 import type { FeedEntry } from './feedEntries';
 
-const COVER_WIDTHS = { podcast: 76, book: 56, video: 112, wiki: 112 };
+const COVER_WIDTHS = { podcast: 76, book: 56, video: 128, wiki: 128 };
+/** Below this window width the covers shrink to leave room for the title. */
+const MIN_WIDTH_FOR_FULL_COVER = 350;
+const SMALL_COVER_SCALE = 0.7;
 const BANNER_ASPECT_RATIO = 2.5;
 
 interface FeedCardProps extends FeedEntry {
@@ -32,8 +35,23 @@ export const FeedCard = memo(function FeedCard({
   hasAlternateCover,
   onLayoutChange,
 }: FeedCardProps) {
+  const isNarrow = useIsNarrow();
+  const coverScale = useIsNarrow(MIN_WIDTH_FOR_FULL_COVER) ? SMALL_COVER_SCALE : 1;
   const coverItem = hasAlternateCover ? { ...card, coverUrl: null } : card;
   const coverStyle = hasAlternateCover ? selectCoverStyle(card, 1) : undefined;
+
+  const title = (
+    <View style={isNarrow && styles.fullWidthTitle}>
+      <AppText variant="titleSmall" numberOfLines={3} style={styles.title}>
+        {card.title}
+      </AppText>
+      {card.type === 'book' && card.creator ? (
+        <AppText variant="caption" numberOfLines={1}>
+          {card.creator}
+        </AppText>
+      ) : null}
+    </View>
+  );
 
   return (
     <SurfaceCard testID="feed-card" style={styles.card}>
@@ -49,22 +67,20 @@ export const FeedCard = memo(function FeedCard({
             {(card.type === 'video' || card.type === 'wiki') && <CoverImage item={coverItem} />}
           </View>
         )}
-        <View style={styles.summary}>
+        <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
           <View style={styles.heading}>
             <ContentTypeBadge type={card.type} detail={formatItemLength(card)} />
-            <AppText variant="titleSmall" numberOfLines={3} style={styles.title}>
-              {card.title}
-            </AppText>
-            {card.type === 'book' && card.creator ? (
-              <AppText variant="caption" numberOfLines={1}>
-                {card.creator}
-              </AppText>
-            ) : null}
+            {!isNarrow && title}
           </View>
           {!isLarge && (
-            <CoverArt item={coverItem} width={COVER_WIDTHS[card.type]} coverStyle={coverStyle} />
+            <CoverArt
+              item={coverItem}
+              width={Math.round(COVER_WIDTHS[card.type] * coverScale)}
+              coverStyle={coverStyle}
+            />
           )}
         </View>
+        {isNarrow && title}
         {card.teaserText ? (
           <AppText variant="bodySmall" numberOfLines={2} style={styles.teaser}>
             {card.teaserText}
@@ -72,10 +88,12 @@ export const FeedCard = memo(function FeedCard({
         ) : null}
       </Touchable>
       <View style={styles.footer}>
-        <Icon icon={Sparkles} size={13} color="linkForeground" />
-        <AppText variant="caption" numberOfLines={2} style={styles.reason}>
-          {card.reason}
-        </AppText>
+        <View style={[styles.reason, isNarrow && styles.fullWidthReason]}>
+          <Icon icon={Sparkles} size={13} color="linkForeground" />
+          <AppText variant="caption" numberOfLines={2} style={styles.reasonText}>
+            {card.reason}
+          </AppText>
+        </View>
         <DownloadedMark itemId={card.id} />
         <FeedCardActions card={card} onLayoutChange={onLayoutChange} />
       </View>
@@ -99,16 +117,29 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingLeft: spacing.lg,
   },
-  heading: { flex: 1, gap: 2 },
-  title: { marginTop: 5 },
-  teaser: { marginTop: 6, paddingHorizontal: spacing.lg },
+  narrowSummary: { alignItems: 'center' },
+  heading: { flex: 1 },
+  title: { marginTop: 6 },
+  fullWidthTitle: { paddingHorizontal: spacing.lg },
+  teaser: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
   footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 5,
+    marginTop: -spacing.xs,
+    paddingRight: 6,
+    paddingLeft: spacing.lg,
+  },
+  reason: {
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
-    paddingRight: 6,
-    paddingBottom: 2,
-    paddingLeft: spacing.lg,
+    paddingVertical: 6,
   },
-  reason: { flex: 1 },
+  fullWidthReason: { flexBasis: '100%', paddingTop: spacing.gap, paddingBottom: 0 },
+  reasonText: { flex: 1 },
 });

@@ -12,11 +12,12 @@ import { Logo } from '@/components/Logo';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { OfflineBanner, StatusBanner } from '@/components/StatusBanner';
 import { GoalButton } from '@/features/activity/GoalButton';
-import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme';
+import { spacing, useIsNarrow } from '@/theme';
 
 import type { Feed } from './useFeed';
 
 export function FeedHeader({ feed }: { feed: Feed }) {
+  const isNarrow = useIsNarrow();
   return (
     <View>
       <ScreenHeader
@@ -28,12 +29,12 @@ export function FeedHeader({ feed }: { feed: Feed }) {
         }
       >
         <View style={styles.brand}>
-          <Logo />
+          {!isNarrow && <Logo />}
           <AppText
             role="heading"
             variant="titleLarge"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            allowFontScaling={false}
             style={styles.title}
           >
             Tangent

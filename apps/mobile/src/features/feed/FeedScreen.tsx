@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/SectionHeading';
 import { TypeFilter } from '@/components/TypeFilter';
 import { formatCount } from '@/formatting';
-import { createThemedStyles, durations, spacing, useTheme } from '@/theme';
+import { createThemedStyles, durations, MAX_CONTROL_FONT_SCALE, spacing, useTheme } from '@/theme';
 
 import { FeedCard } from './FeedCard';
 import { appendSeenIds } from './feedEntries';
@@ -81,7 +81,7 @@ export function FeedScreen() {
           <SectionHeading
             title="For you"
             trailing={
-              <AppText variant="caption">
+              <AppText variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
                 Tuned to your {formatCount(feed.interests.length, 'topic')}
               </AppText>
             }

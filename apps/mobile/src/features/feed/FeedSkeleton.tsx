@@ -6,7 +6,7 @@ import { radii, spacing } from '@/theme';
 
 import { FEATURED_CARD_HEIGHT } from './FeaturedCard';
 
-const COVER_WIDTHS = [56, 112, 76];
+const COVER_WIDTHS = [56, 128, 76];
 
 function SkeletonCard({ coverWidth }: { coverWidth: number }) {
   return (

@@ -4,7 +4,7 @@ import type { Card, SavedHighlight } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
 import { Logo } from '@/components/Logo';
 import { joinDetails } from '@/formatting';
-import { spacing, type TextVariant } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing, useIsNarrow, type TextVariant } from '@/theme';
 
 import { formatHighlightLocation, formatHighlightQuote } from './highlightText';
 import { MAX_SHORT_QUOTE_LENGTH, QuoteFrame } from './QuoteFrame';
@@ -20,16 +20,22 @@ function getQuoteVariant(characterCount: number): TextVariant {
 /** A highlight over its item's artwork. */
 export function QuoteCard({ card, highlight }: { card: Card; highlight: SavedHighlight }) {
   const quote = formatHighlightQuote(highlight);
+  const isNarrow = useIsNarrow();
   return (
-    <QuoteFrame card={card} minHeight={MIN_HEIGHT} isDimmed={quote.length > MAX_SHORT_QUOTE_LENGTH}>
+    <QuoteFrame
+      card={card}
+      minHeight={MIN_HEIGHT}
+      isDimmed={isNarrow || quote.length > MAX_SHORT_QUOTE_LENGTH}
+    >
       <AppText
         variant={getQuoteVariant(quote.length)}
         color="inverseForeground"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         numberOfLines={MAX_LINE_COUNT}
       >
         {quote}
       </AppText>
-      <View style={styles.source}>
+      <View style={[styles.source, !isNarrow && styles.besideArtwork]}>
         <Logo size={30} />
         <View style={styles.sourceText}>
           <AppText variant="bodySmall" weight="bold" color="inverseForeground" numberOfLines={1}>
@@ -45,6 +51,7 @@ export function QuoteCard({ card, highlight }: { card: Card; highlight: SavedHig
 }
 
 const styles = StyleSheet.create({
-  source: { maxWidth: '76%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  besideArtwork: { maxWidth: '64%' },
+  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   sourceText: { flexShrink: 1 },
 });

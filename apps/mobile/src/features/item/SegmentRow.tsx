@@ -88,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   lockedLabel: { flex: 1 },
 }));

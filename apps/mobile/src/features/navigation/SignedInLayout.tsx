@@ -13,6 +13,8 @@ import { useReviewRefresh } from '@/features/review/hooks';
 import { useUserRefresh } from '@/features/session/hooks';
 import { useLibrarySync } from '@/features/sync/hooks';
 
+import { StackErrorScreen } from './ErrorScreen';
+
 /** Hooks that run for as long as a user is signed in. Its renders do not reach the navigator. */
 function BackgroundEffects() {
   useUserRefresh();
@@ -32,7 +34,10 @@ export function SignedInLayout() {
   return (
     <DownloadedCoversProvider>
       {/* By default iOS 26 goes back on any rightward swipe, which includes a seek bar drag. */}
-      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack
+        unstable_screenErrorBoundary={StackErrorScreen}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="(tabs)" />
         {/* The screen below a transparent modal stays laid out, so it keeps its positions. */}
         <Stack.Screen

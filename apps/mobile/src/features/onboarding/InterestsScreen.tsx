@@ -16,7 +16,7 @@ import { useUpdateUserMutation } from '@/features/session/sessionApi';
 import { MIN_INTEREST_COUNT } from '@/features/session/sessionSlice';
 import { signOut } from '@/features/session/sessionThunks';
 import { useAppDispatch } from '@/store/hooks';
-import { spacing } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing, useIsNarrow } from '@/theme';
 
 import { OnboardingHeader } from './OnboardingHeader';
 import { getFormErrorMessage } from './formErrorMessage';
@@ -28,6 +28,7 @@ export function InterestsScreen() {
   const savedIds = useCurrentUser()?.interests ?? [];
   const [isOnboarding] = useState(savedIds.length < MIN_INTEREST_COUNT);
   const [selectedIds, setSelectedIds] = useState(savedIds);
+  const isNarrow = useIsNarrow();
   const [updateUser, { isLoading, error }] = useUpdateUserMutation();
 
   function toggleTopic(topicId: string) {
@@ -54,7 +55,7 @@ export function InterestsScreen() {
         <SelectionSummary selectedCount={selectedIds.length} />
         <RaisedButton
           label={isOnboarding ? 'Continue' : 'Save'}
-          trailingIcon={isOnboarding ? ArrowRight : undefined}
+          trailingIcon={isOnboarding && !isNarrow ? ArrowRight : undefined}
           disabled={selectedIds.length < MIN_INTEREST_COUNT}
           isLoading={isLoading}
           onPress={saveInterests}
@@ -78,15 +79,20 @@ export function InterestsScreen() {
 }
 
 function SelectionSummary({ selectedCount }: { selectedCount: number }) {
+  const isNarrow = useIsNarrow();
   const missingCount = MIN_INTEREST_COUNT - selectedCount;
   return (
     <>
-      <CircularProgress progress={selectedCount / MIN_INTEREST_COUNT} size={36}>
-        {missingCount <= 0 && <Icon icon={Check} size={16} color="progressForeground" />}
-      </CircularProgress>
+      {!isNarrow && (
+        <CircularProgress progress={selectedCount / MIN_INTEREST_COUNT} size={36}>
+          {missingCount <= 0 && <Icon icon={Check} size={16} color="progressForeground" />}
+        </CircularProgress>
+      )}
       <View accessible aria-live="polite" style={styles.summary}>
-        <AppText variant="subtitle">{selectedCount} picked</AppText>
-        <AppText variant="caption">
+        <AppText variant="subtitle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {selectedCount} picked
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {missingCount > 0 ? `${missingCount} more to go` : 'Add more any time'}
         </AppText>
       </View>

@@ -4,11 +4,10 @@ import { mapFailure } from '@/api/failure';
 import { ErrorState } from '@/components/ErrorState';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { useGetTopicsQuery } from '@/features/session/sessionApi';
-import { radii, spacing } from '@/theme';
+import { radii, spacing, useIsNarrow } from '@/theme';
 
 import { TopicOption } from './TopicOption';
 
-const COLUMN_COUNT = 3;
 const SKELETON_COUNT = 12;
 
 interface TopicGridProps {
@@ -18,8 +17,9 @@ interface TopicGridProps {
 
 export function TopicGrid({ selectedIds, onToggle }: TopicGridProps) {
   const { data: topics, error, isFetching, refetch } = useGetTopicsQuery();
+  const columnCount = useIsNarrow() ? 2 : 3;
   const gridWidth = useWindowDimensions().width - 2 * spacing.lg;
-  const optionWidth = Math.floor((gridWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT);
+  const optionWidth = Math.floor((gridWidth - (columnCount - 1) * spacing.sm) / columnCount);
 
   if (topics) {
     return (

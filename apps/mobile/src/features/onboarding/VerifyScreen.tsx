@@ -102,8 +102,9 @@ const styles = StyleSheet.create({
   title: { marginBottom: spacing.sm },
   emailRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.gap,
+    columnGap: spacing.gap,
     marginTop: -10,
     marginBottom: -6,
   },

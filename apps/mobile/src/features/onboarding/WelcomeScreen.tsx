@@ -25,6 +25,7 @@ export function WelcomeScreen() {
       <CoverCollage />
       <ScrollView
         ref={scrollRef}
+        style={{ marginTop: insets.top }}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}

@@ -7,6 +7,7 @@ import type { Item } from '@/api/generated/schema';
 import { AppText } from '@/components/AppText';
 import { CoverArt } from '@/components/CoverArt';
 import { getCoverTint } from '@/components/CoverBackdrop';
+import { FittedTitle } from '@/components/FittedTitle';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -25,7 +26,6 @@ import type { EpisodeLayoutProps } from './episodeLayout';
 
 /** The cover's share of the window height, which keeps the controls visible on small phones. */
 const COVER_HEIGHT_RATIO = 0.235;
-const LONG_TITLE_LENGTH = 48;
 /** Below this window width, the three tool buttons fit on one row only without an icon. */
 const NARROW_WINDOW_WIDTH = 360;
 
@@ -84,14 +84,8 @@ function EpisodeHeading({ item }: { item: Item }) {
       <View style={styles.cover}>
         <CoverArt item={item} width={Math.round(height * COVER_HEIGHT_RATIO)} radius={radii.card} />
       </View>
-      <AppText
-        role="heading"
-        variant={item.title.length > LONG_TITLE_LENGTH ? 'titleMedium' : 'titleLarge'}
-        align="center"
-      >
-        {item.title}
-      </AppText>
-      <AppText variant="bodySmall" align="center">
+      <FittedTitle title={item.title} maxVariant="titleLarge" align="center" />
+      <AppText variant="bodySmall" align="center" numberOfLines={2}>
         <AppText variant="bodySmall" weight="bold" color="podcastForeground">
           {item.creator}
         </AppText>

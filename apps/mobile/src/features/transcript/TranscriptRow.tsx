@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useClockValue, type MediaClock } from '@/features/player/mediaClock';
 import { formatTimestamp } from '@/formatting';
-import { createThemedStyles, durations, radii, spacing } from '@/theme';
+import { createThemedStyles, durations, radii, spacing, useIsNarrow } from '@/theme';
 
 import type { TranscriptLine } from './transcriptLines';
 
@@ -30,6 +30,8 @@ interface TranscriptRowProps {
 export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowProps) {
   const { line, clock, highlight, isHighlightEnd, searchPattern, isSelectedMatch } = props;
   const styles = useStyles();
+  const hasTimestampColumn = !useIsNarrow();
+  const indentStyle = hasTimestampColumn && styles.indented;
   const isActive = useClockValue(
     clock,
     (seconds) => seconds >= line.startSec && seconds < line.endSec,
@@ -49,11 +51,11 @@ export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowPro
       style={[styles.row, isActive && styles.activeRow]}
     >
       {line.speaker && (
-        <AppText variant="overline" color="podcastForeground" style={styles.indented}>
+        <AppText variant="overline" color="podcastForeground" style={indentStyle}>
           {line.speaker}
         </AppText>
       )}
-      <View style={styles.columns}>
+      <View style={hasTimestampColumn && styles.columns}>
         <AppText
           variant="caption"
           color={isActive ? 'linkForeground' : 'foregroundSubtle'}
@@ -64,7 +66,7 @@ export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowPro
         <AppText
           variant="bodyLarge"
           color={isActive || highlight ? 'foregroundStrong' : 'foregroundSubtle'}
-          style={styles.text}
+          style={hasTimestampColumn && styles.text}
         >
           <Text style={highlight && styles.highlighted}>
             {textParts.map((part, index) =>
@@ -80,7 +82,7 @@ export const TranscriptRow = memo(function TranscriptRow(props: TranscriptRowPro
         </AppText>
       </View>
       {isHighlightEnd && (
-        <View style={[styles.savedLabel, styles.indented]}>
+        <View style={[styles.savedLabel, indentStyle]}>
           <Icon icon={Highlighter} size={13} color="bookForeground" />
           <AppText variant="caption" color="bookForeground" numberOfLines={2} style={styles.text}>
             {highlight?.note ?? 'Saved to Highlights'}

@@ -97,6 +97,7 @@ function BreakdownRow({ part, isActive, isExpanded, onToggle, onSeek }: Breakdow
           <AppText
             variant="label"
             color={isActive ? 'linkForeground' : undefined}
+            numberOfLines={isExpanded ? undefined : 2}
             style={styles.text}
           >
             {title ?? `Part ${order + 1}`}

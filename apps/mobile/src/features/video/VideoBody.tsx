@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ContentTypeBadge } from '@/components/ContentTypeBadge';
+import { FittedTitle } from '@/components/FittedTitle';
 import type { LucideIcon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { SurfaceCard } from '@/components/SurfaceCard';
@@ -15,7 +16,7 @@ import { SummaryCard } from '@/features/item/SummaryCard';
 import { openPaywall } from '@/features/navigation/openPaywall';
 import { SourceCredit } from '@/features/reading/SourceCredit';
 import { formatCount, formatItemLength, joinDetails } from '@/formatting';
-import { MIN_TOUCH_TARGET, spacing, type Tone } from '@/theme';
+import { MIN_TOUCH_TARGET, spacing, useIsNarrow, type Tone } from '@/theme';
 
 import { Breakdown } from './Breakdown';
 import type { VideoController } from './videoController';
@@ -37,20 +38,19 @@ export function VideoBody(props: VideoBodyProps) {
   const { content, controller, targetPartId, actions, onOpenPanel } = props;
   const { item } = content;
   const topicName = useTopicName(item);
+  const isNarrow = useIsNarrow();
 
   return (
     <View>
       <View style={styles.details}>
         <View style={styles.flexible}>
-          <ContentTypeBadge type="video" detail={formatItemLength(item)} />
+          <ContentTypeBadge type="video" detail={isNarrow ? undefined : formatItemLength(item)} />
         </View>
         {actions}
       </View>
       <View style={styles.heading}>
-        <AppText role="heading" variant="titleMedium">
-          {item.title}
-        </AppText>
-        <AppText variant="bodySmall" weight="bold" color="videoForeground">
+        <FittedTitle title={item.title} maxVariant="titleMedium" />
+        <AppText variant="bodySmall" weight="bold" color="videoForeground" numberOfLines={2}>
           {joinDetails(item.creator, topicName)}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { ContentTypeBadge } from '@/components/ContentTypeBadge';
 import { CoverImage } from '@/components/CoverArt';
 import { CoverBackdrop } from '@/components/CoverBackdrop';
+import { FittedTitle } from '@/components/FittedTitle';
 import { useTopicName } from '@/features/catalog/useTopicName';
 import { getSegments, type ItemContent } from '@/features/item/itemContent';
 import type { TextBlock } from '@/features/reading/readingProgress';
@@ -21,7 +22,6 @@ import { buildArticleBlocks, getSectionDepth } from './articleBlocks';
 import { MarkdownBlock } from './MarkdownBlock';
 
 const HERO_HEIGHT_RATIO = 0.34;
-const LONG_TITLE_LENGTH = 28;
 /** Heading sizes relative to the body text, by section depth. */
 const HEADING_SCALES = [1.3, 1.12];
 const HEADING_LINE_HEIGHT_RATIO = 1.2;
@@ -86,12 +86,7 @@ function ArticleHeading({ item }: { item: Item }) {
       </View>
       <View style={styles.heading}>
         <ContentTypeBadge type="wiki" detail={joinDetails(length && `${length} read`, topicName)} />
-        <AppText
-          role="heading"
-          variant={item.title.length > LONG_TITLE_LENGTH ? 'titleLarge' : 'display'}
-        >
-          {item.title}
-        </AppText>
+        <FittedTitle title={item.title} maxVariant="display" />
       </View>
     </View>
   );

@@ -14,13 +14,15 @@ import { ContentsButton } from '@/features/reading/ContentsButton';
 import { ReadingToolbar } from '@/features/reading/ReadingToolbar';
 import { useReadingSession } from '@/features/reading/useReadingSession';
 import { useItemActions, useItemProgress } from '@/features/sync/hooks';
-import { createThemedStyles, radii } from '@/theme';
+import { createThemedStyles, radii, useIsNarrow } from '@/theme';
 
 import { getSectionDepth } from './articleBlocks';
 import { ArticleBody, useArticleBlocks, useHeroHeight } from './ArticleBody';
 import { ConnectedRail } from './ConnectedRail';
 
 const HEADER_HEIGHT = 56;
+/** A narrower header has room for only a few letters beside its buttons. */
+const MIN_WIDTH_FOR_TITLE = 360;
 
 export function WikiScreen({ content }: { content: ItemContent }) {
   const { item } = content;
@@ -29,6 +31,7 @@ export function WikiScreen({ content }: { content: ItemContent }) {
   const topInset = insets.top + HEADER_HEIGHT;
   const heroEndOffset = useHeroHeight() - radii.card - topInset;
   const [isOverHero, setIsOverHero] = useState(true);
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_TITLE);
   const blocks = useArticleBlocks(content);
   const { recordProgress } = useItemActions(item);
   const session = useReadingSession({
@@ -61,7 +64,7 @@ export function WikiScreen({ content }: { content: ItemContent }) {
       <View style={[styles.header, !isOverHero && styles.opaqueHeader, { paddingTop: insets.top }]}>
         <ScreenHeader navigation="back" actions={<ItemActions card={item} />}>
           <AppText variant="subtitle" numberOfLines={1}>
-            {isOverHero ? '' : item.title}
+            {isOverHero || isNarrow ? '' : item.title}
           </AppText>
         </ScreenHeader>
       </View>
