@@ -37,6 +37,7 @@ export function ScreenHeader({
   isInverse,
 }: ScreenHeaderProps) {
   const sideStyle = [styles.side, navigation && !children && styles.balancedSide];
+  const centeredTitleStyle = actions ? styles.titleBesideActions : styles.centeredTitle;
   return (
     <View style={styles.header}>
       {navigation && (
@@ -48,7 +49,7 @@ export function ScreenHeader({
           />
         </View>
       )}
-      <View style={navigation && !children ? styles.centeredTitle : styles.content}>
+      <View style={navigation && !children ? centeredTitleStyle : styles.content}>
         {children ??
           (title ? (
             <AppText
@@ -80,5 +81,6 @@ const styles = StyleSheet.create({
   balancedSide: { flexGrow: 1, flexBasis: 0, minWidth: 40 },
   actions: { justifyContent: 'flex-end' },
   content: { flex: 1 },
-  centeredTitle: { maxWidth: '46%' },
+  centeredTitle: { maxWidth: '66%' },
+  titleBesideActions: { maxWidth: '46%' },
 });

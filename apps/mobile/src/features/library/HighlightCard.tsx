@@ -20,6 +20,9 @@ import { selectCardsById } from '@/features/sync/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
+/** Extends a one-line quote into the card's padding, to the minimum touch target. */
+const PASSAGE_HIT_SLOP = { top: 14, bottom: 8 };
+
 export const HighlightCard = memo(function HighlightCard({
   highlight,
 }: {
@@ -35,7 +38,12 @@ export const HighlightCard = memo(function HighlightCard({
 
   return (
     <SurfaceCard testID="highlight-card" style={styles.card}>
-      <Touchable onPress={openPassage} onLongPress={openSheet} style={styles.passage}>
+      <Touchable
+        hitSlop={PASSAGE_HIT_SLOP}
+        onPress={openPassage}
+        onLongPress={openSheet}
+        style={styles.passage}
+      >
         <AppText weight="semiBold" color="foregroundStrong" numberOfLines={8} style={styles.quote}>
           {formatHighlightQuote(highlight)}
         </AppText>
