@@ -9,7 +9,8 @@ import { REPEATED_FAILURE_WINDOW_MS, selectIsOnline } from './connectivitySlice'
 async function createAppWithFailingRoute() {
   const app = createTestStore();
   app.server.onGet('/topics').networkError();
-  app.server.onGet('/library/changes').reply(200, buildChanges());
+  // The loop needs an answer that arrives after the failed query has settled.
+  app.server.onGet('/library/changes').withDelayInMs(100).reply(200, buildChanges());
   app.store.dispatch(sessionApi.endpoints.getTopics.initiate());
   await jest.advanceTimersByTimeAsync(30_000);
   return app;
