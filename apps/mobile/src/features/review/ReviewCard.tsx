@@ -13,6 +13,8 @@ import { gradients, radii, spacing, useIsNarrow, type TextVariant } from '@/them
 import { formatRelativeDate } from './reviewText';
 
 export const REVIEW_CARD_HEIGHT = 300;
+/** A longer title or creator reaches the artwork's motif. */
+const MAX_SHORT_SOURCE_LENGTH = 24;
 
 function getQuoteVariant(characterCount: number): TextVariant {
   if (characterCount <= MAX_SHORT_QUOTE_LENGTH) return 'titleLarge';
@@ -31,6 +33,9 @@ export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps)
   const savedDate = formatRelativeDate(getLocalDate(highlight.createdAt), useToday());
   const quote = formatHighlightQuote(highlight);
   const isNarrow = useIsNarrow();
+  const hasLongText =
+    quote.length > MAX_SHORT_QUOTE_LENGTH ||
+    Math.max(card.title.length, card.creator?.length ?? 0) > MAX_SHORT_SOURCE_LENGTH;
 
   return (
     <View style={styles.stack}>
@@ -40,7 +45,7 @@ export function ReviewCard({ card, highlight, followingCount }: ReviewCardProps)
         testID="review-card"
         card={card}
         minHeight={REVIEW_CARD_HEIGHT}
-        isDimmed={isNarrow || quote.length > MAX_SHORT_QUOTE_LENGTH || Boolean(highlight.note)}
+        isDimmed={isNarrow || hasLongText || Boolean(highlight.note)}
       >
         <View aria-live="polite" style={styles.text}>
           <AppText variant="overline" color="premiumBackground">
