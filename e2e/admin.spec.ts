@@ -233,7 +233,7 @@ test.describe('an imported book', () => {
 
   test('an uploaded recording becomes the narration', async ({ page, apiServer }) => {
     await page.getByRole('tab', { name: /Chapters/ }).click();
-    await page.getByRole('button', { name: /^Edit Chapter 1/ }).click();
+    await page.getByRole('button', { name: 'Edit The starter' }).click();
     await attachFile(page, 'Upload a recording', getFixtureUrl(apiServer, 'tides.m4a'));
     // The recording lasts about three minutes, and synthesized narration less than one.
     await expect(getSheet(page)).toContainText(/Narrated · [23]:/, JOB_TIMEOUT);
