@@ -65,3 +65,12 @@ test('a transcript highlight replays on the same screen', async ({ page, signIn 
   await expect(page.getByTestId('video')).toHaveCount(1);
   await expect(page.getByTestId('active-transcript-line')).toBeVisible();
 });
+
+test('the speed sheet stays open after the controls hide', async ({ page, signIn }) => {
+  await signIn();
+  await openContent(page, VIDEO, '?autoplay=1');
+  await page.getByRole('button', { name: /^Playback speed/ }).click();
+  await expect(page.getByLabel('Show controls')).toBeAttached();
+  await page.getByRole('dialog').getByText('1.5×').click();
+  await expect(page.locator('video')).toHaveJSProperty('playbackRate', 1.5);
+});

@@ -35,6 +35,10 @@ test('episode', async ({ page, signIn, capture }) => {
   await getButton(page, 'Close').first().click();
   await expect(page.getByTestId('feed-card').first()).toBeVisible();
   await capture('mini-player');
+
+  await getButton(page, 'See all').click();
+  await expect(page.getByTestId('mini-player').filter({ visible: true })).toBeVisible();
+  await capture('mini-player-featured');
 });
 
 test('free transcript', async ({ page, signIn, capture }) => {

@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   note: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minHeight: 40 },
-  footer: { flexDirection: 'row', gap: spacing.gap },
-  footerButton: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  footerButton: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,5 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { mapFailure } from '@/api/failure';
 import type { Card } from '@/api/generated/schema';
@@ -23,6 +23,8 @@ import { radii, spacing } from '@/theme';
 import { useGetRelatedItemsQuery } from './wikiApi';
 
 const COVER_HEIGHT = 124;
+/** Fits a word such as "Meditations" at the default text size. */
+const MIN_TITLE_WIDTH = 88;
 
 export function ConnectedRail({ itemId }: { itemId: string }) {
   return (
@@ -75,12 +77,13 @@ function RelatedCards({ itemId }: { itemId: string }) {
 
 function RelatedCard({ card }: { card: Card }) {
   const { icon, label, foreground } = CONTENT_TYPES[card.type];
+  const { fontScale } = useWindowDimensions();
   const width = Math.round(COVER_HEIGHT * getCoverAspectRatio(card.type));
   return (
     <Touchable
       aria-label={getCardLabel(card)}
       onPress={() => openItem(card.id)}
-      style={[styles.card, { width }]}
+      style={[styles.card, { width: Math.max(width, MIN_TITLE_WIDTH * fontScale) }]}
     >
       <CoverArt item={card} width={width} height={COVER_HEIGHT} />
       <View style={styles.caption}>
@@ -97,7 +100,7 @@ function RelatedCard({ card }: { card: Card }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: TEXT_MARGIN },
+  heading: { marginTop: spacing.sm, paddingHorizontal: TEXT_MARGIN },
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: TEXT_MARGIN },
   notice: { alignItems: 'center' },
   message: { flex: 1 },
