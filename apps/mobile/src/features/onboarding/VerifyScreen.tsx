@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     marginTop: -10,
     marginBottom: -6,
   },
-  email: { flexShrink: 1 },
+  email: { flexShrink: 1, paddingVertical: spacing.gap },
   pasteButton: { alignSelf: 'center', marginVertical: -3 },
   resendRow: {
     flexDirection: 'row',
