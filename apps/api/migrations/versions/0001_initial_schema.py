@@ -459,6 +459,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("item_number", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("at", sa.DateTime(), nullable=False),
         sa.Column("progress", sa.Double(), nullable=True),
@@ -476,8 +477,8 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("interactions", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_interactions_user_id_revision_kind_active_item_id"),
-            ["user_id", "revision", "kind", "active", "item_id"],
+            batch_op.f("ix_interactions_user_id_revision_kind_active_item_number"),
+            ["user_id", "revision", "kind", "active", "item_number"],
             unique=False,
         )
 

@@ -61,7 +61,8 @@ class Item(Card):
 @dataclass(slots=True)
 class ItemSegment:
     id: str
-    kind: SegmentKind
+    # A `SegmentKind` value. Converting to the enumeration and back costs a fifth of the request.
+    kind: Annotated[str, Field(json_schema_extra={"enum": [kind.value for kind in SegmentKind]})]
     order: int
     title: str | None
     body: Annotated[str | None, Field(description="Null for a locked chapter.")]

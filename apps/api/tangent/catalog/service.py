@@ -5,7 +5,7 @@ from dataclasses import fields, replace
 from itertools import starmap
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, String, func, select, type_coerce
 from sqlalchemy.orm import Session
 
 from tangent.catalog.access import require_segment_access
@@ -30,7 +30,7 @@ class ItemUnavailableError(NotFoundError):
 
 def get_catalog_revision(session: Session) -> int:
     """Return a number that grows whenever a published item changes."""
-    return session.scalar(CATALOG_REVISION_QUERY) or 0
+    return session.connection().scalar(CATALOG_REVISION_QUERY) or 0
 
 
 def get_item(session: Session, item_id: str) -> ContentItem:
@@ -67,7 +67,10 @@ def load_segment_views(
     session: Session, view_class: type[ViewT], *conditions: ColumnElement[bool]
 ) -> list[ViewT]:
     """Read the columns that `view_class` has as fields, ordered by kind and then by `order`."""
-    columns = [getattr(Segment, field.name) for field in fields(view_class)]
+    columns = [
+        type_coerce(Segment.kind, String) if field.name == "kind" else getattr(Segment, field.name)
+        for field in fields(view_class)
+    ]
     query = select(*columns).where(*conditions).order_by(Segment.kind, Segment.order)
     return list(starmap(view_class, session.connection().execute(query).all()))
 
@@ -83,21 +86,21 @@ def list_segments(session: Session, item_id: str, *, has_premium: bool) -> Segme
         items=[
             replace(segment, body=None) if segment.locked else segment
             for segment in segments
-            if not segment.locked or segment.kind is SegmentKind.CHAPTER
+            if not segment.locked or segment.kind == SegmentKind.CHAPTER
         ],
-        locked_counts=Counter(segment.kind for segment in segments if segment.locked),
+        locked_counts=Counter(SegmentKind(segment.kind) for segment in segments if segment.locked),
         lock_start_seconds=_find_lock_start_seconds(segments),
     )
 
 
 def _find_lock_start_seconds(segments: list[ItemSegment]) -> dict[SegmentKind, float]:
-    start_seconds: dict[SegmentKind, float] = {}
+    start_seconds: dict[str, float] = {}
     for segment in segments:
         if not segment.locked:
             start_seconds.pop(segment.kind, None)
         elif segment.start_sec is not None:
             start_seconds.setdefault(segment.kind, segment.start_sec)
-    return start_seconds
+    return {SegmentKind(kind): start_sec for kind, start_sec in start_seconds.items()}
 
 
 def list_related_cards(context: PublicContext, item: ContentItem) -> list[Card]:

@@ -25,7 +25,7 @@ def list_notes(
     )
     notes: list[_Note] = [(ItemNoteCode.IMPORT, message) for message in import_notes or ()]
     if item.type is ItemType.BOOK:
-        chapters = [segment for segment in segments if segment.kind is SegmentKind.CHAPTER]
+        chapters = [segment for segment in segments if segment.kind == SegmentKind.CHAPTER]
         notes.extend(_find_narration_notes(context, chapters))
     elif item.type is not ItemType.WIKI:
         notes.extend(_find_recording_notes(segments, has_transcript))
@@ -41,7 +41,7 @@ def _find_recording_notes(
 ) -> Iterator[_Note]:
     if not has_transcript:
         yield ItemNoteCode.NO_TRANSCRIPT, "No transcript, so nothing could be quoted from it."
-    elif all(segment.kind is not SegmentKind.INSIGHT for segment in segments):
+    elif all(segment.kind != SegmentKind.INSIGHT for segment in segments):
         yield ItemNoteCode.NO_INSIGHTS, "No insights. No transcript sentence stands on its own."
 
 

@@ -1,10 +1,11 @@
 """Builds feed pages and the Featured rail."""
 
+from collections import defaultdict
 from collections.abc import Iterable
 from datetime import timedelta
 
 import numpy as np
-from sqlalchemy import bindparam, select
+from sqlalchemy import String, bindparam, select, type_coerce
 
 from tangent.catalog.cards import CARD_QUERY, build_card
 from tangent.catalog.models import ContentItem
@@ -21,14 +22,14 @@ from tangent.library.models import Interaction, InteractionKind
 PAGE_SIZE = 20
 MAX_SEEN_COUNT = 50
 # With `RECENCY_DECAY`, older favourites would weigh less than 1% of the latest.
-MAX_FAVOURITE_COUNT = 100
+MAX_FAVOURITE_COUNT = 60
+FAVOURITE_KINDS = frozenset({InteractionKind.LIKE, InteractionKind.SAVE})
 FREE_FEATURED_COUNT = 3
 MAX_FEATURED_COUNT = 50
 
 # Built once: constructing a statement costs as much as running it.
 SIGNAL_QUERY = (
-    select(ContentItem.number, Interaction.kind)
-    .join_from(Interaction, ContentItem)
+    select(Interaction.item_number, type_coerce(Interaction.kind, String))
     .where(
         Interaction.user_id == bindparam("user_id"),
         Interaction.active,
@@ -46,20 +47,17 @@ def build_feed_page(context: UserContext, query: FeedQuery) -> FeedPage:
     index = context.runtime.get_instance(FeedIndexCache).get_index(context.session)
 
     # An item that is both liked and saved counts once, with its most recent kind.
-    favourite_kinds: dict[int, InteractionKind] = {}
-    hidden_numbers, completed_numbers = [], []
+    favourite_kinds: dict[int, str] = {}
+    numbers_by_kind: defaultdict[str, list[int]] = defaultdict(list)
     for number, kind in signals:
-        if kind is InteractionKind.HIDE:
-            hidden_numbers.append(number)
-        elif kind is InteractionKind.COMPLETE:
-            completed_numbers.append(number)
-        else:
+        numbers_by_kind[kind].append(number)
+        if kind in FAVOURITE_KINDS:
             favourite_kinds.setdefault(number, kind)
     preferences = Preferences(
         interest_mask=build_topic_mask(context.user.interests),
         favourite_numbers=_select_indexed(index, favourite_kinds)[:MAX_FAVOURITE_COUNT],
-        hidden_numbers=_select_indexed(index, hidden_numbers),
-        completed_numbers=_select_indexed(index, completed_numbers),
+        hidden_numbers=_select_indexed(index, numbers_by_kind[InteractionKind.HIDE]),
+        completed_numbers=_select_indexed(index, numbers_by_kind[InteractionKind.COMPLETE]),
     )
 
     numbers = rank_items(
@@ -102,7 +100,7 @@ def _build_feed_cards(
     index: FeedIndex,
     page_numbers: list[int],
     preferences: Preferences,
-    favourite_kinds: dict[int, InteractionKind],
+    favourite_kinds: dict[int, str],
 ) -> list[FeedCard]:
     closest_favourites = reasons.find_closest_favourites(
         index, page_numbers, preferences.favourite_numbers
@@ -115,7 +113,7 @@ def _build_feed_cards(
     for number in page_numbers:
         card = build_card(context, rows[number])
         if favourite_number := closest_favourites.get(number):
-            is_saved = favourite_kinds[favourite_number] is InteractionKind.SAVE
+            is_saved = favourite_kinds[favourite_number] == InteractionKind.SAVE
             reason = reasons.describe_favourite(rows[favourite_number].title, is_saved=is_saved)
         else:
             age_sec = context.now.timestamp() - index.items.published_timestamps[number]

@@ -12,9 +12,9 @@ TOPIC_SHARE = 0.3
 # Unrelated items reach text similarities below this through common words.
 MIN_TEXT_SIMILARITY = 0.06
 # Each favourite weighs this much of the next more recent one, so that a new like shows at once.
-RECENCY_DECAY = 0.95
+RECENCY_DECAY = 0.92
 # Only the profile's strongest terms are looked up in the whole catalog.
-PROFILE_TERM_COUNT = 160
+PROFILE_TERM_COUNT = 128
 
 # Row `mask` of each table describes the topic set with that bit mask.
 TOPIC_MEMBERSHIPS = (
@@ -68,21 +68,16 @@ def compute_pair_similarities(
 ) -> tuple[Floats, Floats]:
     """Return the text similarity and the combined similarity of each pair, as matrices."""
     items = index.items
-    row_buckets, positions = np.unique(items.buckets[row_numbers], return_inverse=True)
-    # One matrix row per distinct bucket, after a row of zeros for all other buckets.
-    matrix_rows = np.zeros(TERM_BUCKET_COUNT, np.int32)
-    matrix_rows[row_buckets] = np.arange(1, len(row_buckets) + 1)
-    weights_by_bucket = np.zeros((len(row_buckets) + 1, len(row_numbers)), np.float32)
-    np.add.at(
-        weights_by_bucket,
-        (positions + 1, np.arange(len(row_numbers))[:, None]),
-        items.weights[row_numbers],
-    )
-    text_products = np.einsum(
-        "ct,ctr->rc",
-        items.weights[column_numbers],
-        weights_by_bucket[matrix_rows[items.buckets[column_numbers]]],
-    )
+    row_buckets = items.buckets[row_numbers]
+    # Each bucket of the row items gets a row of the matrix. All others share its row 0, of zeros.
+    matrix_rows = np.zeros(TERM_BUCKET_COUNT, np.int16)
+    matrix_rows[row_buckets.ravel()] = np.arange(1, row_buckets.size + 1)
+    matrix = np.zeros((row_buckets.size + 1, len(row_numbers)), np.float32)
+    matrix[matrix_rows[row_buckets], np.arange(len(row_numbers))[:, None]] = items.weights[
+        row_numbers
+    ]
+    matching_weights = matrix.take(matrix_rows[items.buckets[column_numbers]], axis=0)
+    text_products = (items.weights[column_numbers][:, None, :] @ matching_weights)[:, 0].T
     topic_products = (
         TOPIC_VECTORS[items.topic_masks[row_numbers]]
         @ TOPIC_VECTORS[items.topic_masks[column_numbers]].T

@@ -48,7 +48,9 @@ def encode_terms(item: ContentItem, segments: Sequence[Segment]) -> bytes:
         (" ".join(transcript_texts), TRANSCRIPT_WEIGHT),
     ):
         for term, count in Counter(extract_terms(text)).items():
-            bucket_frequencies[zlib.crc32(term.encode()) % TERM_BUCKET_COUNT] += count * weight
+            # Bucket 0 is reserved for padding.
+            bucket = 1 + zlib.crc32(term.encode()) % (TERM_BUCKET_COUNT - 1)
+            bucket_frequencies[bucket] += count * weight
 
     most_frequent = sorted(bucket_frequencies.items(), key=lambda pair: -pair[1])[:TERMS_PER_ITEM]
     terms = np.zeros(TERMS_PER_ITEM, TERM_DTYPE)

@@ -31,9 +31,13 @@ def _merge_interaction(session: Session, user: User, request: InteractionRequest
     if interaction is None:
         # An undo is accepted for a withdrawn item too: it can arrive before the action it undoes.
         available_at = request.at if request.active else EARLIEST_ACTION_TIME
-        require_available_item(session, request.item_id, available_at)
+        item = require_available_item(session, request.item_id, available_at)
         interaction = Interaction(
-            user_id=user.id, item_id=request.item_id, kind=request.kind, at=request.at
+            user_id=user.id,
+            item_id=item.id,
+            item_number=item.number,
+            kind=request.kind,
+            at=request.at,
         )
         session.add(interaction)
 

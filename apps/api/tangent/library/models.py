@@ -22,11 +22,13 @@ class Interaction(Base):
 
     __tablename__ = "interactions"
     # The index also covers the feed's query.
-    __table_args__ = (Index(None, "user_id", "revision", "kind", "active", "item_id"),)
+    __table_args__ = (Index(None, "user_id", "revision", "kind", "active", "item_number"),)
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
     item_id: Mapped[str] = mapped_column(ForeignKey("content_items.id"), primary_key=True)
     kind: Mapped[InteractionKind] = mapped_column(primary_key=True)
+    # A copy of `ContentItem.number`, which saves the feed a join for each row.
+    item_number: Mapped[int]
     active: Mapped[bool]
     at: Mapped[datetime]
     # The position has its own time, so that opening an item does not supersede listening to it.
