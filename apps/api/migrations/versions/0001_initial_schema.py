@@ -64,6 +64,9 @@ def upgrade() -> None:
             ["status", "featured", "published_at"],
             unique=False,
         )
+        batch_op.create_index(
+            batch_op.f("ix_content_items_status_number"), ["status", "number"], unique=False
+        )
 
     op.create_table(
         "followed_feeds",

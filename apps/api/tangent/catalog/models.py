@@ -13,6 +13,7 @@ class ContentItem(Base):
     __tablename__ = "content_items"
     __table_args__ = (
         Index(None, "status", "featured", "published_at"),
+        Index(None, "status", "number"),
         {"sqlite_autoincrement": True},
     )
 
