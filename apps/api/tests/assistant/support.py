@@ -6,15 +6,15 @@ def post_ask(client, **body):
     return client.post("/ai/ask", json=body)
 
 
-def ask(client, text=QUESTION, **body):
+def get_reply(client, text=QUESTION, **body):
     response = post_ask(client, text=text, **body)
     assert response.status_code == 200, response.json
     return response.json
 
 
-def refine(client, reply, refinement, text=None):
+def refine_reply(client, reply, refinement, text=None):
     target = {"threadId": reply["threadId"], "messageId": reply["message"]["id"]}
-    return ask(client, text, refine=refinement, **target)
+    return get_reply(client, text, refine=refinement, **target)
 
 
 def list_claim_texts(reply):

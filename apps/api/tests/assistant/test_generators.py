@@ -9,8 +9,8 @@ from tangent.assistant.llm_generator import LlmAnswerGenerator, create_answer_ge
 from tangent.llm import LlmClient
 from tests.assistant.support import (
     DEFINITION,
-    ask,
     get_quota,
+    get_reply,
     list_claim_texts,
     load_last_message,
     post_ask,
@@ -54,25 +54,25 @@ def test_built_in_generator_is_the_default(settings):
 
 
 def test_model_writes_the_answer(learner, server, catalog):
-    message = ask(learner)["message"]
+    message = get_reply(learner)["message"]
     assert (message["text"], message["citations"][0]["itemId"]) == (PARAPHRASE, catalog.article_id)
 
 
 def test_passages_are_sent_as_data(learner, server):
-    ask(learner)
+    get_reply(learner)
     system, user = server.requests[0]["messages"]
     assert DEFINITION not in system["content"]
     assert json.loads(user["content"])["passages"][0]["text"] == DEFINITION
 
 
 def test_locked_text_is_not_sent_for_a_free_user(learner, server):
-    ask(learner)
+    get_reply(learner)
     assert "secret" not in str(server.requests).lower()
 
 
 def test_answer_written_from_locked_passages_is_hidden_after_premium(premium, server, runtime):
     server.reply = build_output(("Stoicism offers the mind a citadel.", [1]))
-    reply = ask(premium, "What is the Stoic citadel?")
+    reply = get_reply(premium, "What is the Stoic citadel?")
     expire_premium(runtime, premium.user_id)
     assert load_last_message(premium, reply)["note"] == "No longer available"
 
@@ -87,29 +87,29 @@ def test_answer_written_from_locked_passages_is_hidden_after_premium(premium, se
 )
 def test_unsupported_claim_is_dropped(learner, server, claim):
     server.reply = build_output(claim, (PARAPHRASE, [1, 99]))
-    assert list_claim_texts(ask(learner)) == [PARAPHRASE]
+    assert list_claim_texts(get_reply(learner)) == [PARAPHRASE]
 
 
 @pytest.mark.parametrize("output", ["not json", build_output(), build_output((PARAPHRASE, []))])
 def test_invalid_output_falls_back(learner, server, output):
     server.reply = output
-    assert list_claim_texts(ask(learner))[0] == DEFINITION
+    assert list_claim_texts(get_reply(learner))[0] == DEFINITION
 
 
 def test_server_error_falls_back(learner, server):
     server.status = 503
-    assert list_claim_texts(ask(learner))[0] == DEFINITION
+    assert list_claim_texts(get_reply(learner))[0] == DEFINITION
 
 
 def test_timeout_falls_back(learner, server, use_generator):
     server.byte_interval_sec = 0.05
     use_generator(LlmAnswerGenerator(LlmClient(server.base_url, "model"), timeout_sec=0.2))
-    assert list_claim_texts(ask(learner))[0] == DEFINITION
+    assert list_claim_texts(get_reply(learner))[0] == DEFINITION
 
 
 def test_canned_generator_cites_two_types(learner, use_generator):
     use_generator(CannedAnswerGenerator())
-    reply = ask(learner)
+    reply = get_reply(learner)
     types_by_id = {card["id"]: card["type"] for card in reply["cards"]}
     assert list_claim_texts(reply) == list(CANNED_TEXTS)
     assert len({types_by_id[citation["itemId"]] for citation in reply["message"]["citations"]}) == 2
@@ -123,7 +123,7 @@ def test_unknown_ids_from_any_generator_are_dropped(learner, use_generator):
         ]
 
     use_generator(FixedGenerator(build_claims))
-    assert list_claim_texts(ask(learner)) == ["Known."]
+    assert list_claim_texts(get_reply(learner)) == ["Known."]
 
 
 def test_answer_without_claims_is_a_free_error(learner, use_generator):

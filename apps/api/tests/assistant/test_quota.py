@@ -7,7 +7,7 @@ import pytest
 import time_machine
 
 from tangent.assistant.generator import ExtractiveAnswerGenerator
-from tests.assistant.support import QUESTION, ask, get_quota, post_ask, refine
+from tests.assistant.support import QUESTION, get_quota, get_reply, post_ask, refine_reply
 
 pytestmark = pytest.mark.usefixtures("catalog")
 
@@ -32,7 +32,7 @@ def services(services):
 
 def spend_questions(client, count):
     for _ in range(count):
-        ask(client)
+        get_reply(client)
 
 
 def post_concurrently(app, client, bodies):
@@ -51,7 +51,7 @@ def raise_error(error):
 
 
 def test_counter_decreases_with_each_question(learner):
-    assert [ask(learner)["quota"]["questionsRemaining"] for _ in range(5)] == [4, 3, 2, 1, 0]
+    assert [get_reply(learner)["quota"]["questionsRemaining"] for _ in range(5)] == [4, 3, 2, 1, 0]
 
 
 def test_sixth_question_is_refused(learner):
@@ -63,16 +63,16 @@ def test_sixth_question_is_refused(learner):
 
 @pytest.mark.parametrize("refinement", ["shorter", "deeper", "specific"])
 def test_refinement_counts_as_a_question(learner, refinement):
-    assert refine(learner, ask(learner), refinement)["quota"]["questionsRemaining"] == 3
+    assert refine_reply(learner, get_reply(learner), refinement)["quota"]["questionsRemaining"] == 3
 
 
 def test_roadmap_has_its_own_allowance(learner):
-    quota = ask(learner, roadmap=True)["quota"]
+    quota = get_reply(learner, roadmap=True)["quota"]
     assert (quota["questionsRemaining"], quota["roadmapsRemaining"]) == (5, 0)
 
 
 def test_second_roadmap_is_refused(learner):
-    ask(learner, roadmap=True)
+    get_reply(learner, roadmap=True)
     response = post_ask(learner, text=QUESTION, roadmap=True)
     assert (response.status_code, response.json["error"]["code"]) == (402, "roadmap_limit")
 
@@ -80,7 +80,7 @@ def test_second_roadmap_is_refused(learner):
 @pytest.mark.parametrize("is_roadmap", [False, True])
 def test_no_match_costs_nothing(learner, is_roadmap):
     expected = get_quota(learner)
-    assert ask(learner, "sourdough", roadmap=is_roadmap)["quota"] == expected
+    assert get_reply(learner, "sourdough", roadmap=is_roadmap)["quota"] == expected
 
 
 def test_premium_is_unlimited(premium):
@@ -94,7 +94,7 @@ def test_quota_resets_at_utc_midnight(create_client):
         spend_questions(client, 5)
         assert get_quota(client)["resetsAt"] == "2030-01-02T00:00:00Z"
         clock.shift(timedelta(minutes=1))
-        assert ask(client)["quota"]["questionsRemaining"] == 4
+        assert get_reply(client)["quota"]["questionsRemaining"] == 4
 
 
 def test_twenty_concurrent_questions_yield_five_answers(app, learner):
@@ -106,7 +106,7 @@ def test_twenty_concurrent_questions_yield_five_answers(app, learner):
 
 def test_retry_returns_the_stored_answer_after_the_last_question(learner):
     spend_questions(learner, 4)
-    assert ask(learner, requestId="last") == ask(learner, requestId="last")
+    assert get_reply(learner, requestId="last") == get_reply(learner, requestId="last")
 
 
 @pytest.mark.parametrize("spent_count", [0, 4])
@@ -118,7 +118,10 @@ def test_concurrent_retries_cost_one_question(app, learner, spent_count):
 
 
 def test_request_ids_are_per_user(learner, premium):
-    assert ask(learner, requestId="1")["threadId"] != ask(premium, requestId="1")["threadId"]
+    assert (
+        get_reply(learner, requestId="1")["threadId"]
+        != get_reply(premium, requestId="1")["threadId"]
+    )
 
 
 def test_failure_is_refunded_and_stores_nothing(learner, services):
@@ -126,7 +129,7 @@ def test_failure_is_refunded_and_stores_nothing(learner, services):
     services.answer_generator.hook = lambda: raise_error(RuntimeError())
     assert post_ask(learner, text=QUESTION).status_code == 500
     services.answer_generator.hook = None
-    assert ask(learner)["quota"]["questionsRemaining"] == 0
+    assert get_reply(learner)["quota"]["questionsRemaining"] == 0
     assert len(learner.get("/ai/threads").json["items"]) == 5
 
 
@@ -143,5 +146,5 @@ def test_reservation_of_a_killed_worker_expires(learner, services):
 def test_write_lock_is_free_during_generation(learner, services, add_item):
     item_ids = []
     services.answer_generator.hook = lambda: item_ids.append(add_item())
-    ask(learner)
+    get_reply(learner)
     assert len(item_ids) == 1

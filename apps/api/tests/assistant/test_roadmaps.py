@@ -2,7 +2,7 @@ import pytest
 
 from tangent.catalog.drafts import SegmentDraft
 from tangent.catalog.types import SegmentKind
-from tests.assistant.support import ask
+from tests.assistant.support import get_reply
 from tests.support import post_interaction, withdraw_stored_item
 
 pytestmark = pytest.mark.usefixtures("catalog")
@@ -10,7 +10,7 @@ pytestmark = pytest.mark.usefixtures("catalog")
 
 @pytest.fixture
 def roadmap_path(learner, catalog):
-    return f"/ai/roadmaps/{ask(learner, 'stoicism', roadmap=True)['message']['id']}"
+    return f"/ai/roadmaps/{get_reply(learner, 'stoicism', roadmap=True)['message']['id']}"
 
 
 def test_steps_go_from_overview_to_depth(learner, catalog, roadmap_path):
@@ -32,7 +32,9 @@ def test_topic_starts_with_an_item_whose_main_topic_it_is(learner, add_item):
     for title, topics in (("Fresco", ["art", "history"]), ("Pottery", ["history", "art"])) * 2:
         section = SegmentDraft(SegmentKind.SECTION, f"{title} is a craft with many traditions.")
         add_item(title=title, topics=topics, segments=[section])
-    assert ask(learner, "art", roadmap=True)["message"]["roadmap"][0]["title"].endswith("Fresco")
+    assert get_reply(learner, "art", roadmap=True)["message"]["roadmap"][0]["title"].endswith(
+        "Fresco"
+    )
 
 
 def test_roadmap_has_title_and_total_time(learner, roadmap_path):
@@ -44,18 +46,18 @@ def test_roadmap_has_at_most_seven_distinct_steps(learner, add_item):
     for number in range(8):
         section = SegmentDraft(SegmentKind.SECTION, f"Volcano number {number} erupted last year.")
         add_item(title=f"Volcano {number}", segments=[section])
-    steps = ask(learner, "volcano", roadmap=True)["message"]["roadmap"]
+    steps = get_reply(learner, "volcano", roadmap=True)["message"]["roadmap"]
     assert len({step["itemIds"][0] for step in steps}) == len(steps) == 7
 
 
 def test_subject_with_too_few_items_has_no_roadmap(learner):
-    message = ask(learner, "volcano", roadmap=True)["message"]
+    message = get_reply(learner, "volcano", roadmap=True)["message"]
     assert (message["roadmap"], message["note"]) == (None, "Nothing in the app yet")
 
 
 def test_roadmap_from_an_answer_uses_its_subject(learner):
-    thread_id = ask(learner, "Who founded Stoicism?")["threadId"]
-    message = ask(learner, None, threadId=thread_id, roadmap=True)["message"]
+    thread_id = get_reply(learner, "Who founded Stoicism?")["threadId"]
+    message = get_reply(learner, None, threadId=thread_id, roadmap=True)["message"]
     assert message["roadmapTitle"] == "Stoicism from scratch"
 
 
@@ -72,7 +74,7 @@ def test_withdrawn_step_is_omitted(learner, catalog, roadmap_path, runtime):
 
 
 def test_roadmaps_are_listed(learner, roadmap_path):
-    ask(learner)
+    get_reply(learner)
     assert learner.get("/ai/roadmaps").json["items"] == [learner.get(roadmap_path).json]
 
 

@@ -3,7 +3,7 @@ from tangent.assistant.models import Allowance
 from tangent.assistant.quota import DAILY_LIMITS
 from tangent.catalog.publishing import create_item, publish_item
 from tangent.catalog.topics import TOPIC_NAMES
-from tests.assistant.support import ask
+from tests.assistant.support import get_reply
 from tests.support import withdraw_stored_item
 
 
@@ -49,9 +49,10 @@ def test_every_prompt_of_the_sample_catalog_has_an_answer(create_client, runtime
         client = create_client(interests=[topic])
         suggestions = list_suggestions(client)
         item_id = suggestions[0]["card"]["id"]
-        replies = [ask(client, suggestion["text"]) for suggestion in suggestions]
+        replies = [get_reply(client, suggestion["text"]) for suggestion in suggestions]
         replies += [
-            ask(client, s["text"], itemId=item_id) for s in list_suggestions(client, itemId=item_id)
+            get_reply(client, s["text"], itemId=item_id)
+            for s in list_suggestions(client, itemId=item_id)
         ]
         assert len(suggestions) == 4
         assert [r["question"]["text"] for r in replies if not r["cards"]] == []

@@ -30,7 +30,7 @@ def job_id(editor, fetcher):
     return editor.post("/admin/imports", json={"url": ARTICLE_URL}).json["id"]
 
 
-def travel(**offset):
+def shift_time(**offset):
     return time_machine.travel(get_current_time() + timedelta(**offset))
 
 
@@ -90,7 +90,7 @@ def test_import_killed_while_storing_resumes_after_its_lease(console, runtime, j
     run_queued_imports(runtime)
     assert console.list_items() == []
 
-    with travel(minutes=1):
+    with shift_time(minutes=1):
         run_queued_imports(runtime)
 
     assert [item.title for item in console.list_items()] == ["Lamps"]
@@ -98,10 +98,10 @@ def test_import_killed_while_storing_resumes_after_its_lease(console, runtime, j
 
 def test_import_that_keeps_killing_the_worker_fails(console, runtime, job_id):
     for minutes in range(3):
-        with travel(minutes=minutes):
+        with shift_time(minutes=minutes):
             claim_job(runtime)
 
-    with travel(minutes=3):
+    with shift_time(minutes=3):
         run_queued_imports(runtime)
 
     assert "stopped several times" in console.list_jobs()[0]["failureReason"]
@@ -109,7 +109,7 @@ def test_import_that_keeps_killing_the_worker_fails(console, runtime, job_id):
 
 def test_worker_with_an_expired_lease_writes_nothing(console, runtime, job_id):
     expired_lease = claim_job(runtime)
-    with travel(minutes=1):
+    with shift_time(minutes=1):
         claim_job(runtime)
 
     ImportPipeline(runtime, expired_lease).run()
@@ -144,7 +144,7 @@ def test_progress_is_published_in_order(runtime, job_id, monkeypatch):
 def test_cleanup_deletes_finished_jobs_and_keeps_failed_ones(console, editor, runtime, job_id):
     console.upload("notes.txt", b"Too short")
 
-    with travel(days=2):
+    with shift_time(days=2):
         delete_old_imports(runtime)
 
     assert editor.get(f"/admin/imports/{job_id}").status_code == 404
