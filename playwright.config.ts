@@ -4,6 +4,8 @@ import { findChromium, getViewport, WEB_PORT, WEB_URL } from './e2e/support/sett
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   // Each worker runs its own API server; raise the count with --workers.
   workers: 1,
   timeout: 90_000,
